@@ -1,0 +1,34 @@
+import {
+  drizzle,
+  type NodePgDatabase,
+  type NodePgQueryResultHKT,
+} from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Pool } from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export type Database = NodePgDatabase & { $client: Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** The database or a transaction. */
+export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+
+/**
+ * An unhandled `error` event would end the process. The pool discards a broken
+ * connection by itself, and a query that was using it rejects with the cause.
+ */
+function ignoreConnectionError(): void {}
+
+export function openDatabase(databaseUrl: string): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', client => client.on('error', ignoreConnectionError));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+export async function closeDatabase(database: Database): Promise<void> {
+  await database.$client.end();
+}

@@ -1,0 +1,46 @@
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { createUserIdColumn } from './accounts';
+import {
+  createIdColumn,
+  createInstantColumn,
+  createOwnedForeignKey,
+} from './columns';
+
+export const clients = pgTable(
+  'clients',
+  {
+    userId: createUserIdColumn(),
+    id: createIdColumn(),
+    name: text().notNull(),
+    /** Set with `deletedAt` by a merge, so that a queued note finds the target. */
+    mergedIntoId: uuid(),
+    createdAt: createInstantColumn().notNull(),
+    updatedAt: createInstantColumn().notNull(),
+    deletedAt: createInstantColumn(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    createOwnedForeignKey(
+      'clients_merged_into_fk',
+      [table.userId, table.mergedIntoId],
+      table,
+    ),
+  ],
+);
+
+export const clientAliases = pgTable(
+  'client_aliases',
+  {
+    userId: createUserIdColumn(),
+    clientId: uuid().notNull(),
+    name: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.clientId, table.name] }),
+    createOwnedForeignKey(
+      'client_aliases_client_fk',
+      [table.userId, table.clientId],
+      clients,
+    ),
+  ],
+);

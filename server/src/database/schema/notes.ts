@@ -1,0 +1,124 @@
+import { INPUT_MODES, NOTE_STATUSES } from '@curbnote/common';
+import {
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createUserIdColumn } from './accounts';
+import { clients } from './clients';
+import {
+  createIdColumn,
+  createInstantColumn,
+  createOwnedForeignKey,
+} from './columns';
+import { recordings } from './recordings';
+
+export const noteStatus = pgEnum('note_status', NOTE_STATUSES);
+export const inputMode = pgEnum('input_mode', INPUT_MODES);
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+export const notes = pgTable(
+  'notes',
+  {
+    userId: createUserIdColumn(),
+    id: createIdColumn(),
+    clientId: uuid(),
+    text: text().notNull(),
+    inputMode: inputMode().notNull(),
+    recordingId: uuid(),
+    status: noteStatus().notNull(),
+    capturedAt: createInstantColumn().notNull(),
+    timezone: text().notNull(),
+    extractionStartedAt: createInstantColumn(),
+    createdAt: createInstantColumn().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    createOwnedForeignKey(
+      'notes_client_fk',
+      [table.userId, table.clientId],
+      clients,
+    ),
+    createOwnedForeignKey(
+      'notes_recording_fk',
+      [table.userId, table.recordingId],
+      recordings,
+    ),
+    index('notes_captured_at_index').on(
+      table.userId,
+      table.capturedAt,
+      table.id,
+    ),
+    index('notes_status_index').on(
+      table.userId,
+      table.status,
+      table.capturedAt,
+      table.id,
+    ),
+    index('notes_client_index').on(table.userId, table.clientId),
+    index('notes_recording_index').on(table.userId, table.recordingId),
+  ],
+);
+
+export const proposals = pgTable(
+  'proposals',
+  {
+    userId: createUserIdColumn(),
+    id: createIdColumn(),
+    noteId: uuid().notNull(),
+    mentionIndex: integer().notNull(),
+    payload: jsonb().notNull(),
+    modelVersion: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    createOwnedForeignKey(
+      'proposals_note_fk',
+      [table.userId, table.noteId],
+      notes,
+    ).onDelete('cascade'),
+    index('proposals_note_index').on(table.userId, table.noteId),
+  ],
+);
+
+/** One row for each client that a confirmed note was filed under. */
+export const filings = pgTable(
+  'filings',
+  {
+    userId: createUserIdColumn(),
+    id: createIdColumn(),
+    noteId: uuid().notNull(),
+    clientId: uuid(),
+    filingIndex: integer().notNull(),
+    excerpt: text().notNull(),
+    /** Written with `buildSearchVector(excerpt)`. */
+    searchVector: tsvector().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    createOwnedForeignKey(
+      'filings_note_fk',
+      [table.userId, table.noteId],
+      notes,
+    ).onDelete('cascade'),
+    createOwnedForeignKey(
+      'filings_client_fk',
+      [table.userId, table.clientId],
+      clients,
+    ),
+    index('filings_note_index').on(table.userId, table.noteId),
+    index('filings_client_index').on(table.userId, table.clientId),
+    index('filings_search_index').using(
+      'gin',
+      table.userId,
+      table.searchVector,
+    ),
+  ],
+);

@@ -1,0 +1,60 @@
+import { TASK_STATUSES } from '@curbnote/common';
+import {
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createUserIdColumn } from './accounts';
+import { clients } from './clients';
+import {
+  createIdColumn,
+  createInstantColumn,
+  createOwnedForeignKey,
+  createSpanColumn,
+} from './columns';
+import { notes } from './notes';
+
+export const taskStatus = pgEnum('task_status', TASK_STATUSES);
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    userId: createUserIdColumn(),
+    id: createIdColumn(),
+    clientId: uuid(),
+    sourceNoteId: uuid(),
+    sourceSpan: createSpanColumn(),
+    title: text().notNull(),
+    dueAt: createInstantColumn(),
+    reminderAt: createInstantColumn(),
+    status: taskStatus().notNull().default('open'),
+    completedAt: createInstantColumn(),
+    /** The last manual change of `title` or `dueAt`, which no note states. */
+    editedAt: createInstantColumn(),
+    createdAt: createInstantColumn().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    createOwnedForeignKey(
+      'tasks_client_fk',
+      [table.userId, table.clientId],
+      clients,
+    ),
+    createOwnedForeignKey(
+      'tasks_source_note_fk',
+      [table.userId, table.sourceNoteId],
+      notes,
+    ),
+    index('tasks_due_at_index').on(
+      table.userId,
+      table.status,
+      table.dueAt,
+      table.id,
+    ),
+    index('tasks_client_index').on(table.userId, table.clientId),
+    index('tasks_source_note_index').on(table.userId, table.sourceNoteId),
+  ],
+);

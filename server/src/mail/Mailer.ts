@@ -1,0 +1,3 @@
+export type Mailer = {
+  sendSignInCode: (email: string, code: string) => Promise<void>;
+};
