@@ -1,1 +1,5 @@
-export type LanguageModel = { modelVersion: string };
+import type { NoteExtractor } from './NoteExtractor';
+import type { QuestionAnswerer } from './questions/QuestionAnswerer';
+
+export type LanguageModel = { modelVersion: string } & NoteExtractor &
+  QuestionAnswerer;
