@@ -32,6 +32,7 @@ export const factSchema = factValueSchema.extend({
   key: factKeySchema,
   label: z.string(),
   currentVersionId: z.string(),
+  /** `statedAt` of the current version. */
   updatedAt: instantSchema,
 });
 export type Fact = z.infer<typeof factSchema>;

@@ -1,4 +1,5 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createUserIdColumn } from './accounts';
 import {
   createIdColumn,
@@ -11,8 +12,12 @@ export const clients = pgTable(
   {
     userId: createUserIdColumn(),
     id: createIdColumn(),
+    /** Empty once `deletedAt` is set. */
     name: text().notNull(),
-    /** Set with `deletedAt` by a merge, so that a queued note finds the target. */
+    /**
+     * Set with `deletedAt` by a merge, so that a queued note finds the target.
+     * After a chain of merges it refers to the last target.
+     */
     mergedIntoId: uuid(),
     createdAt: createInstantColumn().notNull(),
     updatedAt: createInstantColumn().notNull(),
@@ -25,6 +30,12 @@ export const clients = pgTable(
       [table.userId, table.mergedIntoId],
       table,
     ),
+    index('clients_name_index')
+      .on(table.userId, sql`lower(${table.name})`, table.id)
+      .where(isNull(table.deletedAt)),
+    index('clients_merged_into_index')
+      .on(table.userId, table.mergedIntoId)
+      .where(isNotNull(table.mergedIntoId)),
   ],
 );
 

@@ -33,7 +33,10 @@ export const facts = pgTable(
     label: text().notNull(),
     /** The result of `getFactIdentity` for `key` and `label`. */
     identity: text().notNull(),
-    /** Null when every version is reverted. */
+    /**
+     * The version with the highest `sequenceNumber` that is neither reverted
+     * nor deleted. Null when there is none.
+     */
     currentVersionId: uuid(),
     deletedAt: createInstantColumn(),
   },
@@ -67,7 +70,7 @@ export const factVersions = pgTable(
     userId: createUserIdColumn(),
     id: createIdColumn(),
     factId: uuid().notNull(),
-    /** Insertion order, which `createdAt` cannot give within a millisecond. */
+    /** History order, which `createdAt` cannot give within a millisecond. */
     sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     value: text().notNull(),
     amountCents: bigint({ mode: 'number' }),
@@ -78,6 +81,8 @@ export const factVersions = pgTable(
     changedBy: changeAuthor().notNull(),
     statedAt: createInstantColumn().notNull(),
     revertedAt: createInstantColumn(),
+    /** When the fact was deleted. It stays set if the fact is stated again. */
+    deletedAt: createInstantColumn(),
     createdAt: createInstantColumn().notNull(),
   },
   (table): PgTableExtraConfigValue[] => [

@@ -1,4 +1,5 @@
 import { TASK_STATUSES } from '@curbnote/common';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   index,
   pgEnum,
@@ -18,6 +19,11 @@ import {
 import { notes } from './notes';
 
 export const taskStatus = pgEnum('task_status', TASK_STATUSES);
+
+/** Sorts a null `dueAt` last, in a form that a row comparison can use. */
+export function buildDueSortKey(dueAt: SQLWrapper | Date | null): SQL {
+  return sql`coalesce(${dueAt}, 'infinity'::timestamptz)`;
+}
 
 export const tasks = pgTable(
   'tasks',
@@ -51,7 +57,7 @@ export const tasks = pgTable(
     index('tasks_due_at_index').on(
       table.userId,
       table.status,
-      table.dueAt,
+      buildDueSortKey(table.dueAt),
       table.id,
     ),
     index('tasks_client_index').on(table.userId, table.clientId),

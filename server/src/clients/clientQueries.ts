@@ -1,0 +1,161 @@
+import {
+  type Client,
+  type ClientNames,
+  clientNameSchema,
+  idSchema,
+  type Page,
+  type PageQuery,
+} from '@curbnote/common';
+import {
+  and,
+  eq,
+  inArray,
+  isNull,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database, QueryExecutor } from '../database/connection';
+import { clients } from '../database/schema';
+import { createNotFoundError } from '../http/ApiError';
+import { buildPage, decodeCursor } from '../http/pagination';
+import { CLIENT_SELECTION } from './clientSelection';
+
+const NAME_ORDER = [sql`lower(${clients.name})`, clients.id];
+
+const sortKeySchema = z.tuple([clientNameSchema, idSchema]);
+
+function isLiveClientOf(userId: string | Placeholder): SQL | undefined {
+  return and(eq(clients.userId, userId), isNull(clients.deletedAt));
+}
+
+function isAfterCursor(cursor: string): SQL {
+  const [name, id] = decodeCursor(cursor, sortKeySchema);
+  return sql`(lower(${clients.name}), ${clients.id}) > (lower(${name}), ${id})`;
+}
+
+/** Returns one page of live clients, by name. */
+export async function listClients(
+  executor: QueryExecutor,
+  userId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Client>> {
+  const rows = await executor
+    .select(CLIENT_SELECTION)
+    .from(clients)
+    .where(
+      and(isLiveClientOf(userId), cursor ? isAfterCursor(cursor) : undefined),
+    )
+    .orderBy(...NAME_ORDER)
+    .limit(limit + 1);
+  return buildPage(rows, limit, client => [client.name, client.id]);
+}
+
+/** Returns every live client, by name. */
+export async function listClientNames(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<ClientNames[]> {
+  const { id, name, aliases } = CLIENT_SELECTION;
+  return executor
+    .select({ id, name, aliases })
+    .from(clients)
+    .where(isLiveClientOf(userId))
+    .orderBy(...NAME_ORDER);
+}
+
+/** Returns the live clients among `clientIds`, by name. */
+export async function listClientsByIds(
+  executor: QueryExecutor,
+  userId: string,
+  clientIds: string[],
+): Promise<Client[]> {
+  if (clientIds.length === 0) {
+    return [];
+  }
+  return executor
+    .select(CLIENT_SELECTION)
+    .from(clients)
+    .where(and(isLiveClientOf(userId), inArray(clients.id, clientIds)))
+    .orderBy(...NAME_ORDER);
+}
+
+/** Throws `not_found` unless `clientId` is a live client of the user. */
+export async function getClient(
+  executor: QueryExecutor,
+  userId: string,
+  clientId: string,
+): Promise<Client> {
+  const [client] = await listClientsByIds(executor, userId, [clientId]);
+  if (!client) {
+    throw createNotFoundError('client');
+  }
+  return client;
+}
+
+/** Returns `getClient` as a prepared statement, which is planned only once. */
+export function prepareGetClient(
+  database: Database,
+): (userId: string, clientId: string) => Promise<Client> {
+  const query = database
+    .select(CLIENT_SELECTION)
+    .from(clients)
+    .where(
+      and(
+        isLiveClientOf(sql.placeholder('userId')),
+        eq(clients.id, sql.placeholder('clientId')),
+      ),
+    )
+    .prepare('get_client');
+  return async (userId, clientId) => {
+    const [client] = await query.execute({ userId, clientId });
+    if (!client) {
+      throw createNotFoundError('client');
+    }
+    return client;
+  };
+}
+
+export async function insertClient(
+  executor: QueryExecutor,
+  userId: string,
+  name: string,
+  now: Date,
+): Promise<Client> {
+  const [client] = await executor
+    .insert(clients)
+    .values({ userId, name, createdAt: now, updatedAt: now })
+    .returning(CLIENT_SELECTION);
+  return client;
+}
+
+export async function renameClient(
+  executor: QueryExecutor,
+  userId: string,
+  clientId: string,
+  name: string,
+  now: Date,
+): Promise<Client> {
+  await executor
+    .update(clients)
+    .set({ name, updatedAt: now })
+    .where(and(isLiveClientOf(userId), eq(clients.id, clientId)));
+  return getClient(executor, userId, clientId);
+}
+
+/** Sets `updatedAt` of the live clients among `clientIds`. */
+export async function touchClients(
+  executor: QueryExecutor,
+  userId: string,
+  clientIds: string[],
+  now: Date,
+): Promise<void> {
+  if (clientIds.length === 0) {
+    return;
+  }
+  await executor
+    .update(clients)
+    .set({ updatedAt: now })
+    .where(and(isLiveClientOf(userId), inArray(clients.id, clientIds)));
+}
