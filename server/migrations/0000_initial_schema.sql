@@ -69,6 +69,7 @@ CREATE TABLE "fact_versions" (
 	"changed_by" "change_author" NOT NULL,
 	"stated_at" timestamp (3) with time zone NOT NULL,
 	"reverted_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "fact_versions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -215,6 +216,8 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_client_fk" FOREIGN KEY ("user_id","client_id") REFERENCES "public"."clients"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_source_note_fk" FOREIGN KEY ("user_id","source_note_id") REFERENCES "public"."notes"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "clients_name_index" ON "clients" USING btree ("user_id",lower("name"),"id") WHERE "clients"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "clients_merged_into_index" ON "clients" USING btree ("user_id","merged_into_id") WHERE "clients"."merged_into_id" is not null;--> statement-breakpoint
 CREATE INDEX "fact_versions_fact_index" ON "fact_versions" USING btree ("user_id","fact_id");--> statement-breakpoint
 CREATE INDEX "fact_versions_source_note_index" ON "fact_versions" USING btree ("user_id","source_note_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "facts_identity_index" ON "facts" USING btree ("user_id","client_id","identity");--> statement-breakpoint
@@ -230,6 +233,6 @@ CREATE INDEX "proposals_note_index" ON "proposals" USING btree ("user_id","note_
 CREATE INDEX "question_clients_client_index" ON "question_clients" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "questions_recording_index" ON "questions" USING btree ("user_id","recording_id");--> statement-breakpoint
 CREATE INDEX "task_changes_task_index" ON "task_changes" USING btree ("user_id","task_id");--> statement-breakpoint
-CREATE INDEX "tasks_due_at_index" ON "tasks" USING btree ("user_id","status","due_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_due_at_index" ON "tasks" USING btree ("user_id","status",coalesce("due_at", 'infinity'::timestamptz),"id");--> statement-breakpoint
 CREATE INDEX "tasks_client_index" ON "tasks" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "tasks_source_note_index" ON "tasks" USING btree ("user_id","source_note_id");
