@@ -4,6 +4,8 @@ import type { QueryExecutor } from '../database/connection';
 import { pendingErasures } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 
+export type ErasureLogger = Pick<FastifyBaseLogger, 'error'>;
+
 /**
  * Records `storagePaths` for `erasePendingFiles`. A user id is the path of the
  * directory that holds all of that user's recordings.
@@ -29,7 +31,7 @@ export async function erasePendingFiles(
     database,
     recordingStore,
   }: Pick<ServerDependencies, 'database' | 'recordingStore'>,
-  logger: Pick<FastifyBaseLogger, 'error'>,
+  logger: ErasureLogger,
   storagePaths?: string[],
 ): Promise<void> {
   const rows = await database

@@ -1,4 +1,5 @@
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createUserIdColumn } from './accounts';
 import { createIdColumn, createInstantColumn } from './columns';
 
@@ -13,7 +14,12 @@ export const recordings = pgTable(
     transcript: text(),
     createdAt: createInstantColumn().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.id] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('recordings_untranscribed_index')
+      .on(table.createdAt)
+      .where(sql`${table.transcript} IS NULL`),
+  ],
 );
 
 /** Files and directories of the recording store whose rows are deleted. */

@@ -1,0 +1,94 @@
+import path from 'node:path';
+import { type Recording, replaceUnstorableCharacters } from '@curbnote/common';
+import { runUserTransaction } from '../database/runUserTransaction';
+import type { ServerDependencies } from '../dependencies';
+import { ApiError } from '../http/ApiError';
+import { containsSpeech } from './containsSpeech';
+import { deleteUnreferencedRecordings } from './deleteUnreferencedRecordings';
+import type { AudioDetails } from './inspectAudio';
+import { type ErasureLogger, erasePendingFiles } from './pendingErasures';
+import {
+  getRecording,
+  insertRecording,
+  type RecordingRow,
+  saveTranscript,
+} from './recordingQueries';
+
+type StagedRecording = AudioDetails & {
+  userId: string;
+  id: string;
+  uploadId: string;
+};
+
+/**
+ * Moves the file under the user's lock, so that it cannot appear after the
+ * account's directory is erased. A repeated id keeps its first file.
+ */
+function storeRecording(
+  { database, recordingStore, clock }: ServerDependencies,
+  { uploadId, extension, ...columns }: StagedRecording,
+): Promise<RecordingRow> {
+  const { userId, id } = columns;
+  return runUserTransaction(database, userId, async transaction => {
+    const insertedRow = await insertRecording(transaction, {
+      ...columns,
+      storagePath: `${userId}/${uploadId}.${extension}`,
+      createdAt: clock.getNow(),
+    });
+    if (!insertedRow) {
+      return getRecording(transaction, userId, id);
+    }
+    await recordingStore.commitUpload(uploadId, insertedRow.storagePath);
+    return insertedRow;
+  });
+}
+
+async function requestTranscript(
+  { recordingStore, transcriber }: ServerDependencies,
+  { storagePath, mediaType }: RecordingRow,
+): Promise<string> {
+  const audio = new File(
+    [await recordingStore.openFile(storagePath)],
+    `recording${path.extname(storagePath)}`,
+    { type: mediaType },
+  );
+  const transcript = await transcriber.transcribeAudio(audio);
+  return replaceUnstorableCharacters(transcript).trim();
+}
+
+async function transcribeRecording(
+  dependencies: ServerDependencies,
+  row: RecordingRow,
+  logger: ErasureLogger,
+): Promise<string> {
+  const { database } = dependencies;
+  const transcript = await requestTranscript(dependencies, row);
+  if (containsSpeech(transcript)) {
+    return runUserTransaction(database, row.userId, transaction =>
+      saveTranscript(transaction, row, transcript),
+    );
+  }
+  const storagePaths = await runUserTransaction(
+    database,
+    row.userId,
+    transaction =>
+      deleteUnreferencedRecordings(transaction, row.userId, [row.id]),
+  );
+  await erasePendingFiles(dependencies, logger, storagePaths);
+  throw new ApiError('no_speech', 'No speech heard. Try again, or type it.');
+}
+
+/**
+ * Stores and transcribes a staged upload. A repeated id returns the stored
+ * result. Where the transcriber fails, the audio stays for the next attempt.
+ */
+export async function createRecording(
+  dependencies: ServerDependencies,
+  stagedRecording: StagedRecording,
+  logger: ErasureLogger,
+): Promise<Recording> {
+  const row = await storeRecording(dependencies, stagedRecording);
+  const transcript =
+    row.transcript ?? (await transcribeRecording(dependencies, row, logger));
+  return { id: row.id, durationSec: row.durationSec, transcript };
+}
