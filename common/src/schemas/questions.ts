@@ -35,5 +35,7 @@ export const answerSchema = z.object({
   answer: z.string(),
   citedNoteIds: z.array(z.string()),
   claims: z.array(claimSchema),
+  /** Follows the claims when they are not the whole list; `answer` ends with it. */
+  omissionNotice: z.string().optional(),
 });
 export type Answer = z.infer<typeof answerSchema>;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TextSpan } from '@curbnote/common';
 import {
   type AnyPgColumn,
+  customType,
   foreignKey,
   type ForeignKeyBuilder,
   jsonb,
@@ -16,6 +17,11 @@ export const createInstantColumn = () =>
   timestamp({ withTimezone: true, precision: 3 });
 
 export const createSpanColumn = () => jsonb().$type<TextSpan>();
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** Written with `buildSearchVector`. */
+export const createSearchVectorColumn = () => tsvector().notNull().default('');
 
 /** A composite key: the referenced row must belong to the same user. */
 export function createOwnedForeignKey(
