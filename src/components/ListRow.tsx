@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, type Palette, SIZE, useStyles } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** One status mark, before the chevron. */
+  accessory?: ReactNode;
+  onPress: () => void;
+};
+
+/** A row of a list that lies flat on the canvas or on a sheet. */
+export function ListRow({
+  title,
+  subtitle,
+  accessory,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <View style={styles.textColumn}>
+        <AppText numberOfLines={1}>{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {accessory}
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: {
+      minHeight: SIZE.row,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 8,
+      paddingHorizontal: GUTTER.row,
+      paddingVertical: 10,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: palette.separator,
+    },
+    textColumn: { flex: 1, gap: 2 },
+  });

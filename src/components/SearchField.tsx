@@ -1,0 +1,91 @@
+import type { ComponentType, ReactElement } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {
+  type Palette,
+  RADIUS,
+  SIZE,
+  TYPOGRAPHY,
+  usePalette,
+  useStyles,
+} from '../theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A sheet passes BottomSheetTextInput, which keeps it above the keyboard. */
+  Input?: ComponentType<TextInputProps>;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  Input = TextInput,
+  style,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.capsule, style]}>
+      <Icon name="search-outline" size={18} color="textMuted" />
+      <Input
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.textMuted}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <Touchable
+          aria-label="Clear search"
+          onPress={() => onChangeText('')}
+          style={styles.clearButton}
+        >
+          <Icon name="close-circle" size={18} color="textMuted" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    capsule: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 8,
+      paddingLeft: 16,
+      borderRadius: RADIUS.capsule,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.border,
+      backgroundColor: palette.inputFill,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: SIZE.touchTarget,
+      fontSize: TYPOGRAPHY.body.fontSize,
+      color: palette.text,
+    },
+    clearButton: {
+      width: SIZE.touchTarget,
+      height: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  });

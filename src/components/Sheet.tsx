@@ -1,0 +1,151 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, type Palette, RADIUS, useStyles } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+const LIST_SNAP_POINTS = ['50%', '90%'];
+
+type Props = {
+  title: string;
+  isVisible: boolean;
+  /** Called when the agent dismisses the sheet. */
+  onClose: () => void;
+  /** `list` has fixed snap points and expects a BottomSheetFlatList. */
+  sizing?: 'content' | 'list';
+  children: ReactNode;
+};
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+export function Sheet({
+  title,
+  isVisible,
+  onClose,
+  sizing = 'content',
+  children,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // dismiss() on a closed modal makes the next present() show nothing.
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isVisible;
+  }, [isVisible]);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
+
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  const content = (
+    <View
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={sizing === 'list' && styles.listContent}
+    >
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <Button label="Cancel" variant="text" onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default groups the whole sheet into one element for VoiceOver.
+      accessible={false}
+      enableDynamicSizing={sizing === 'content'}
+      snapPoints={sizing === 'list' ? LIST_SNAP_POINTS : undefined}
+      topInset={insets.top}
+      keyboardBehavior="extend"
+      onDismiss={handleDismiss}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      {sizing === 'list' ? (
+        content
+      ) : (
+        <BottomSheetScrollView
+          contentContainerStyle={{
+            paddingBottom: insets.bottom + GUTTER.screen,
+          }}
+        >
+          {content}
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    backdrop: { backgroundColor: palette.scrim },
+    background: {
+      borderRadius: 0,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      backgroundColor: palette.card,
+    },
+    handle: { width: 36, backgroundColor: palette.border },
+    listContent: { flex: 1 },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: GUTTER.row,
+      paddingBottom: 4,
+    },
+    title: { flex: 1 },
+  });
