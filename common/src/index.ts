@@ -1,6 +1,16 @@
+export * from './amounts/findAmounts';
+export * from './amounts/formatAmount';
+export * from './amounts/numberWords';
+export * from './amounts/parseAmount';
+export * from './amounts/parseFactValue';
+export type {
+  AmountOptions,
+  ParsedAmount,
+} from './amounts/resolveAmountPhrase';
 export * from './applyTaskUpdate';
 export * from './factIdentity';
 export * from './limits';
+export * from './names/normalizeName';
 export * from './reviewFlag';
 export * from './schemas/account';
 export * from './schemas/clients';

@@ -1,3 +1,14 @@
+/** Letters whose stroke or ligature Unicode normalization does not remove. */
+const ASCII_BY_LETTER: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+
 /**
  * Returns the form of `text` that comparisons use: lower case, without
  * accents, with straight quotes and single spaces.
@@ -11,7 +22,8 @@ export function normalizeText(text: string): string {
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
     .trim()
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[æđıłøœß]/g, letter => ASCII_BY_LETTER[letter]);
 }
 
 /**

@@ -1,0 +1,112 @@
+import type { TextSpan } from '../schemas/primitives';
+import {
+  createSinglePhrase,
+  hasComparableAmounts,
+  readAmountPhrase,
+  type AmountPhrase,
+} from './readAmountPhrase';
+import { readStatedAmount, type StatedAmount } from './readStatedAmount';
+import { resolveAmountPhrase, type ParsedAmount } from './resolveAmountPhrase';
+import { getTokenText, splitTokens, type Token } from './tokens';
+
+export type FoundAmount = ParsedAmount & {
+  span: TextSpan;
+  /** False for "27,000", which only its digit grouping marks as an amount. */
+  hasUnit: boolean;
+};
+
+type FindOptions = { currency: string; isHomePrice?: boolean };
+
+/** "4K" is a door after "apt", and "30m" is a duration after "in". */
+const SHORT_CODE =
+  /^(?:apt|apartment|unit|suite|ste|#) \d{1,2} [km]$|^in \d{1,2} m$/;
+const WORD_AFTER_MEASURE =
+  /^(?:sq|sqft|sf|square|ft|feet|foot|acres?|miles?|away|walk|drive|commute|run|race|tv|steps|people|percent|%)$/;
+/** Without a currency, "3b" counts bedrooms or baths. */
+const ROOM_COUNT = / b$/;
+const DIGIT_GROUP = /,\d{3}/;
+/** Excludes counts such as "two a month". */
+const MIN_VALUE_WITHOUT_CURRENCY = 25;
+
+function hasUnit({ hasScale, currency, isMonthly }: StatedAmount): boolean {
+  return hasScale || currency !== null || isMonthly;
+}
+
+function isMoney(tokens: Token[], { first, last }: AmountPhrase): boolean {
+  if (last.currency !== null) {
+    return true;
+  }
+  const previousWord = getTokenText(tokens, first.index - 1);
+  const isOtherQuantity =
+    SHORT_CODE.test(`${previousWord} ${last.numberText}`) ||
+    WORD_AFTER_MEASURE.test(getTokenText(tokens, last.nextIndex)) ||
+    ROOM_COUNT.test(last.numberText);
+  return (
+    !isOtherQuantity &&
+    last.value >= MIN_VALUE_WITHOUT_CURRENCY &&
+    (hasUnit(last) || DIGIT_GROUP.test(last.numberText))
+  );
+}
+
+function scanPhrases(tokens: Token[], currency: string): AmountPhrase[] {
+  const phrases: AmountPhrase[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const amount = readStatedAmount(tokens, index, currency);
+    if (!amount) {
+      index += 1;
+      continue;
+    }
+    const joined = readAmountPhrase(tokens, amount, currency);
+    // "Call at 3 - 700k budget" holds no range.
+    const phrase = hasComparableAmounts(joined)
+      ? joined
+      : createSinglePhrase(amount);
+    if (isMoney(tokens, phrase)) {
+      phrases.push(phrase);
+    }
+    index = phrase.last.nextIndex;
+  }
+  return phrases;
+}
+
+function createFoundAmount(
+  tokens: Token[],
+  phrase: AmountPhrase,
+  { currency, isHomePrice = false }: FindOptions,
+): FoundAmount {
+  return {
+    ...resolveAmountPhrase(phrase, { currency, isHomePrice }),
+    span: {
+      start: tokens[phrase.first.index].start,
+      end: tokens[phrase.last.nextIndex - 1].end,
+    },
+    hasUnit: hasUnit(phrase.last),
+  };
+}
+
+/**
+ * Finds the amounts in free text that have a unit, a currency or digit
+ * grouping. A range or a self-correction is one result.
+ */
+export function findAmountPhrases(
+  text: string,
+  options: FindOptions,
+): FoundAmount[] {
+  const tokens = splitTokens(text);
+  return scanPhrases(tokens, options.currency).map(phrase =>
+    createFoundAmount(tokens, phrase, options),
+  );
+}
+
+/** Like `findAmountPhrases`, with one result for each end of a range. */
+export function findAmounts(text: string, options: FindOptions): FoundAmount[] {
+  const tokens = splitTokens(text);
+  return scanPhrases(tokens, options.currency)
+    .flatMap(({ first, last, connector }) =>
+      connector ? [first, last] : [first],
+    )
+    .map(amount =>
+      createFoundAmount(tokens, createSinglePhrase(amount), options),
+    );
+}
