@@ -8,6 +8,7 @@ import {
 } from '@curbnote/common';
 import {
   and,
+  type Column,
   eq,
   inArray,
   isNull,
@@ -17,7 +18,7 @@ import {
 } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database, QueryExecutor } from '../database/connection';
-import { clients } from '../database/schema';
+import { clientAliases, clients } from '../database/schema';
 import { createNotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor } from '../http/pagination';
 import { CLIENT_SELECTION } from './clientSelection';
@@ -25,6 +26,15 @@ import { CLIENT_SELECTION } from './clientSelection';
 const NAME_ORDER = [sql`lower(${clients.name})`, clients.id];
 
 const sortKeySchema = z.tuple([clientNameSchema, idSchema]);
+
+/** The condition for the rows of `table` that refer to one client. */
+export function belongsToClient(
+  table: { userId: Column; clientId: Column },
+  userId: string,
+  clientId: string,
+): SQL | undefined {
+  return and(eq(table.userId, userId), eq(table.clientId, clientId));
+}
 
 function isLiveClientOf(userId: string | Placeholder): SQL | undefined {
   return and(eq(clients.userId, userId), isNull(clients.deletedAt));
@@ -158,4 +168,20 @@ export async function touchClients(
     .update(clients)
     .set({ updatedAt: now })
     .where(and(isLiveClientOf(userId), inArray(clients.id, clientIds)));
+}
+
+/** Erases the client's names. The row stays, because a queued note may hold its id. */
+export async function markClientDeleted(
+  executor: QueryExecutor,
+  userId: string,
+  clientId: string,
+  now: Date,
+): Promise<void> {
+  await executor
+    .delete(clientAliases)
+    .where(belongsToClient(clientAliases, userId, clientId));
+  await executor
+    .update(clients)
+    .set({ name: '', deletedAt: now })
+    .where(and(isLiveClientOf(userId), eq(clients.id, clientId)));
 }

@@ -9,6 +9,7 @@ import {
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/connection';
 import { facts, factVersions } from '../database/schema';
+import { buildSearchVector } from '../database/searchVector';
 
 type NewFactVersion = FactValue & {
   clientId: string;
@@ -56,6 +57,7 @@ export async function addFactVersion(
       amountCents: version.amountCents,
       currency: version.currency,
       amountPeriod: version.amountPeriod,
+      searchVector: buildSearchVector(`${label} ${version.value}`),
       changedBy: version.changedBy,
       sourceNoteId: version.sourceNoteId,
       sourceSpan: version.sourceSpan,
@@ -126,4 +128,24 @@ export async function revertFactVersions(
     userId,
     revertedVersions.map(version => version.factId),
   );
+}
+
+/** After this call, no existing version of the fact can become current again. */
+export async function markFactDeleted(
+  executor: QueryExecutor,
+  userId: string,
+  factId: string,
+  now: Date,
+): Promise<void> {
+  await executor
+    .update(factVersions)
+    .set({ deletedAt: now })
+    .where(
+      and(
+        eq(factVersions.userId, userId),
+        eq(factVersions.factId, factId),
+        isNull(factVersions.deletedAt),
+      ),
+    );
+  await refreshFacts(executor, userId, [factId]);
 }

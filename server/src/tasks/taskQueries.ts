@@ -12,6 +12,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../database/connection';
 import { buildDueSortKey, tasks } from '../database/schema';
+import { buildSearchVector } from '../database/searchVector';
 import { createNotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor } from '../http/pagination';
 
@@ -108,6 +109,7 @@ export async function insertTasks(
         sourceNoteId: input.sourceNoteId,
         sourceSpan: input.sourceSpan,
         title: input.title,
+        searchVector: buildSearchVector(input.title),
         dueAt: parseInstant(input.dueAt),
         reminderAt: parseInstant(input.dueAt),
         createdAt: now,
@@ -138,6 +140,7 @@ export async function updateTask(
     .update(tasks)
     .set({
       title: next.title,
+      searchVector: buildSearchVector(next.title),
       dueAt,
       reminderAt: parseInstant(next.reminderAt),
       status: next.status,

@@ -16,6 +16,7 @@ import {
   createIdColumn,
   createInstantColumn,
   createOwnedForeignKey,
+  createSearchVectorColumn,
   createSpanColumn,
 } from './columns';
 import { notes } from './notes';
@@ -71,11 +72,13 @@ export const factVersions = pgTable(
     id: createIdColumn(),
     factId: uuid().notNull(),
     /** History order, which `createdAt` cannot give within a millisecond. */
-    sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    sequenceNumber: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
     value: text().notNull(),
     amountCents: bigint({ mode: 'number' }),
     currency: text(),
     amountPeriod: text({ enum: ['month'] }),
+    /** Built from the fact's label and `value`. */
+    searchVector: createSearchVectorColumn(),
     sourceNoteId: uuid(),
     sourceSpan: createSpanColumn(),
     changedBy: changeAuthor().notNull(),
@@ -98,6 +101,11 @@ export const factVersions = pgTable(
       notes,
     ),
     index('fact_versions_fact_index').on(table.userId, table.factId),
+    index('fact_versions_search_index').using(
+      'gin',
+      table.userId,
+      table.searchVector,
+    ),
     index('fact_versions_source_note_index').on(
       table.userId,
       table.sourceNoteId,

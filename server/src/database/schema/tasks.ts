@@ -14,6 +14,7 @@ import {
   createIdColumn,
   createInstantColumn,
   createOwnedForeignKey,
+  createSearchVectorColumn,
   createSpanColumn,
 } from './columns';
 import { notes } from './notes';
@@ -34,6 +35,8 @@ export const tasks = pgTable(
     sourceNoteId: uuid(),
     sourceSpan: createSpanColumn(),
     title: text().notNull(),
+    /** Built from `title`. */
+    searchVector: createSearchVectorColumn(),
     dueAt: createInstantColumn(),
     reminderAt: createInstantColumn(),
     status: taskStatus().notNull().default('open'),
@@ -61,6 +64,7 @@ export const tasks = pgTable(
       table.id,
     ),
     index('tasks_client_index').on(table.userId, table.clientId),
+    index('tasks_search_index').using('gin', table.userId, table.searchVector),
     index('tasks_source_note_index').on(table.userId, table.sourceNoteId),
   ],
 );
