@@ -11,6 +11,7 @@ export * from './applyTaskUpdate';
 export * from './factIdentity';
 export * from './limits';
 export * from './names/normalizeName';
+export * from './privacyStatements';
 export * from './reviewFlag';
 export * from './schemas/account';
 export * from './schemas/clients';

@@ -13,6 +13,7 @@ export const emailSchema = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
+  .overwrite(email => email.replace(/[‘’]/g, "'"))
   .max(EMAIL_MAX_LENGTH, { error: EMAIL_MESSAGE, abort: true })
   .check(z.email(EMAIL_MESSAGE));
 

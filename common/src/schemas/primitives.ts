@@ -17,9 +17,17 @@ export const instantInputSchema = z.iso
     return year >= 1970 && year <= 2200;
   }, 'Choose a date between 1970 and 2200.');
 
+/** Intl is slow to ask. Lower-case keys bound this by the number of zones. */
+const knownTimeZones = new Set<string>();
+
 function isTimeZone(timeZone: string): boolean {
+  const cacheKey = timeZone.toLowerCase();
+  if (knownTimeZones.has(cacheKey)) {
+    return true;
+  }
   try {
     new Date(0).toLocaleDateString('en-US', { timeZone });
+    knownTimeZones.add(cacheKey);
     return true;
   } catch {
     return false;
@@ -61,6 +69,21 @@ export function createTextSchema(
       maxLength,
       `A ${fieldName} can be up to ${maxLength.toLocaleString('en-US')} characters.`,
     );
+}
+
+/**
+ * An array of at most `maxCount` items. zod validates every item before the
+ * length, so an oversized array is first cut to one item past the limit.
+ */
+export function createBoundedArraySchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+  maxCount: number,
+): z.ZodType<z.output<ItemSchema>[], z.input<ItemSchema>[]> {
+  return z.preprocess(
+    (items: z.input<ItemSchema>[]) =>
+      Array.isArray(items) ? items.slice(0, maxCount + 1) : items,
+    z.array(itemSchema).max(maxCount),
+  );
 }
 
 export const pageQuerySchema = z.object({
