@@ -3,6 +3,7 @@ const APP_PACKAGES_TO_TRANSFORM = [
   '@react-native',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@reduxjs',
   'react-redux',
   'immer',
