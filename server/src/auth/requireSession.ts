@@ -1,9 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance, onRequestAsyncHookHandler } from 'fastify';
-import { sessions, users } from '../database/schema';
+import type { users } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError, createSessionExpiredError } from '../http/ApiError';
-import { hashToken } from './sessions';
+import { createSessionAuthenticator, type SessionRow } from './sessions';
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -11,6 +10,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** The owner of the bearer token. */
     user: UserRow;
+    session: SessionRow;
   }
   interface FastifyInstance {
     /** The `onRequest` hook of every route that reaches the AI provider. */
@@ -21,27 +21,25 @@ declare module 'fastify' {
 /** Makes every route of `scope` require a bearer token. */
 export function requireSession(
   scope: FastifyInstance,
-  { database }: ServerDependencies,
+  { database, clock }: ServerDependencies,
 ): void {
-  const sessionQuery = database
-    .select({ user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+  const authenticateToken = createSessionAuthenticator(database);
 
   scope.decorateRequest('user');
+  scope.decorateRequest('session');
   scope.addHook('onRequest', async request => {
-    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const [row] = await sessionQuery.execute({ tokenHash: hashToken(token) });
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    const row = token && (await authenticateToken(token, clock.getNow()));
     if (!row) {
       throw createSessionExpiredError();
     }
     request.user = row.user;
+    request.session = row.session;
   });
   scope.decorate('requireProviderAccess', async request => {
     if (request.user.aiNoticeAckAt === null) {
       throw new ApiError('notice_required', 'Agree to the AI notice first.');
     }
+    await scope.rateLimiters.providerByUser.consumePoint(request.user.id);
   });
 }

@@ -7,6 +7,12 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** A new connection costs a handshake and has no prepared statements. */
+const IDLE_CONNECTION_TIMEOUT_MS = 2 * 60 * 1000;
+/** Releases the row locks of an instance that vanished mid-transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+export const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -23,10 +29,12 @@ export function openDatabase(databaseUrl: string): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: COLUMN_CASING });
 }
 
 export async function closeDatabase(database: Database): Promise<void> {

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { createSessionExpiredError } from '../http/ApiError';
 import type { Database, Transaction } from './connection';
+import { runTransaction } from './runTransaction';
 import { users } from './schema';
 
 /**
@@ -13,7 +14,7 @@ export function runUserTransaction<Result>(
   userId: string,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     const [user] = await transaction
       .select({ id: users.id })
       .from(users)

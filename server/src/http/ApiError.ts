@@ -25,3 +25,14 @@ export function createNotFoundError(resourceName: string): ApiError {
 export function createSessionExpiredError(): ApiError {
   return new ApiError('session_expired', 'You were signed out. Sign in again.');
 }
+
+export function createUnavailableError(): ApiError {
+  return new ApiError(
+    'unavailable',
+    'Curbnote is unavailable right now. Try again in a moment.',
+  );
+}
+
+export function createUnreadableRequestError(): ApiError {
+  return new ApiError('invalid_input', 'The request could not be read.');
+}

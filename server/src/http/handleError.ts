@@ -1,21 +1,23 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from './ApiError';
+import { isConnectionError } from '../database/isConnectionError';
+import {
+  ApiError,
+  createUnavailableError,
+  createUnreadableRequestError,
+} from './ApiError';
 
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (error.validation) {
-    return new ApiError(
-      'invalid_input',
-      error.validation[0].message ?? error.message,
-    );
-  }
   if (error.statusCode === 413) {
     return new ApiError('too_large', 'That is too large to send.');
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
-    return new ApiError('invalid_input', 'The request could not be read.');
+    return createUnreadableRequestError();
+  }
+  if (isConnectionError(error)) {
+    return createUnavailableError();
   }
   return new ApiError(
     'internal_error',
@@ -35,5 +37,7 @@ export function handleError(
   if (retryAfterSec !== undefined) {
     reply.header('Retry-After', retryAfterSec);
   }
+  // No hook has run for a URL that the router rejects.
+  reply.header('Cache-Control', 'no-store');
   return reply.status(statusCode).send({ code, message });
 }
