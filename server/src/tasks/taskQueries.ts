@@ -25,7 +25,7 @@ type TaskInput = Pick<
 
 const sortKeySchema = z.tuple([instantInputSchema.nullable(), idSchema]);
 
-function parseInstant(instant: string | null): Date | null {
+export function parseInstant(instant: string | null): Date | null {
   return instant === null ? null : new Date(instant);
 }
 
