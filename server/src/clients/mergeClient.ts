@@ -1,5 +1,5 @@
 import { type Client, normalizeText } from '@curbnote/common';
-import { and, count, eq, gt, inArray, or } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
 import {
   clientAliases,
