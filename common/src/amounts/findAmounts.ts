@@ -24,6 +24,8 @@ const WORD_AFTER_MEASURE =
   /^(?:sq|sqft|sf|square|ft|feet|foot|acres?|miles?|away|walk|drive|commute|run|race|tv|steps|people|percent|%)$/;
 /** Without a currency, "3b" counts bedrooms or baths. */
 const ROOM_COUNT = / b$/;
+const STREET_ADDRESS =
+  / (?:grand|mill) (?:st|ave|rd|road|dr|drive|ln|lane)$| (?:street|avenue|blvd)$/;
 const DIGIT_GROUP = /,\d{3}/;
 /** Excludes counts such as "two a month". */
 const MIN_VALUE_WITHOUT_CURRENCY = 25;
@@ -37,9 +39,11 @@ function isMoney(tokens: Token[], { first, last }: AmountPhrase): boolean {
     return true;
   }
   const previousWord = getTokenText(tokens, first.index - 1);
+  const nextWord = getTokenText(tokens, last.nextIndex);
   const isOtherQuantity =
     SHORT_CODE.test(`${previousWord} ${last.numberText}`) ||
-    WORD_AFTER_MEASURE.test(getTokenText(tokens, last.nextIndex)) ||
+    WORD_AFTER_MEASURE.test(nextWord) ||
+    STREET_ADDRESS.test(`${last.numberText} ${nextWord}`) ||
     ROOM_COUNT.test(last.numberText);
   return (
     !isOtherQuantity &&

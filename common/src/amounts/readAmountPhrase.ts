@@ -50,6 +50,8 @@ const CONNECTORS = [
 ] as const;
 const PAUSES = createPhraseList([',', ', but', 'but', '...']);
 const IMPLIED_SCALES = [1, 1e3, 1e6];
+/** For "two to three hundred thousand". */
+const IMPLIED_SCALES_WITH_HUNDRED = [...IMPLIED_SCALES, 1e2, 1e5];
 const MAX_RANGE_RATIO = 3;
 
 function readConnector(
@@ -84,10 +86,13 @@ function getRatio(left: number, right: number): number {
 function inheritUnits(amount: StatedAmount, other: StatedAmount): StatedAmount {
   const needsScale =
     !amount.hasScale && amount.value < 1e3 && other.value >= 1e3;
+  const scales = other.numberText.includes('hundred')
+    ? IMPLIED_SCALES_WITH_HUNDRED
+    : IMPLIED_SCALES;
   const getDistance = (scale: number): number =>
     getRatio(amount.value * scale, other.value);
   const scale = needsScale
-    ? IMPLIED_SCALES.reduce((best, next) =>
+    ? scales.reduce((best, next) =>
         getDistance(next) < getDistance(best) ? next : best,
       )
     : 1;

@@ -13,7 +13,7 @@ const NAMES_BY_CURRENCY = {
   NZD: ['nz$'],
   MXN: ['mx$', 'mexican pesos'],
   EUR: ['€', 'euro', 'euros'],
-  GBP: ['£', 'pounds'],
+  GBP: ['£', 'british pounds'],
   CHF: ['swiss francs'],
   JPY: ['¥', 'yen'],
   CNY: ['yuan', 'rmb'],

@@ -30,6 +30,8 @@ const SCALE_BY_ABBREVIATION = new Map([
   ['b', 1e9],
   ['bn', 1e9],
 ]);
+/** Leaves out "a grand staircase" and a dictated "ten a m". */
+const SCALE_AFTER_ARTICLE = /^(?:thousand|mil|million|billion)$/;
 const FRACTION_CONNECTORS = createPhraseList(['of a', 'a', '-']);
 
 function getScale(tokens: Token[], index: number): number | undefined {
@@ -51,9 +53,8 @@ function readImplicitCoefficient(
     );
     return { ...fraction, nextIndex };
   }
-  // The length check keeps a dictated "ten a m" from holding a million.
   return getTokenText(tokens, index) === 'a' &&
-    getTokenText(tokens, index + 1).length > 2
+    SCALE_AFTER_ARTICLE.test(getTokenText(tokens, index + 1))
     ? { value: 1, nextIndex: index + 1 }
     : null;
 }

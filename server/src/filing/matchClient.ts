@@ -1,0 +1,125 @@
+import {
+  createReviewFlag,
+  findTitles,
+  type ClientMatch,
+  type ClientNames,
+} from '@curbnote/common';
+import {
+  findNamesByToken,
+  getClientNameIndex,
+  listSingularForms,
+  parseName,
+  type IndexedName,
+  type ParsedName,
+} from './clientNameIndex';
+import { findSimilarClients } from './findSimilarClients';
+
+const MAX_CANDIDATE_COUNT = 10;
+const TRAILING_POSSESSIVE = /['’]s?$/i;
+
+/**
+ * Whether `token` is the surname of `name` in the other grammatical number.
+ * A first name never is: "Williams" does not mean William Park.
+ */
+function matchesSurname(
+  token: string,
+  mention: ParsedName,
+  name: ParsedName,
+): boolean {
+  const surname = name.tokens[name.tokens.length - 1];
+  if (name.isFamilyForm) {
+    return listSingularForms(surname).includes(token);
+  }
+  const canBePlural =
+    mention.isFamilyForm ||
+    (mention.tokens.length === 1 && name.tokens.length > 1);
+  return canBePlural && listSingularForms(token).includes(surname);
+}
+
+function matchesName(mention: ParsedName, name: ParsedName): boolean {
+  return mention.tokens.every(
+    token =>
+      name.tokens.includes(token) || matchesSurname(token, mention, name),
+  );
+}
+
+/** Whether `mention` could be a relative: "Mr. Chen" for Amy Chen. */
+function hasUnconfirmedTitle(
+  mention: ParsedName,
+  names: IndexedName[],
+): boolean {
+  const knownTitles = names.flatMap(name => findTitles(name.text));
+  return (
+    mention.tokens.length === 1 &&
+    findTitles(mention.text).some(title => !knownTitles.includes(title))
+  );
+}
+
+function createMatched(mention: ParsedName, names: IndexedName[]): ClientMatch {
+  const { id, name } = names[0].client;
+  return {
+    status: 'matched',
+    name,
+    clientId: id,
+    candidates: [],
+    ...createReviewFlag(
+      hasUnconfirmedTitle(mention, names)
+        ? `Is ${mention.text} the same as ${name}?`
+        : null,
+    ),
+  };
+}
+
+function createUnmatched(
+  status: Exclude<ClientMatch['status'], 'matched'>,
+  name: string | null,
+  candidates: ClientNames[],
+  reviewReason: string | null,
+): ClientMatch {
+  return {
+    status,
+    name,
+    clientId: null,
+    candidates: candidates
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map(client => ({ id: client.id, name: client.name })),
+    ...createReviewFlag(reviewReason),
+  };
+}
+
+/**
+ * Decides which of `clients` a note's mention means. A client matches when
+ * every token of the mention is in its name, or in one of its aliases.
+ */
+export function matchClient(
+  { name, isNewClient }: { name: string | null; isNewClient: boolean },
+  clients: ClientNames[],
+): ClientMatch {
+  const mention = parseName(
+    (name ?? '').trim().replace(TRAILING_POSSESSIVE, ''),
+  );
+  if (mention.tokens.length === 0) {
+    return createUnmatched('unnamed', null, [], null);
+  }
+  const index = getClientNameIndex(clients);
+  const names = findNamesByToken(index, mention.ownTokens[0]).filter(
+    indexedName => matchesName(mention, indexedName),
+  );
+  const matches = [...new Set(names.map(({ client }) => client))];
+  if (isNewClient || matches.length === 0) {
+    const candidates = [
+      ...new Set([...matches, ...findSimilarClients(mention, index)]),
+    ];
+    const reason =
+      candidates.length > 0 ? 'You have a client with a similar name' : null;
+    return createUnmatched('new', mention.text, candidates, reason);
+  }
+  return matches.length === 1
+    ? createMatched(mention, names)
+    : createUnmatched(
+        'ambiguous',
+        mention.text,
+        matches,
+        'More than one client has this name',
+      );
+}
