@@ -15,6 +15,13 @@ export type FoundAmount = ParsedAmount & {
   hasUnit: boolean;
 };
 
+export type FoundNumber = {
+  /** With its scale applied, to two decimal places: "1.4M" is 1400000. */
+  value: number;
+  span: TextSpan;
+  isMoney: boolean;
+};
+
 type FindOptions = { currency: string; isHomePrice?: boolean };
 
 /** "4K" is a door after "apt", and "30m" is a duration after "in". */
@@ -66,12 +73,21 @@ function scanPhrases(tokens: Token[], currency: string): AmountPhrase[] {
     const phrase = hasComparableAmounts(joined)
       ? joined
       : createSinglePhrase(amount);
-    if (isMoney(tokens, phrase)) {
-      phrases.push(phrase);
-    }
+    phrases.push(phrase);
     index = phrase.last.nextIndex;
   }
   return phrases;
+}
+
+function splitPhrase({ first, last, connector }: AmountPhrase): AmountPhrase[] {
+  return (connector ? [first, last] : [first]).map(createSinglePhrase);
+}
+
+function getSpan(tokens: Token[], { first, last }: AmountPhrase): TextSpan {
+  return {
+    start: tokens[first.index].start,
+    end: tokens[last.nextIndex - 1].end,
+  };
 }
 
 function createFoundAmount(
@@ -81,10 +97,7 @@ function createFoundAmount(
 ): FoundAmount {
   return {
     ...resolveAmountPhrase(phrase, { currency, isHomePrice }),
-    span: {
-      start: tokens[phrase.first.index].start,
-      end: tokens[phrase.last.nextIndex - 1].end,
-    },
+    span: getSpan(tokens, phrase),
     hasUnit: hasUnit(phrase.last),
   };
 }
@@ -98,19 +111,31 @@ export function findAmountPhrases(
   options: FindOptions,
 ): FoundAmount[] {
   const tokens = splitTokens(text);
-  return scanPhrases(tokens, options.currency).map(phrase =>
-    createFoundAmount(tokens, phrase, options),
-  );
+  return scanPhrases(tokens, options.currency)
+    .filter(phrase => isMoney(tokens, phrase))
+    .map(phrase => createFoundAmount(tokens, phrase, options));
 }
 
 /** Like `findAmountPhrases`, with one result for each end of a range. */
 export function findAmounts(text: string, options: FindOptions): FoundAmount[] {
   const tokens = splitTokens(text);
   return scanPhrases(tokens, options.currency)
-    .flatMap(({ first, last, connector }) =>
-      connector ? [first, last] : [first],
-    )
-    .map(amount =>
-      createFoundAmount(tokens, createSinglePhrase(amount), options),
-    );
+    .filter(phrase => isMoney(tokens, phrase))
+    .flatMap(splitPhrase)
+    .map(phrase => createFoundAmount(tokens, phrase, options));
+}
+
+/** Finds every number in free text, money or not, and each end of a range. */
+export function findNumbers(
+  text: string,
+  { currency }: { currency: string },
+): FoundNumber[] {
+  const tokens = splitTokens(text);
+  return scanPhrases(tokens, currency).flatMap(phrase =>
+    splitPhrase(phrase).map(part => ({
+      value: Math.round(part.first.value * 100) / 100,
+      span: getSpan(tokens, part),
+      isMoney: isMoney(tokens, phrase),
+    })),
+  );
 }

@@ -13,7 +13,7 @@ export type ParsedName = {
 export type IndexedName = ParsedName & { client: ClientNames };
 
 /** Maps a token to the names that have it among their own tokens. */
-export type ClientNameIndex = Map<string, IndexedName[]>;
+type ClientNameIndex = Map<string, IndexedName[]>;
 
 const INNER_POSSESSIVE = /(?:['’]s|s['’])\s/i;
 const FAMILY_FORM = /^\s*the\s/i;

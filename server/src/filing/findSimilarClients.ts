@@ -1,9 +1,9 @@
 import type { ClientNames } from '@curbnote/common';
 import { doubleMetaphone } from 'double-metaphone';
 import {
+  getClientNameIndex,
   listSingularForms,
   rankClients,
-  type ClientNameIndex,
   type IndexedName,
   type ParsedName,
 } from './clientNameIndex';
@@ -51,13 +51,13 @@ function createTokenScorer(
  */
 export function findSimilarClients(
   mention: ParsedName,
-  index: ClientNameIndex,
+  clients: ClientNames[],
 ): ClientNames[] {
   const scorers = mention.ownTokens
     .slice(0, MAX_COMPARED_TOKEN_COUNT)
     .map(createTokenScorer);
   const scoreByName = new Map<IndexedName, number>();
-  for (const [token, names] of index) {
+  for (const [token, names] of getClientNameIndex(clients)) {
     const soundCodes = listSoundCodes(token);
     const score = Math.max(...scorers.map(scorer => scorer(token, soundCodes)));
     if (score > SCORES.none) {

@@ -43,6 +43,28 @@ function matchesName(mention: ParsedName, name: ParsedName): boolean {
   );
 }
 
+function findMatchingNames(
+  mention: ParsedName,
+  clients: ClientNames[],
+): IndexedName[] {
+  const [firstToken = ''] = mention.ownTokens;
+  return findNamesByToken(getClientNameIndex(clients), firstToken).filter(
+    name => matchesName(mention, name),
+  );
+}
+
+function listDistinctClients(names: IndexedName[]): ClientNames[] {
+  return [...new Set(names.map(({ client }) => client))];
+}
+
+/** Returns every client that `name` matches, and no merely similar one. */
+export function listMatchingClients(
+  name: string,
+  clients: ClientNames[],
+): ClientNames[] {
+  return listDistinctClients(findMatchingNames(parseName(name), clients));
+}
+
 /** Whether `mention` could be a relative: "Mr. Chen" for Amy Chen. */
 function hasUnconfirmedTitle(
   mention: ParsedName,
@@ -101,14 +123,11 @@ export function matchClient(
   if (mention.tokens.length === 0) {
     return createUnmatched('unnamed', null, [], null);
   }
-  const index = getClientNameIndex(clients);
-  const names = findNamesByToken(index, mention.ownTokens[0]).filter(
-    indexedName => matchesName(mention, indexedName),
-  );
-  const matches = [...new Set(names.map(({ client }) => client))];
+  const names = findMatchingNames(mention, clients);
+  const matches = listDistinctClients(names);
   if (isNewClient || matches.length === 0) {
     const candidates = [
-      ...new Set([...matches, ...findSimilarClients(mention, index)]),
+      ...new Set([...matches, ...findSimilarClients(mention, clients)]),
     ];
     const reason =
       candidates.length > 0 ? 'You have a client with a similar name' : null;

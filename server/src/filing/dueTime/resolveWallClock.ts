@@ -88,6 +88,9 @@ export function resolveWallClock(
     return { dateTime, reviewReason };
   }
   return !parts.clock && dateTime.hasSame(now, 'day')
-    ? { dateTime: getTimeLaterToday(now), reviewReason: 'No exact time given' }
+    ? {
+        dateTime: getTimeLaterToday(now),
+        reviewReason: dueDate.reviewReason ?? 'No exact time given',
+      }
     : { dateTime, reviewReason: 'This time has already passed' };
 }
