@@ -1,0 +1,67 @@
+import { normalizeName } from '@curbnote/common';
+import { listSingularForms } from '../../../server/src/filing/clientNameIndex';
+import { TASK_WORDS } from './extractTasks';
+
+const SUBJECT_VERBS =
+  "wants?|needs?|likes?|loves?|hates?|prefers?|says?|said|told|called|mentioned|can|has|have|(?:is|are) \\w+(?:ing|ed)|offered|dropped|budget|pre-?approved|looking|(?:no longer|also|really|now|only) \\w+|['’]s";
+const STOP_WORDS = `${SUBJECT_VERBS}|${TASK_WORDS}|is|are|i|we|she|he|they|it|her|him|his|them|their|my|me|a|an|the|and|but|so|um|uh|ok|okay|just|also|new|met|sent|to|with|w|for|at|in|on|by|of|re|about|from|up|back|this|that|next|no|not|must|buyers?|sellers?|clients?|lead|lender|inspector|today|tonight|tomorrow|tmrw|\\w{3,6}day|mon|tues?|wed|thu|thurs|fri|sat|sun`;
+const WORD = `(?!(?:${STOP_WORDS})(?![\\p{L}-]))\\p{L}(?:['’](?!s\\b))?[\\p{L}-]+`;
+const CANDIDATE = new RegExp(
+  `(?<![\\p{L}\\d'’@./-])((?:the|mrs?|ms|dr)\\.? )?(${WORD})((?: (?:and |& )?${WORD}){0,2})`,
+  'giu',
+);
+
+const BEFORE_NAME =
+  /\b(?:buyers?|sellers?|clients?|lead|couple|named|met|with|w\/?|call(?:ed)?|text|email|send|sent|showed|(?:talked|spoke) to)[,:]? $/i;
+const BEFORE_SUBJECT = /^(?:(?:so|um|uh|ok|okay|and|also) )*$/i;
+const AFTER_SUBJECT = new RegExp(`^ ?(?:${SUBJECT_VERBS})\\b`, 'i');
+/** After these, "June" is a month and "will" is a verb. */
+const BEFORE_COMMON_WORD =
+  /\b(?:by|in|on|of|until|before|mid|i|we|she|he|they|it) $/i;
+const RELATIVE =
+  /^['’]s (?:mom|mother|dad|father|parents|sister|brother|son|daughter|friend)\b/i;
+const CAPITALIZED = /^ ?(?:and |& )?\p{Lu}(?:\p{Ll}|['’])/u;
+
+/**
+ * Returns the first client name in `clause`. A name in lower case that is not
+ * among `knownTokens` counts only as the first mention of a note.
+ */
+export function findClientName(
+  clause: string,
+  knownTokens: Set<string>,
+  isFirstMention: boolean,
+): string | null {
+  const isKnown = (word: string): boolean =>
+    normalizeName(word)
+      .flatMap(listSingularForms)
+      .some(token => knownTokens.has(token));
+
+  for (const match of clause.matchAll(CANDIDATE)) {
+    const [candidate, prefix = '', firstWord, otherWords] = match;
+    const before = clause.slice(0, match.index);
+    const after = clause.slice(match.index + candidate.length);
+    const isCapitalized = CAPITALIZED.test(firstWord);
+    const isSubject = BEFORE_SUBJECT.test(before) && AFTER_SUBJECT.test(after);
+    const isFullName =
+      before === '' &&
+      CAPITALIZED.test(otherWords) &&
+      (isFirstMention || after !== '');
+    const isName = isKnown(firstWord)
+      ? !BEFORE_COMMON_WORD.test(before)
+      : (isCapitalized || (isFirstMention && !/^the/i.test(prefix))) &&
+        (isSubject || isFullName || BEFORE_NAME.test(before));
+    if (isName) {
+      const words = otherWords.match(/ (?:and |& )?\S+/g) ?? [];
+      const endIndex = words.findIndex(
+        word =>
+          !CAPITALIZED.test(word) &&
+          (isCapitalized || !(isSubject || isKnown(word))),
+      );
+      const surname = words
+        .slice(0, endIndex < 0 ? undefined : endIndex)
+        .join('');
+      return prefix + firstWord + surname + (RELATIVE.exec(after)?.[0] ?? '');
+    }
+  }
+  return null;
+}

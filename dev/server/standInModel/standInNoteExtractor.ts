@@ -1,0 +1,110 @@
+import { normalizeName } from '@curbnote/common';
+import type {
+  ExtractedMention,
+  ExtractionRequest,
+  NoteExtractor,
+} from '../../../server/src/ai/NoteExtractor';
+import { extractFacts } from './extractFacts';
+import { extractTask, extractTaskChange } from './extractTasks';
+import { findClientName } from './findClientName';
+
+/** Consecutive clauses about one client. */
+type Passage = { name: string | null; clauses: string[] };
+
+const PUNCTUATION =
+  /(?<!\b(?:mrs?|ms|dr|st|[ap]\.m))(?:[.;:!?]|(?<!day|\dth),|,(?! \w+ \d))(?:\s|$)|\s[-–—]\s(?![\d$])|[\n•*]/;
+const CONJUNCTION =
+  /\s(?:and|but|so|then)\s(?=(?:i|we|he|she|they|it|(?:\w+ )?(?:wants|needs)|call|send|text|email|book|order|follow|remind)\b)|\s(?=i(?:['’]ll| told| said| promised| need)\b|remind me|(?<!(?:to|ll|d) )call (?:her|him|them))/;
+const CLAUSE_BOUNDARY = new RegExp(
+  `${PUNCTUATION.source}|${CONJUNCTION.source}`,
+  'i',
+);
+const LIST_MARKER = /^\s*(?:-|\d+\))\s/;
+const NEW_CLIENT = /\bnew (?:buyer|seller|client|lead|renter)/i;
+
+function splitPassages({
+  text,
+  clients,
+  selectedClientName,
+}: ExtractionRequest): Passage[] {
+  const knownTokens = new Set(
+    clients.flatMap(client => normalizeName(client.name)),
+  );
+  const passages: Passage[] = [{ name: null, clauses: [] }];
+  for (const part of text.split(CLAUSE_BOUNDARY)) {
+    const clause = part.replace(LIST_MARKER, '').trim();
+    const passage = passages[passages.length - 1];
+    const name = findClientName(
+      clause,
+      knownTokens,
+      !passage.name && !selectedClientName,
+    );
+    const currentTokens = normalizeName(passage.name ?? name ?? '');
+    if (
+      normalizeName(name ?? '').every(token => currentTokens.includes(token))
+    ) {
+      passage.name ??= name;
+      passage.clauses.push(clause);
+    } else {
+      passages.push({ name, clauses: [clause] });
+    }
+  }
+  return passages;
+}
+
+function quotePassage(text: string, { clauses }: Passage): string {
+  const start = text.indexOf(clauses[0]);
+  const end = clauses.reduce(
+    (index, clause) => text.indexOf(clause, index) + clause.length,
+    start,
+  );
+  return text.slice(start, end);
+}
+
+function extractMention(
+  { name, clauses }: Passage,
+  request: ExtractionRequest,
+): ExtractedMention {
+  const mention: ExtractedMention = {
+    name,
+    isNewClient: clauses.some(clause => NEW_CLIENT.test(clause)),
+    passage: null,
+    facts: [],
+    tasks: [],
+    taskChanges: [],
+  };
+  for (const clause of clauses) {
+    const taskChange = extractTaskChange(clause, request);
+    const task = extractTask(
+      clause,
+      name ?? request.selectedClientName,
+      request,
+    );
+    if (taskChange) {
+      mention.taskChanges.push(taskChange);
+    } else if (task) {
+      mention.tasks.push(task);
+    } else {
+      mention.facts.push(...extractFacts(clause, name));
+    }
+  }
+  return mention;
+}
+
+/** Reads notes by rules, so that development needs no model provider. */
+export const standInNoteExtractor: NoteExtractor = {
+  async extractNote(request) {
+    const passages = splitPassages(request);
+    const mentions = passages
+      .map(passage => ({
+        ...extractMention(passage, request),
+        passage:
+          passages.length > 1 ? quotePassage(request.text, passage) : null,
+      }))
+      .filter(
+        ({ name, facts, tasks, taskChanges }) =>
+          name || [...facts, ...tasks, ...taskChanges].length > 0,
+      );
+    return { mentions };
+  },
+};
