@@ -1,0 +1,73 @@
+// What screens use of the store.
+export {
+  passwordOfferDismissed,
+  selectCurrency,
+  selectNeedsAiNotice,
+  selectPasswordOffer,
+  selectUser,
+  type PasswordOffer,
+} from './account/accountSlice';
+export {
+  acknowledgeAiNotice,
+  setPassword,
+  updateAccount,
+} from './account/accountThunks';
+export {
+  deleteAudioFile,
+  transcribeQuestion,
+  type RecordedAudio,
+} from './audioFiles';
+export {
+  searchClients,
+  selectClient,
+  selectClients,
+  selectClientsLoadState,
+} from './clients/clientSelectors';
+export {
+  createClient,
+  deleteClient,
+  mergeClient,
+  renameClient,
+} from './clients/clientThunks';
+export { createFact, deleteFact, updateFact } from './clients/factThunks';
+export { refreshClients } from './clients/refreshClients';
+export type { LoadState } from './collection';
+export { selectIsOnline } from './connectionSlice';
+export {
+  captureTypedNote,
+  captureVoiceNote,
+  discardNote,
+  editNote,
+  retryNote,
+} from './notes/captureThunks';
+export { confirmNote, revertNote } from './notes/filingThunks';
+export {
+  selectNote,
+  selectNotesLoadState,
+  selectNotesNeedingReview,
+  selectRecentNotes,
+  selectReviewCount,
+} from './notes/noteSelectors';
+export type { NoteView } from './notes/noteView';
+export { fetchNote, refreshNotes } from './notes/refreshNotes';
+export {
+  selectUnsentNoteCount,
+  selectUnsentTaskChangeCount,
+  selectUploadProgress,
+} from './outbox/outboxSelectors';
+export { selectReminderPermission } from './reminders/remindersSlice';
+export { requestReminderPermission } from './reminders/reminderThunks';
+export {
+  completeTask,
+  snoozeTask,
+  undoTaskChange,
+  type TaskUndo,
+} from './tasks/queuedTaskThunks';
+export { refreshTasks } from './tasks/refreshTasks';
+export {
+  selectOpenTasks,
+  selectOpenTasksOfClient,
+  selectTask,
+  selectTasksLoadState,
+} from './tasks/taskSelectors';
+export { createTask, deleteTask, updateTask } from './tasks/taskThunks';

@@ -1,0 +1,57 @@
+import { noteActions } from '../notes/notesSlice';
+import { createRevision } from '../revision';
+import { updateTask } from '../tasks/taskThunks';
+import type { AppThunk } from '../types';
+import type { OutboxItem, QueuedDiscard, QueuedNote } from './outboxItem';
+import { isCurrentItem, removeOutboxItem } from './outboxWrites';
+import { sendRecording } from './sendRecording';
+
+function sendNote(item: QueuedNote): AppThunk {
+  return async (dispatch, getState, { api }) => {
+    const note = await api.createNote({
+      id: item.id,
+      text: item.text,
+      inputMode: item.inputMode,
+      capturedAt: item.capturedAt,
+      timezone: item.timezone,
+      recordingId: item.recordingId,
+      clientId: item.clientId,
+    });
+    // A pending note stays queued: sending it again polls for the result, and
+    // restarts an extraction that the server abandoned.
+    if (note.status !== 'pending' && isCurrentItem(getState(), item)) {
+      dispatch(
+        noteActions.itemsReceived({
+          items: [note],
+          revision: createRevision(),
+        }),
+      );
+      await dispatch(removeOutboxItem(item));
+    }
+  };
+}
+
+function sendDiscard(item: QueuedDiscard): AppThunk {
+  return async (dispatch, _getState, { api }) => {
+    const note = await api.discardNote(item.id);
+    dispatch(
+      noteActions.itemsReceived({ items: [note], revision: createRevision() }),
+    );
+    await dispatch(removeOutboxItem(item));
+  };
+}
+
+/** Sends `item`, and removes it from the outbox once the server has acknowledged it. */
+export function sendOutboxItem(item: OutboxItem): AppThunk<unknown> {
+  switch (item.kind) {
+    case 'note':
+      return sendNote(item);
+    case 'recording':
+      return sendRecording(item);
+    case 'discard':
+      return sendDiscard(item);
+    case 'task_change':
+      // updateTask adds the queued change to the empty update.
+      return updateTask(item.id, {});
+  }
+}

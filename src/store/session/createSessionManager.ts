@@ -1,0 +1,170 @@
+import type { AuthResult } from '@curbnote/common';
+import type { AxiosAdapter } from 'axios';
+import { createApi, type Api } from '../../api/createApi';
+import { hasErrorCode } from '../../api/errors';
+import type { DeviceServices } from '../../device/DeviceServices';
+import type { Credentials } from '../../device/TokenStore';
+import { runBestEffort } from '../../utils/runBestEffort';
+import { passwordOffered, userReceived } from '../account/accountSlice';
+import { createJobRunner } from '../jobRunner';
+import { createRevision } from '../revision';
+import { throwStorageError } from '../userDatabases';
+import {
+  hasDeletionRequest,
+  removeDeletionRequest,
+  requestAccountDeletion,
+} from './deletionRequest';
+import { openSession, type Session } from './openSession';
+import { tearDownSession } from './tearDownSession';
+import type { SessionManager, SessionState, SignOutReason } from './types';
+
+type SessionManagerOptions = {
+  device: DeviceServices;
+  apiBaseUrl: string;
+  httpAdapter?: AxiosAdapter;
+};
+
+/** Starts in status `loading`, until `restoreSession` is called. */
+export function createSessionManager({
+  device,
+  apiBaseUrl,
+  httpAdapter,
+}: SessionManagerOptions): SessionManager {
+  const httpOptions = { baseUrl: apiBaseUrl, adapter: httpAdapter };
+  const publicApi = createApi(httpOptions);
+  const jobs = createJobRunner();
+  const listeners = new Set<() => void>();
+  let state: SessionState = { status: 'loading' };
+
+  function setState(nextState: SessionState): void {
+    state = nextState;
+    listeners.forEach(listener => listener());
+  }
+
+  /** Transitions never overlap. `transition` receives the session that is open by then. */
+  function runTransition(
+    transition: (session: Session | null) => Promise<void>,
+  ): Promise<void> {
+    return jobs.runSerially('transition', () =>
+      transition(state.status === 'signed_in' ? state.session : null),
+    );
+  }
+
+  /** Returns a client whose requests neither end `session` nor end with it. */
+  function createDetachedApi({ credentials: { token } }: Session): Api {
+    return createApi({ ...httpOptions, session: { token } });
+  }
+
+  async function endSession(
+    session: Session,
+    reason: SignOutReason | null,
+  ): Promise<void> {
+    await tearDownSession(session, device, reason);
+    setState({ status: 'signed_out', reason });
+  }
+
+  function startSession(credentials: Credentials): Promise<Session> {
+    const onExpired = (): Promise<void> =>
+      runTransition(async session => {
+        if (session?.credentials === credentials) {
+          const isDeleted = await hasDeletionRequest(
+            session.databases.outboxDatabase,
+          );
+          await endSession(session, isDeleted ? 'deleted' : 'expired');
+        }
+      });
+    return openSession({ credentials, device, httpOptions, onExpired });
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (state.status !== 'loading' && state.status !== 'error') {
+      return;
+    }
+    try {
+      const credentials = await device.tokenStore.readCredentials();
+      setState(
+        credentials === null
+          ? { status: 'signed_out', reason: null }
+          : { status: 'signed_in', session: await startSession(credentials) },
+      );
+    } catch {
+      setState({ status: 'error' });
+    }
+  }
+
+  function signIn(
+    authenticate: (timezone: string) => Promise<AuthResult>,
+    isPasswordForgotten: boolean = false,
+  ): Promise<void> {
+    return runTransition(async currentSession => {
+      if (currentSession !== null) {
+        return;
+      }
+      const { token, user, passwordRemoved } = await authenticate(
+        device.systemSettings.getTimeZone(),
+      );
+      const revision = createRevision();
+      const credentials = { token, userId: user.id };
+      await device.tokenStore
+        .writeCredentials(credentials)
+        .catch(throwStorageError);
+      // An interrupted teardown may have left another account's notifications.
+      await runBestEffort('cancelAll', () => device.reminders.cancelAll());
+      const session = await startSession(credentials).catch(throwStorageError);
+      session.store.dispatch(userReceived({ user, revision }));
+      if (passwordRemoved || isPasswordForgotten) {
+        session.store.dispatch(
+          passwordOffered(passwordRemoved ? 'removed' : 'forgotten'),
+        );
+      }
+      await removeDeletionRequest(session.databases.outboxDatabase);
+      setState({ status: 'signed_in', session });
+    });
+  }
+
+  async function signOut(session: Session | null): Promise<void> {
+    if (session !== null) {
+      // Not awaited: a token that cannot be revoked now expires on the server.
+      runBestEffort('logOut', createDetachedApi(session).logOut);
+      await endSession(session, null);
+    }
+  }
+
+  async function deleteAccount(session: Session | null): Promise<void> {
+    if (session === null) {
+      return;
+    }
+    try {
+      await requestAccountDeletion(
+        createDetachedApi(session),
+        session.databases.outboxDatabase,
+      );
+    } catch (error) {
+      if (hasErrorCode(error, 'session_expired')) {
+        await endSession(session, 'expired');
+      }
+      throw error;
+    }
+    await endSession(session, 'deleted');
+  }
+
+  return {
+    getState: () => state,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    restoreSession: () => runTransition(restoreSession),
+    signUp: input =>
+      signIn(timezone => publicApi.signUp({ ...input, timezone })),
+    signInWithPassword: input => signIn(() => publicApi.logIn(input)),
+    requestCode: email => publicApi.requestCode({ email }),
+    signInWithCode: ({ email, code, isPasswordForgotten }) =>
+      signIn(
+        timezone => publicApi.verifyCode({ email, code, timezone }),
+        isPasswordForgotten,
+      ),
+    signOut: () => runTransition(signOut),
+    deleteAccount: () => runTransition(deleteAccount),
+  };
+}

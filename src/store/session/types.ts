@@ -1,0 +1,33 @@
+import type { LoginBody } from '@curbnote/common';
+import type { Unsubscribe } from '../../device/types';
+import type { Session } from './openSession';
+
+export type SignOutReason = 'expired' | 'deleted';
+
+export type SessionState =
+  | { status: 'loading' }
+  /** The keychain or the outbox could not be read. Nothing was erased. */
+  | { status: 'error' }
+  | { status: 'signed_out'; reason: SignOutReason | null }
+  | { status: 'signed_in'; session: Session };
+
+export type CodeSignIn = {
+  email: string;
+  code: string;
+  isPasswordForgotten?: boolean;
+};
+
+export type SessionManager = {
+  getState: () => SessionState;
+  subscribe: (listener: () => void) => Unsubscribe;
+  /** Opens the stored session: at launch, and to retry after status `error`. */
+  restoreSession: () => Promise<void>;
+  signUp: (input: LoginBody) => Promise<void>;
+  signInWithPassword: (input: LoginBody) => Promise<void>;
+  requestCode: (email: string) => Promise<void>;
+  signInWithCode: (input: CodeSignIn) => Promise<void>;
+  /** Erases the user's data from the phone, unsent notes included. Works offline. */
+  signOut: () => Promise<void>;
+  /** When it rejects, nothing has been erased from the phone. */
+  deleteAccount: () => Promise<void>;
+};

@@ -1,0 +1,13 @@
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    hasListeners: () => listeners.size > 0,
+    emit: value => [...listeners].forEach(listener => listener(value)),
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

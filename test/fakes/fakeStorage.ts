@@ -1,0 +1,62 @@
+import { Buffer } from 'node:buffer';
+
+const MAX_READABLE_BYTES = 2 * 1024 * 1024;
+
+/** Like Android, it accepts a value over 2 MB and then cannot read it. */
+export function createFakeStorage() {
+  const databases = new Map();
+
+  /** Returns the database's live Map of keys to values. */
+  function getEntries(databaseName) {
+    if (!databases.has(databaseName)) {
+      databases.set(databaseName, new Map());
+    }
+    return databases.get(databaseName);
+  }
+
+  function assertReadable(value = '') {
+    if (storage.failsReads || Buffer.byteLength(value) > MAX_READABLE_BYTES) {
+      throw new Error('The storage read failed.');
+    }
+  }
+
+  function openDatabase(databaseName) {
+    const entries = getEntries(databaseName);
+    const readValue = key => {
+      assertReadable(entries.get(key));
+      return entries.get(key) ?? null;
+    };
+    const setMany = async values => {
+      if (storage.failsWrites) {
+        throw new Error('The disk is full.');
+      }
+      Object.entries(values).forEach(([key, value]) => entries.set(key, value));
+    };
+    const removeMany = async keys => keys.forEach(key => entries.delete(key));
+    return {
+      getItem: async key => readValue(key),
+      getMany: async keys =>
+        Object.fromEntries(keys.map(key => [key, readValue(key)])),
+      getAllKeys: async () => {
+        assertReadable();
+        // SQLite does not return keys in the order of insertion.
+        return [...entries.keys()].sort();
+      },
+      setItem: (key, value) => setMany({ [key]: value }),
+      setMany,
+      removeItem: key => removeMany([key]),
+      removeMany,
+      clear: async () => entries.clear(),
+    };
+  }
+
+  const storage = {
+    failsReads: false,
+    failsWrites: false,
+    openDatabase,
+    getEntries,
+    listAllKeys: () =>
+      [...databases.values()].flatMap(entries => [...entries.keys()]),
+  };
+  return storage;
+}
