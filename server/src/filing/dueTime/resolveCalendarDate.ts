@@ -1,4 +1,4 @@
-import { strict as chronoStrict } from 'chrono-node/en';
+import { strict as chronoStrict } from 'chrono-node';
 import { DateTime } from 'luxon';
 import { MONTH_PATTERN } from './vocabulary';
 
