@@ -43,4 +43,4 @@ function resolveApiBaseUrl(isRelease, environment) {
   );
 }
 
-module.exports = { resolveApiBaseUrl };
+module.exports = { DEFAULT_DEBUG_API_URL, resolveApiBaseUrl };
