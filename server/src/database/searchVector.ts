@@ -1,7 +1,27 @@
 import { normalizeText } from '@curbnote/common';
 import { type SQL, sql } from 'drizzle-orm';
 
+const NUMBER_OR_WORD = /\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}]*/gu;
+
+/** PostgreSQL's own parser reads "pool/spa" and "4br" as one token each. */
+function splitSearchWords(text: string): string[] {
+  return normalizeText(text).match(NUMBER_OR_WORD) ?? [];
+}
+
 /** The full-text vector of `text`, without letter case or accents. */
 export function buildSearchVector(text: string): SQL {
-  return sql`to_tsvector('english', ${normalizeText(text)})`;
+  return sql`to_tsvector('english', ${splitSearchWords(text).join(' ')})`;
+}
+
+/** Matches a vector that has every word of at least one of `terms`. */
+export function buildSearchQuery(terms: string[]): SQL {
+  const query = terms
+    .map(term =>
+      splitSearchWords(term)
+        .filter(word => word !== 'or')
+        .join(' '),
+    )
+    .filter(term => term !== '')
+    .join(' or ');
+  return sql`websearch_to_tsquery('english', ${query})`;
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-/** Dates and times are text in the user's time zone: "Tue 2027-01-12 15:00". */
+/** The Luxon format of the times in a request, in the user's time zone. */
+export const MODEL_TIME_FORMAT = 'ccc yyyy-MM-dd HH:mm';
+
 export type QuestionRequest = { question: string; currentTime: string };
 
 export type SearchPlanRequest = QuestionRequest & {
-  /** Clients whose name shares a word with the question. */
+  /** Clients whose name resembles a word in the question. */
   possibleClientNames: string[];
 };
 

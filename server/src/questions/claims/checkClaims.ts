@@ -1,0 +1,46 @@
+import { replaceUnstorableCharacters } from '@curbnote/common';
+import type { ClaimReply } from '../../ai/questions/QuestionAnswerer';
+import type { AnswerContext } from '../buildContext';
+import { findPhrase } from '../findPhrase';
+import type { ClientsById } from '../Question';
+import { type EvidenceRecord, getRecordText } from '../retrieval/Evidence';
+import type { CheckedClaim } from './CheckedClaim';
+import { hasSupportedAmounts } from './hasSupportedAmounts';
+
+/** Returns the names, among the clients in `context`, that `text` has in full. */
+function findClientNames(text: string, context: AnswerContext): string[] {
+  return context.request.clients
+    .flatMap(({ name }) => name ?? [])
+    .filter(name => text.includes(name) && findPhrase(text, name).length > 0);
+}
+
+/**
+ * Keeps the claims that their cited records support. An id that the model was
+ * not given, or a record of another client than the claim names, is no citation.
+ */
+export function checkClaims(
+  claims: ClaimReply[],
+  context: AnswerContext,
+  clientsById: ClientsById,
+): CheckedClaim[] {
+  const isAboutClient = (record: EvidenceRecord, name: string): boolean =>
+    clientsById.get(record.clientId)?.name === name ||
+    findPhrase(getRecordText(record), name).length > 0;
+
+  return claims.flatMap(reply => {
+    const text = replaceUnstorableCharacters(reply.text).trim();
+    const names = findClientNames(text, context);
+    const records = [...new Set(reply.recordIds)]
+      .flatMap(entryId => context.recordsByEntryId.get(entryId) ?? [])
+      .filter(
+        record =>
+          names.length === 0 || names.some(name => isAboutClient(record, name)),
+      );
+    const claim = { text, records };
+    const isSupported =
+      text !== '' &&
+      records.length > 0 &&
+      hasSupportedAmounts(claim, context.request.question, names);
+    return isSupported ? [claim] : [];
+  });
+}

@@ -1,0 +1,29 @@
+import { DateTime } from 'luxon';
+import { MODEL_TIME_FORMAT } from '../ai/questions/QuestionAnswerer';
+import type { Question } from './Question';
+
+function convertToLocalTime(instant: Date, timeZone: string): DateTime {
+  return DateTime.fromMillis(instant.getTime(), {
+    zone: timeZone,
+    locale: 'en-US',
+  });
+}
+
+/** Returns "Tue 2027-01-12", because models often derive a weekday wrongly. */
+export function formatModelDate(instant: Date, timeZone: string): string {
+  return convertToLocalTime(instant, timeZone).toFormat('ccc yyyy-MM-dd');
+}
+
+export function formatModelTime(instant: Date, timeZone: string): string {
+  return convertToLocalTime(instant, timeZone).toFormat(MODEL_TIME_FORMAT);
+}
+
+/** Returns "Jan 12", with the year when it is not the current one. */
+export function formatCitationDate(
+  instant: Date,
+  { now, timeZone }: Question,
+): string {
+  const date = convertToLocalTime(instant, timeZone);
+  const isThisYear = date.year === convertToLocalTime(now, timeZone).year;
+  return date.toFormat(isThisYear ? 'LLL d' : 'LLL d, yyyy');
+}
