@@ -15,5 +15,9 @@ export function loadEnvironmentFile(): void {
 }
 
 export function getDatabaseUrl(): string {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const databaseUrl = process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
+    throw new Error(`DATABASE_URL must be a URL like ${DEFAULT_DATABASE_URL}.`);
+  }
+  return databaseUrl;
 }

@@ -1,0 +1,9 @@
+import type { LanguageModel } from '../../server/src/ai/LanguageModel';
+import { standInQuestionAnswerer } from './standInAnswers/standInQuestionAnswerer';
+import { standInNoteExtractor } from './standInModel/standInNoteExtractor';
+
+export const standInLanguageModel: LanguageModel = {
+  modelVersion: 'stand-in',
+  ...standInNoteExtractor,
+  ...standInQuestionAnswerer,
+};

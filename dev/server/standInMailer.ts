@@ -1,0 +1,7 @@
+import type { Mailer } from '../../server/src/mail/Mailer';
+
+export const standInMailer: Mailer = {
+  sendSignInCode: async (email, code) => {
+    console.log(`Sign-in code for ${email}: ${code}`);
+  },
+};
