@@ -1,4 +1,5 @@
 import { createSound } from 'react-native-nitro-sound';
+import { runBestEffort } from '../../utils/runBestEffort';
 import { createSerialQueue } from '../../utils/serialQueue';
 import type {
   AudioPlayer,
@@ -33,8 +34,7 @@ export function createAudioPlayer(): AudioPlayer {
       listener.onProgress(currentPosition, duration),
     );
     sound.addPlaybackEndListener(() => {
-      // After a failure here, the next start or stop releases the player.
-      runInOrder(releasePlayer).catch(() => {});
+      runBestEffort('releasePlayer', () => runInOrder(releasePlayer));
       listener.onEnd();
     });
     try {

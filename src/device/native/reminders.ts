@@ -12,6 +12,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import { formatCount } from '../../utils/formatCount';
+import { runBestEffort } from '../../utils/runBestEffort';
 import type { ReminderPermission, Reminders } from '../Reminders';
 import type { PermissionStatus } from '../types';
 import type { InstallationFlags } from './installationFlags';
@@ -140,11 +141,10 @@ function registerTapHandlers(): Reminders['subscribeToTaps'] {
 
   return listener => {
     // Android reads this from the activity, which a headless start lacks.
-    // After a failure, the app opens on its first screen.
-    notifee.getInitialNotification().then(
-      initial => reportTap(initial?.notification),
-      () => {},
-    );
+    runBestEffort('getInitialNotification', async () => {
+      const initialTap = await notifee.getInitialNotification();
+      reportTap(initialTap?.notification);
+    });
     return dispatcher.subscribeToTaps(listener);
   };
 }
