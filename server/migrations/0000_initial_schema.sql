@@ -94,7 +94,7 @@ CREATE TABLE "filings" (
 	"client_id" uuid,
 	"filing_index" integer NOT NULL,
 	"excerpt" text NOT NULL,
-	"search_vector" "tsvector" NOT NULL,
+	"search_vector" "tsvector" DEFAULT '' NOT NULL,
 	CONSTRAINT "filings_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
