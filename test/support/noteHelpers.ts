@@ -62,6 +62,25 @@ export const AMY_NOTE = {
   ],
 };
 
+export const OPEN_HOUSE_NOTE = {
+  text: 'Open house. Mia can spend 900k. Raj is just looking.',
+  mentions: [
+    buildMention({
+      name: 'Mia',
+      passage: 'Mia can spend 900k.',
+      facts: [buildExtractedFact({ amountText: '900k' })],
+    }),
+    buildMention({ name: 'Raj', passage: 'Raj is just looking.' }),
+  ],
+};
+
+export function buildBudgetNote(amountText) {
+  return {
+    text: `Amy can spend ${amountText}`,
+    mentions: [buildMention({ facts: [buildExtractedFact({ amountText })] })],
+  };
+}
+
 /** Returns a body for POST /notes, captured at the clock's current time. */
 export function buildNoteBody(context, overrides) {
   return {

@@ -37,8 +37,7 @@ export const EXTRACTION_PROMPT = createStructuredPrompt(
 export function formatExtractionInput(request: ExtractionRequest): string {
   const capturedAt = DateTime.fromJSDate(request.capturedAt, {
     zone: request.timezone,
-    locale: 'en-US',
-  });
+  }).setLocale('en-US');
   return JSON.stringify({
     capturedAt: capturedAt.toFormat("cccc yyyy-MM-dd'T'HH:mm"),
     selectedClient: request.selectedClientName ?? undefined,

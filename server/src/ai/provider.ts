@@ -68,22 +68,6 @@ function getRetryDelayMs(error: unknown): number | null {
   return retryAfterSec >= 0 ? retryAfterSec * 1000 : DEFAULT_RETRY_DELAY_MS;
 }
 
-/**
- * The cause holds only the class and HTTP status of `error`: its message can
- * quote the request or the reply, and causes are logged.
- */
-function createProviderError(error: unknown): ApiError {
-  const className = error?.constructor.name ?? 'unknown';
-  const status = error instanceof APIError ? error.status : undefined;
-  return new ApiError(
-    'provider_error',
-    'The assistant is not available right now. Try again.',
-    {
-      cause: new Error(`provider call failed: ${className}, status ${status}`),
-    },
-  );
-}
-
 class EmptyReplyError extends Error {}
 
 function createSdkClient({ baseUrl, apiKey }: ProviderSettings): OpenAI {
@@ -140,7 +124,11 @@ export function createProvider(
             'provider_timeout',
             'The assistant took too long. Try again.',
           )
-        : createProviderError(error);
+        : new ApiError(
+            'provider_error',
+            'The assistant is not available right now. Try again.',
+            { cause: error },
+          );
     } finally {
       clearTimeout(timer);
     }

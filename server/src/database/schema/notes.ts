@@ -1,6 +1,5 @@
 import { INPUT_MODES, NOTE_STATUSES } from '@curbnote/common';
 import {
-  customType,
   index,
   integer,
   jsonb,
@@ -10,25 +9,26 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { StoredMention } from '../../filing/types';
 import { createUserIdColumn } from './accounts';
 import { clients } from './clients';
 import {
   createIdColumn,
   createInstantColumn,
   createOwnedForeignKey,
+  createSearchVectorColumn,
 } from './columns';
 import { recordings } from './recordings';
 
 export const noteStatus = pgEnum('note_status', NOTE_STATUSES);
 export const inputMode = pgEnum('input_mode', INPUT_MODES);
 
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
-
 export const notes = pgTable(
   'notes',
   {
     userId: createUserIdColumn(),
     id: createIdColumn(),
+    /** The client that the note was written for. Filing does not change it. */
     clientId: uuid(),
     text: text().notNull(),
     inputMode: inputMode().notNull(),
@@ -74,7 +74,7 @@ export const proposals = pgTable(
     id: createIdColumn(),
     noteId: uuid().notNull(),
     mentionIndex: integer().notNull(),
-    payload: jsonb().notNull(),
+    payload: jsonb().$type<StoredMention>().notNull(),
     modelVersion: text().notNull(),
   },
   table => [
@@ -98,8 +98,7 @@ export const filings = pgTable(
     clientId: uuid(),
     filingIndex: integer().notNull(),
     excerpt: text().notNull(),
-    /** Written with `buildSearchVector(excerpt)`. */
-    searchVector: tsvector().notNull(),
+    searchVector: createSearchVectorColumn(),
   },
   table => [
     primaryKey({ columns: [table.userId, table.id] }),

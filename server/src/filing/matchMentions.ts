@@ -1,0 +1,190 @@
+import {
+  type ClientMatch,
+  type ClientNames,
+  createReviewFlag,
+  normalizeName,
+} from '@curbnote/common';
+import type { ExtractedMention } from '../ai/NoteExtractor';
+import { findMentionedClients } from './findMentionedClients';
+import { checkNameContext, locateName, splitNameWords } from './locateName';
+import { matchClient } from './matchClient';
+import {
+  containsSpan,
+  findPhraseSpan,
+  splitWords,
+  type Word,
+} from './textSearch';
+import type { StoredMention } from './types';
+
+type Mention = ExtractedMention & Partial<StoredMention>;
+
+type MatchScope = {
+  text: string;
+  words: Word[];
+  nameWords: Word[];
+  mentions: Mention[];
+  clients: ClientNames[];
+  /** The client that the note was written for. */
+  selectedClient: ClientNames | undefined;
+};
+
+const CAPITALIZED_WORD = /\p{Lu}[\p{L}\p{M}'’]*/gu;
+const MAX_SUGGESTION_COUNT = 5;
+
+export function createMatch({ id, name }: ClientNames): ClientMatch {
+  return {
+    status: 'matched',
+    name,
+    clientId: id,
+    candidates: [],
+    ...createReviewFlag(null),
+  };
+}
+
+function addFlag(match: ClientMatch, reviewReason: string | null): ClientMatch {
+  return { ...match, ...createReviewFlag(match.reviewReason ?? reviewReason) };
+}
+
+/** Matches by the name that the note holds, not by the model's version of it. */
+function matchByName(mention: Mention, scope: MatchScope): ClientMatch {
+  const { text, clients, selectedClient } = scope;
+  const { name, isNewClient } = mention;
+  if (name === null) {
+    return matchClient(mention, clients);
+  }
+  const located = locateName(name, text, scope.nameWords);
+  const statedMention = { name: located?.name ?? name, isNewClient };
+  // On a client's own screen, "Amy" means that Amy.
+  const selectedMatch =
+    selectedClient && matchClient(statedMention, [selectedClient]);
+  const match = selectedMatch?.clientId
+    ? selectedMatch
+    : matchClient(statedMention, clients);
+  if (!located) {
+    return match === selectedMatch
+      ? suggestClients(match, findOverlookedClients(scope))
+      : addFlag(match, 'This name is not in your note');
+  }
+  const client = clients.find(({ id }) => id === match.clientId);
+  if (!client) {
+    return addFlag(match, located.isComplete ? null : 'Check the name');
+  }
+  if (!located.isComplete && !matchClient(mention, [client]).clientId) {
+    return addFlag(match, `This may be ${name}`);
+  }
+  const passageSpan = findPhraseSpan(scope.words, mention.passage);
+  const ownSpans = located.spans.filter(
+    span => passageSpan && containsSpan(passageSpan, span),
+  );
+  return addFlag(
+    match,
+    checkNameContext(text, ownSpans.length > 0 ? ownSpans : located.spans, [
+      client.name,
+      ...client.aliases,
+    ]),
+  );
+}
+
+/** Returns the clients whose names the note holds but no mention does. */
+function findOverlookedClients({
+  text,
+  mentions,
+  clients,
+  selectedClient,
+}: MatchScope): ClientNames[] {
+  const knownNames = [selectedClient, ...mentions].map(
+    item => item?.name ?? '',
+  );
+  const knownTokens = new Set(knownNames.flatMap(normalizeName));
+  // In lower case, "will" and "park" are more often words than names.
+  const tokens = normalizeName(text.match(CAPITALIZED_WORD)?.join(' ') ?? '');
+  const otherTokens = tokens.filter(token => !knownTokens.has(token));
+  return findMentionedClients(otherTokens.join(' '), clients).filter(
+    client => client !== selectedClient,
+  );
+}
+
+function suggestClients(
+  match: ClientMatch,
+  clients: ClientNames[],
+): ClientMatch {
+  if (clients.length === 0) {
+    return match;
+  }
+  const candidates = clients
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ id, name }) => ({ id, name }));
+  return addFlag({ ...match, candidates }, `Is this about ${clients[0].name}?`);
+}
+
+/** Compares `match` with the match that was made when the note was extracted. */
+function checkEarlierMatch(
+  { matchedClientId }: Mention,
+  match: ClientMatch,
+  clients: ClientNames[],
+): ClientMatch {
+  if (!matchedClientId || matchedClientId === match.clientId) {
+    return match;
+  }
+  const earlierClient = clients.find(({ id }) => id === matchedClientId);
+  if (!earlierClient) {
+    return {
+      ...match,
+      ...createReviewFlag('The client in this note was deleted or merged'),
+    };
+  }
+  // The client was renamed, unless a namesake has made the match ambiguous.
+  return match.status === 'ambiguous'
+    ? match
+    : suggestClients(match, [earlierClient]);
+}
+
+/** Decides which client each of a note's mentions is about. */
+export function matchMentions(
+  mentions: Mention[],
+  { text, clientId }: { text: string; clientId: string | null },
+  clients: ClientNames[],
+): ClientMatch[] {
+  const selectedClient = clients.find(({ id }) => id === clientId);
+  const scope = {
+    text,
+    words: splitWords(text),
+    nameWords: splitNameWords(text),
+    mentions,
+    clients,
+    selectedClient,
+  };
+  const nameMatches = mentions.map(mention => matchByName(mention, scope));
+  const countMatches = (id: string | null): number =>
+    nameMatches.filter(match => id !== null && match.clientId === id).length;
+
+  function matchUnnamed(mention: Mention, match: ClientMatch): ClientMatch {
+    // Beside the selected client's own mention, one with no facts is an errand.
+    const isErrand =
+      mention.facts.length === 0 &&
+      (countMatches(clientId) > 0 ||
+        mention !== mentions.find(({ name }) => name === null));
+    return suggestClients(
+      selectedClient && !isErrand ? createMatch(selectedClient) : match,
+      findOverlookedClients(scope),
+    );
+  }
+
+  function checkNamed(match: ClientMatch): string | null {
+    if (selectedClient && match.clientId !== selectedClient.id) {
+      return `You added this note for ${selectedClient.name}`;
+    }
+    return countMatches(match.clientId) > 1
+      ? 'Two people in this note match this client'
+      : null;
+  }
+
+  return mentions.map((mention, index) => {
+    const nameMatch = nameMatches[index];
+    const match =
+      mention.name === null
+        ? matchUnnamed(mention, nameMatch)
+        : addFlag(nameMatch, checkNamed(nameMatch));
+    return checkEarlierMatch(mention, match, clients);
+  });
+}

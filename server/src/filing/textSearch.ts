@@ -1,0 +1,80 @@
+import { normalizeText, type TextSpan } from '@curbnote/common';
+
+/** `text` is normalized; the span is that of the original. */
+export type Word = TextSpan & { text: string };
+
+/** "1.4", "2:30" and "1/20" stay whole, so that "4" is not found in "1.4". */
+const WORD = /\p{N}+(?:[.,:/]\p{N}+)*|[\p{L}\p{M}]+|\p{Sc}/gu;
+const CONTEXT_LENGTH = 40;
+
+export function splitWords(text: string): Word[] {
+  return Array.from(text.matchAll(WORD), match => ({
+    text: normalizeText(match[0]),
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
+/** Finds `phrase` in `words`, ignoring case, accents, spaces and punctuation. */
+export function findPhraseSpans(words: Word[], phrase: string): TextSpan[] {
+  const phraseWords = splitWords(phrase);
+  if (phraseWords.length === 0) {
+    return [];
+  }
+  return words.flatMap(({ start }, index) =>
+    phraseWords.every(
+      ({ text }, offset) => text === words[index + offset]?.text,
+    )
+      ? { start, end: words[index + phraseWords.length - 1].end }
+      : [],
+  );
+}
+
+export function containsSpan(outer: TextSpan, inner: TextSpan): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+export function overlapsSpan(first: TextSpan, second: TextSpan): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+/** Returns the occurrence of `phrase` in `preferredSpan`, or else the first. */
+export function findPhraseSpan(
+  words: Word[],
+  phrase: string | null,
+  preferredSpan: TextSpan | null = null,
+): TextSpan | null {
+  const spans = findPhraseSpans(words, phrase ?? '');
+  return (
+    spans.find(span => preferredSpan && containsSpan(preferredSpan, span)) ??
+    spans.at(0) ??
+    null
+  );
+}
+
+/** Returns the normalized text on each side of `span`. */
+export function getSpanContext(
+  text: string,
+  { start, end }: TextSpan,
+): { before: string; after: string } {
+  return {
+    before: normalizeText(
+      text.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+    ),
+    after: normalizeText(text.slice(end, end + CONTEXT_LENGTH)),
+  };
+}
+
+const SENTENCE = /(?:[^.!?\n]|[.!?](?=\S))*[.!?\n]?/g;
+
+/** Returns the span of the sentences that `span` overlaps. */
+export function expandToSentences(text: string, span: TextSpan): TextSpan {
+  const sentences = Array.from(text.matchAll(SENTENCE), match => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  })).filter(sentence => overlapsSpan(sentence, span));
+  return {
+    start: sentences.at(0)?.start ?? span.start,
+    end: sentences.at(-1)?.end ?? span.end,
+  };
+}

@@ -1,0 +1,169 @@
+import {
+  type ClientMatch,
+  type ClientNames,
+  createReviewFlag,
+  type Fact,
+  type Note,
+  type Proposal,
+  type ProposalQuery,
+} from '@curbnote/common';
+import type { UserRow } from '../auth/requireSession';
+import { listClientNames, listClientsByIds } from '../clients/clientQueries';
+import type { QueryExecutor } from '../database/connection';
+import { buildProposal, type BuiltProposal } from '../filing/buildProposal';
+import { findMissedItems } from '../filing/findMissedItems';
+import { createMatch, matchMentions } from '../filing/matchMentions';
+import { createNotFoundError } from '../http/ApiError';
+import { groupBy } from './groupBy';
+import {
+  getNoteRowOfProposal,
+  listProposalRows,
+  type NoteRow,
+  type ProposalRow,
+} from './noteQueries';
+import { listOpenTasks } from './recordQueries';
+
+export type NoteReview = Pick<Note, 'proposals' | 'possiblyMissed'>;
+
+type MatchedRow = {
+  note: NoteRow;
+  row: ProposalRow;
+  /** Every proposal of `note`, `row` included. */
+  noteRows: ProposalRow[];
+  clientMatch: ClientMatch;
+};
+
+/** Builds each proposal against the current records of its client. */
+async function buildProposals(
+  executor: QueryExecutor,
+  user: UserRow,
+  matchedRows: MatchedRow[],
+): Promise<(BuiltProposal & { noteId: string })[]> {
+  const clientIds = matchedRows.flatMap(
+    item => item.clientMatch.clientId ?? [],
+  );
+  // "The showing is off" names no client, so its task can be anyone's.
+  const needsAllTasks = matchedRows.some(
+    ({ row, clientMatch }) =>
+      clientMatch.status === 'unnamed' && row.payload.taskChanges.length > 0,
+  );
+  const clients = await listClientsByIds(executor, user.id, clientIds);
+  const openTasks = await listOpenTasks(
+    executor,
+    user.id,
+    needsAllTasks ? 'all' : clientIds,
+  );
+  const factsByClientId = new Map<string | null, Fact[]>(
+    clients.map(client => [client.id, client.facts]),
+  );
+  return matchedRows.map(({ note, row, noteRows, clientMatch }) => ({
+    noteId: note.id,
+    ...buildProposal({
+      id: row.id,
+      modelVersion: row.modelVersion,
+      mention: row.payload,
+      otherMentions: noteRows
+        .filter(other => other !== row)
+        .map(other => other.payload),
+      clientMatch,
+      note: { ...note, currency: user.currency },
+      facts: factsByClientId.get(clientMatch.clientId) ?? [],
+      openTasks,
+    }),
+  }));
+}
+
+function matchRows(
+  note: NoteRow,
+  noteRows: ProposalRow[],
+  clients: ClientNames[],
+): MatchedRow[] {
+  const mentions = noteRows.map(row => row.payload);
+  return matchMentions(mentions, note, clients).map((clientMatch, index) => ({
+    note,
+    row: noteRows[index],
+    noteRows,
+    clientMatch,
+  }));
+}
+
+/** Computes the reviews of `proposedNotes` from their `proposalRows`, by note id. */
+export async function loadReviews(
+  executor: QueryExecutor,
+  user: UserRow,
+  proposedNotes: NoteRow[],
+  proposalRows: ProposalRow[],
+): Promise<Map<string, NoteReview>> {
+  if (proposedNotes.length === 0) {
+    return new Map();
+  }
+  const clients = await listClientNames(executor, user.id);
+  const rowsByNoteId = groupBy(proposalRows, row => row.noteId);
+  const matchedRows = proposedNotes.flatMap(note =>
+    matchRows(note, rowsByNoteId.get(note.id) ?? [], clients),
+  );
+  const resultsByNoteId = groupBy(
+    await buildProposals(executor, user, matchedRows),
+    result => result.noteId,
+  );
+  return new Map(
+    proposedNotes.map(note => {
+      const results = resultsByNoteId.get(note.id) ?? [];
+      const possiblyMissed = findMissedItems(
+        note.text,
+        results.flatMap(result => result.coveredSpans),
+        { ...note, currency: user.currency },
+      );
+      const proposals = results.map(result => result.proposal);
+      return [note.id, { proposals, possiblyMissed }];
+    }),
+  );
+}
+
+function applyClientChoice(
+  { row, clientMatch }: MatchedRow,
+  { clientId, newClient }: ProposalQuery,
+  clients: ClientNames[],
+): ClientMatch {
+  if (clientId) {
+    const client = clients.find(({ id }) => id === clientId);
+    if (!client) {
+      throw createNotFoundError('client');
+    }
+    return { ...createMatch(client), candidates: clientMatch.candidates };
+  }
+  if (!newClient) {
+    return clientMatch;
+  }
+  const name = clientMatch.clientId ? row.payload.name : clientMatch.name;
+  return {
+    ...clientMatch,
+    ...createReviewFlag(null),
+    status: name === null ? 'unnamed' : 'new',
+    name,
+    clientId: null,
+  };
+}
+
+/** Computes one proposal for the client that the agent chose in `query`. */
+export async function loadProposal(
+  executor: QueryExecutor,
+  user: UserRow,
+  proposalId: string,
+  query: ProposalQuery,
+): Promise<Proposal> {
+  const note = await getNoteRowOfProposal(executor, user.id, proposalId);
+  const noteRows = await listProposalRows(executor, user.id, [note.id]);
+  const clients = await listClientNames(executor, user.id);
+  const matchedRow = matchRows(note, noteRows, clients).find(
+    ({ row }) => row.id === proposalId,
+  );
+  if (!matchedRow) {
+    throw createNotFoundError('note');
+  }
+  const clientMatch = applyClientChoice(matchedRow, query, clients);
+  const [{ proposal }] = await buildProposals(executor, user, [
+    { ...matchedRow, clientMatch },
+  ]);
+  return proposal;
+}

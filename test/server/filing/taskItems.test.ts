@@ -1,0 +1,180 @@
+import {
+  buildTestProposal,
+  TEST_CLIENT,
+} from '../../support/buildTestProposal';
+import {
+  buildExtractedTask,
+  buildExtractedTaskChange,
+} from '../../support/noteHelpers';
+
+const FRIDAY_AT_10 = '2027-01-15T18:00:00.000Z';
+const MONDAY_AT_2 = '2027-01-18T22:00:00.000Z';
+const OPEN_TASKS = [
+  { id: 'comps', title: 'Send Amy comps' },
+  { id: 'disclosures', title: 'Send Amy the disclosures' },
+  { id: 'inspection', title: 'Inspection for Amy' },
+  { id: 'showing', title: 'Showing with Raj', clientId: 'raj' },
+].map(task => ({ clientId: TEST_CLIENT.id, dueAt: FRIDAY_AT_10, ...task }));
+
+function proposeItems(text, { tasks = [], taskChanges = [] }) {
+  const mention = {
+    tasks: tasks.map(task => buildExtractedTask({ sourceText: text, ...task })),
+    taskChanges: taskChanges.map(change =>
+      buildExtractedTaskChange({ sourceText: text, ...change }),
+    ),
+  };
+  return buildTestProposal(text, mention, { openTasks: OPEN_TASKS }).proposal;
+}
+
+describe('new tasks', () => {
+  test.each([
+    'call her Friday at 10',
+    'call her FRIDAY  at 10, no rush',
+    'showing Friday at 10 at 12 Oak Street',
+    'saw her Monday, will call Friday at 10 about the offer',
+  ])('"%s" is due on Friday with no flag', text => {
+    const task = { dueText: 'Friday at 10', estimatedDue: '2027-01-15T10:00' };
+
+    expect(proposeItems(text, { tasks: [task] }).tasks).toMatchObject([
+      { dueAt: FRIDAY_AT_10, reviewReason: null },
+    ]);
+  });
+
+  test.each([
+    ['call Friday at 10', { dueText: 'Thursday at 10' }],
+    ['call Friday at 10:30', { dueText: 'Friday at 10' }],
+    ['call next Friday at 10', { dueText: 'Friday at 10' }],
+    ['call a week from Friday at 10', { dueText: 'Friday at 10' }],
+    ['call the day after tomorrow at 3', { dueText: 'tomorrow at 3' }],
+    ['call Friday at 10pm', { dueText: 'Friday at 10' }],
+    ['call Friday at 9 in the evening', { dueText: 'Friday at 9' }],
+    ['call Friday at 10 next week', { dueText: 'Friday at 10' }],
+    ['next week I will call her Friday at 10', { dueText: 'Friday at 10' }],
+    ['call Friday at 10 Eastern', { dueText: 'Friday at 10' }],
+    ['call Friday at 10, no wait, 11', { dueText: 'Friday at 10' }],
+    ['moved from Friday at 10 to Monday at 2', { dueText: 'Friday at 10' }],
+    ['tomorrow I need to call her at 5', { dueText: 'at 5' }],
+    ['call Friday at 10', { dueText: null }],
+    ['call her', { estimatedDue: '2027-01-15T10:00' }],
+    [
+      'call Friday at 10',
+      { dueText: 'Friday at 10', estimatedDue: '2027-01-22T10:00' },
+    ],
+    ['she wants a pool', { sourceText: 'call her' }],
+  ])('"%s" misread as %j is flagged', (text, task) => {
+    expect(proposeItems(text, { tasks: [task] }).tasks).toMatchObject([
+      { needsReview: true },
+    ]);
+  });
+
+  test.each([
+    ['2027-03-29T09:00', '2027-03-29T16:00:00.000Z'],
+    ['9999-03-29T09:00', null],
+    ['2027-13-45T09:00', null],
+    ['10:00', null],
+    [null, null],
+  ])(
+    'an unparsed date takes the estimate %p, flagged',
+    (estimatedDue, dueAt) => {
+      const task = { dueText: 'the day after Easter', estimatedDue };
+
+      expect(
+        proposeItems('call the day after Easter', { tasks: [task] }).tasks,
+      ).toMatchObject([{ dueAt, needsReview: true }]);
+    },
+  );
+
+  test('a task with no date is not flagged', () => {
+    expect(proposeItems('call her', { tasks: [{}] }).tasks).toMatchObject([
+      { dueAt: null, needsReview: false },
+    ]);
+  });
+
+  test('an overlong title is cut to the limit', () => {
+    const { tasks } = proposeItems('call', {
+      tasks: [{ title: 'a'.repeat(300) }],
+    });
+
+    expect(tasks[0].title).toHaveLength(200);
+  });
+
+  test('a task that is already open is not proposed again', () => {
+    const task = { title: 'send amy comps', dueText: 'Friday at 10' };
+
+    expect(
+      proposeItems('send comps Friday at 10', { tasks: [task] }).tasks,
+    ).toEqual([]);
+  });
+});
+
+describe('changes to open tasks', () => {
+  const MOVE = { action: 'move', title: 'Inspection', dueText: 'Monday at 2' };
+
+  test('a task that the note singles out is completed with no flag', () => {
+    const proposal = proposeItems('Sent Amy the comps', {
+      taskChanges: [{ taskId: 'comps' }],
+    });
+
+    expect(proposal.taskChanges).toMatchObject([
+      { taskId: 'comps', status: 'done', needsReview: false },
+    ]);
+  });
+
+  test('a task that fits the note less than another is flagged', () => {
+    const proposal = proposeItems('Sent Amy the comps', {
+      taskChanges: [{ taskId: 'disclosures' }],
+    });
+
+    expect(proposal.taskChanges).toMatchObject([{ needsReview: true }]);
+  });
+
+  test('an invented id falls back to the title, flagged', () => {
+    const change = { taskId: 'invented', title: 'Send the comps' };
+
+    expect(
+      proposeItems('Sent the comps', { taskChanges: [change] }).taskChanges,
+    ).toMatchObject([{ taskId: 'comps', needsReview: true }]);
+  });
+
+  test("another client's task is never changed", () => {
+    const change = { taskId: 'showing', title: 'Showing', action: 'cancel' };
+
+    expect(
+      proposeItems('showing is off', { taskChanges: [change] }).taskChanges,
+    ).toEqual([]);
+  });
+
+  test('a move is not also a new task', () => {
+    const proposal = proposeItems('inspection moved to Monday at 2', {
+      tasks: [MOVE],
+      taskChanges: [{ ...MOVE, taskId: 'inspection' }],
+    });
+
+    expect(proposal).toMatchObject({
+      tasks: [],
+      taskChanges: [
+        { dueAt: MONDAY_AT_2, previousDueAt: FRIDAY_AT_10, needsReview: false },
+      ],
+    });
+  });
+
+  test("a move to a clock time keeps the task's date", () => {
+    const change = { ...MOVE, taskId: 'inspection', dueText: '4pm' };
+
+    expect(
+      proposeItems('inspection moved to 4pm', { taskChanges: [change] })
+        .taskChanges,
+    ).toMatchObject([{ dueAt: '2027-01-16T00:00:00.000Z' }]);
+  });
+
+  test('a move of an unknown task becomes a new task, flagged', () => {
+    const change = { ...MOVE, title: 'Appraisal' };
+
+    expect(
+      proposeItems('appraisal moved to Monday at 2', { taskChanges: [change] }),
+    ).toMatchObject({
+      tasks: [{ title: 'Appraisal', dueAt: MONDAY_AT_2, needsReview: true }],
+      taskChanges: [],
+    });
+  });
+});

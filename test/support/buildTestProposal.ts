@@ -1,0 +1,26 @@
+import { buildProposal } from '../../server/src/filing/buildProposal';
+import { createMatch } from '../../server/src/filing/matchMentions';
+import { TEST_NOW, TEST_TIME_ZONE } from '../fakes/fakeClock';
+import { buildMention } from './noteHelpers';
+
+export const TEST_CLIENT = { id: 'amy-chen', name: 'Amy Chen', aliases: [] };
+
+/** Runs `buildProposal` for a note about TEST_CLIENT, captured at TEST_NOW. */
+export function buildTestProposal(text, mention, overrides) {
+  return buildProposal({
+    id: 'proposal',
+    modelVersion: 'test-model',
+    mention: buildMention(mention),
+    otherMentions: [],
+    clientMatch: createMatch(TEST_CLIENT),
+    note: {
+      text,
+      capturedAt: new Date(TEST_NOW),
+      timezone: TEST_TIME_ZONE,
+      currency: 'USD',
+    },
+    facts: [],
+    openTasks: [],
+    ...overrides,
+  });
+}
