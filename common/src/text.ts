@@ -9,21 +9,28 @@ const ASCII_BY_LETTER: Record<string, string> = {
   ß: 'ss',
 };
 
+const NON_ASCII = /[\u0080-\uffff]/;
+
+function removeAccentsAndTypography(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[æđıłøœß]/g, letter => ASCII_BY_LETTER[letter]);
+}
+
 /**
  * Returns the form of `text` that comparisons use: lower case, without
  * accents, with straight quotes and single spaces.
  */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
-    .replace(/[‘’ʼ]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/\s+/g, ' ')
+  return (NON_ASCII.test(text) ? removeAccentsAndTypography(text) : text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim()
-    .toLowerCase()
-    .replace(/[æđıłøœß]/g, letter => ASCII_BY_LETTER[letter]);
+    .toLowerCase();
 }
 
 /**

@@ -10,21 +10,21 @@ import {
   type ParsedAmount,
 } from './resolveAmountPhrase';
 import {
-  createPhraseList,
+  createPhraseIndex,
   skipPhrase,
   splitTokens,
-  type PhraseList,
+  type PhraseIndex,
   type Token,
 } from './tokens';
 
 // These qualifiers leave an amount usable as a limit. "At least" and "over"
 // do not, so a phrase with one of them is not covered.
-const LEADING_QUALIFIERS = createPhraseList(
+const LEADING_QUALIFIERS = createPhraseIndex(
   'about|around|roughly|approx|approx.|approximately|like|just|under|below|less than|no more than|up to|to|at|at most|max|max of|maximum|between|~|<|"'.split(
     '|',
   ),
 );
-const TRAILING_QUALIFIERS = createPhraseList(
+const TRAILING_QUALIFIERS = createPhraseIndex(
   'max|maximum|tops|ish|-ish|or so|or less|or under|at most|total|range|now|.|,|!|"'.split(
     '|',
   ),
@@ -47,7 +47,7 @@ const OFFSET_BY_BAND: Record<string, number> = {
 function skipAllPhrases(
   tokens: Token[],
   index: number,
-  phrases: PhraseList,
+  phrases: PhraseIndex,
 ): number {
   let currentIndex = index;
   let nextIndex = skipPhrase(tokens, index, phrases);

@@ -1,6 +1,6 @@
 import { readStatedAmount, type StatedAmount } from './readStatedAmount';
 import {
-  createPhraseList,
+  createPhraseIndex,
   getTokenText,
   skipPhrase,
   type Token,
@@ -24,11 +24,11 @@ const STRETCH_PHRASES = ['could', 'can', 'might', 'would'].flatMap(modal =>
 const CONNECTORS = [
   {
     connector: 'range',
-    phrases: createPhraseList(['to', '-', 'up to', 'through']),
+    phrases: createPhraseIndex(['to', '-', 'up to', 'through']),
   },
   {
     connector: 'alternative',
-    phrases: createPhraseList([
+    phrases: createPhraseIndex([
       'or',
       'maybe',
       'stretch to',
@@ -37,7 +37,7 @@ const CONNECTORS = [
   },
   {
     connector: 'correction',
-    phrases: createPhraseList([
+    phrases: createPhraseIndex([
       'no wait',
       'no, wait',
       'wait no',
@@ -48,7 +48,7 @@ const CONNECTORS = [
     ]),
   },
 ] as const;
-const PAUSES = createPhraseList([',', ', but', 'but', '...']);
+const PAUSES = createPhraseIndex([',', ', but', 'but', '...']);
 const IMPLIED_SCALES = [1, 1e3, 1e6];
 /** For "two to three hundred thousand". */
 const IMPLIED_SCALES_WITH_HUNDRED = [...IMPLIED_SCALES, 1e2, 1e5];

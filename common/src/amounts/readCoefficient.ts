@@ -1,6 +1,6 @@
 import { NUMBER_BY_WORD } from './numberWords';
 import {
-  createPhraseList,
+  createPhraseIndex,
   getTokenText,
   skipPhrase,
   type ReadResult,
@@ -13,9 +13,9 @@ const DECIMAL_COMMA = /^\d{1,3},\d{1,2}$/;
 const DOT_GROUPED_INTEGER = /^\d{1,3}(?:\.\d{3}){2,}$/;
 
 const FRACTIONS = [
-  { value: 0.5, phrases: createPhraseList(['half', 'a half', 'one half']) },
-  { value: 0.25, phrases: createPhraseList(['quarter', 'a quarter']) },
-  { value: 0.75, phrases: createPhraseList(['three quarters']) },
+  { value: 0.5, phrases: createPhraseIndex(['half', 'a half', 'one half']) },
+  { value: 0.25, phrases: createPhraseIndex(['quarter', 'a quarter']) },
+  { value: 0.75, phrases: createPhraseIndex(['three quarters']) },
 ];
 
 function parseDigits(text: string): number | null {

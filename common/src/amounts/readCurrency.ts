@@ -1,5 +1,5 @@
 import {
-  createPhraseList,
+  createPhraseIndex,
   getTokenText,
   skipPhrase,
   type ReadResult,
@@ -20,7 +20,7 @@ const NAMES_BY_CURRENCY = {
   INR: ['₹', 'rupees'],
 };
 const NAMED_CURRENCIES = Object.entries(NAMES_BY_CURRENCY).map(
-  ([code, names]) => ({ code, phrases: createPhraseList([code, ...names]) }),
+  ([code, names]) => ({ code, phrases: createPhraseIndex([code, ...names]) }),
 );
 
 /** The length of a code such as "USD", or of a sign such as "CA$". */

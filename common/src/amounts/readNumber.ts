@@ -4,7 +4,7 @@ import {
   readFraction,
 } from './readCoefficient';
 import {
-  createPhraseList,
+  createPhraseIndex,
   getTokenText,
   skipPhrase,
   type ReadResult,
@@ -32,7 +32,7 @@ const SCALE_BY_ABBREVIATION = new Map([
 ]);
 /** Leaves out "a grand staircase" and a dictated "ten a m". */
 const SCALE_AFTER_ARTICLE = /^(?:thousand|mil|million|billion)$/;
-const FRACTION_CONNECTORS = createPhraseList(['of a', 'a', '-']);
+const FRACTION_CONNECTORS = createPhraseIndex(['of a', 'a', '-']);
 
 function getScale(tokens: Token[], index: number): number | undefined {
   const text = getTokenText(tokens, index);

@@ -1,6 +1,6 @@
 import { readCurrency, readCurrencyPrefix } from './readCurrency';
 import { readNumber } from './readNumber';
-import { createPhraseList, skipPhrase, type Token } from './tokens';
+import { createPhraseIndex, skipPhrase, type Token } from './tokens';
 
 /** One amount as it was stated, before any unit is assumed. */
 export type StatedAmount = {
@@ -15,7 +15,7 @@ export type StatedAmount = {
   nextIndex: number;
 };
 
-const MONTHLY_SUFFIXES = createPhraseList([
+const MONTHLY_SUFFIXES = createPhraseIndex([
   ...['/', 'a', 'per'].flatMap(word =>
     ['month', 'mo', 'mth'].map(month => `${word} ${month}`),
   ),

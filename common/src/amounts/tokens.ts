@@ -28,25 +28,33 @@ export function getTokenText(tokens: Token[], index: number): string {
   return tokens[index]?.text ?? '';
 }
 
-/** Phrases as token texts, longest first. */
-export type PhraseList = string[][];
+/** Maps a first word to the phrases that start with it, longest first. */
+export type PhraseIndex = Map<string, string[][]>;
 
-export function createPhraseList(phrases: string[]): PhraseList {
-  return phrases
+export function createPhraseIndex(phrases: string[]): PhraseIndex {
+  const wordLists = phrases
     .map(phrase => splitTokens(phrase).map(token => token.text))
     .sort((left, right) => right.length - left.length);
+  return new Map(
+    wordLists.map(([firstWord]) => [
+      firstWord,
+      wordLists.filter(words => words[0] === firstWord),
+    ]),
+  );
 }
 
 /** Returns the index after the longest phrase at `index`, or else `index`. */
 export function skipPhrase(
   tokens: Token[],
   index: number,
-  phrases: PhraseList,
+  phrases: PhraseIndex,
 ): number {
-  const phrase = phrases.find(words =>
-    words.every(
-      (word, offset) => word === getTokenText(tokens, index + offset),
-    ),
-  );
+  const phrase = phrases
+    .get(getTokenText(tokens, index))
+    ?.find(words =>
+      words.every(
+        (word, offset) => word === getTokenText(tokens, index + offset),
+      ),
+    );
   return index + (phrase?.length ?? 0);
 }

@@ -7,7 +7,7 @@ const SUBJECT_VERBS =
 const STOP_WORDS = `${SUBJECT_VERBS}|${TASK_WORDS}|is|are|i|we|she|he|they|it|her|him|his|them|their|my|me|a|an|the|and|but|so|um|uh|ok|okay|just|also|new|met|sent|to|with|w|for|at|in|on|by|of|re|about|from|up|back|this|that|next|no|not|must|buyers?|sellers?|clients?|lead|lender|inspector|today|tonight|tomorrow|tmrw|\\w{3,6}day|mon|tues?|wed|thu|thurs|fri|sat|sun`;
 const WORD = `(?!(?:${STOP_WORDS})(?![\\p{L}-]))\\p{L}(?:['’](?!s\\b))?[\\p{L}-]+`;
 const CANDIDATE = new RegExp(
-  `(?<![\\p{L}\\d'’@./-])((?:the|mrs?|ms|dr)\\.? )?(${WORD})((?: (?:and |& )?${WORD}){0,2})`,
+  `(?<![\\p{L}\\d'’@./-])((?:the|mrs?|ms|dr)\\.? )?(${WORD})(?=((?: (?:and |& )?${WORD}){0,2}))`,
   'giu',
 );
 
@@ -15,9 +15,9 @@ const BEFORE_NAME =
   /\b(?:buyers?|sellers?|clients?|lead|couple|named|met|with|w\/?|call(?:ed)?|text|email|send|sent|showed|(?:talked|spoke) to)[,:]? $/i;
 const BEFORE_SUBJECT = /^(?:(?:so|um|uh|ok|okay|and|also) )*$/i;
 const AFTER_SUBJECT = new RegExp(`^ ?(?:${SUBJECT_VERBS})\\b`, 'i');
-/** After these, "June" is a month and "will" is a verb. */
+/** After these, "June" is a month, "will" a verb and "Park" an area. */
 const BEFORE_COMMON_WORD =
-  /\b(?:by|in|on|of|until|before|mid|i|we|she|he|they|it) $/i;
+  /\b(?:by|in|on|of|until|before|mid|[Ii]t?|[Ww]e|[Ss]?[Hh]e|[Tt]hey|(?:in|near|on|to) [A-Z]\w+) $/;
 const RELATIVE =
   /^['’]s (?:mom|mother|dad|father|parents|sister|brother|son|daughter|friend)\b/i;
 const CAPITALIZED = /^ ?(?:and |& )?\p{Lu}(?:\p{Ll}|['’])/u;
@@ -39,7 +39,7 @@ export function findClientName(
   for (const match of clause.matchAll(CANDIDATE)) {
     const [candidate, prefix = '', firstWord, otherWords] = match;
     const before = clause.slice(0, match.index);
-    const after = clause.slice(match.index + candidate.length);
+    const after = clause.slice(match.index + (candidate + otherWords).length);
     const isCapitalized = CAPITALIZED.test(firstWord);
     const isSubject = BEFORE_SUBJECT.test(before) && AFTER_SUBJECT.test(after);
     const isFullName =

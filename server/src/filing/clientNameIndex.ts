@@ -15,7 +15,7 @@ export type IndexedName = ParsedName & { client: ClientNames };
 /** Maps a token to the names that have it among their own tokens. */
 type ClientNameIndex = Map<string, IndexedName[]>;
 
-const INNER_POSSESSIVE = /(?:['’]s|s['’])\s/i;
+const AFTER_POSSESSIVE = /(?:['’]s|s['’])\s(.+)/i;
 const FAMILY_FORM = /^\s*the\s/i;
 const MIN_SINGULAR_LENGTH = 2;
 
@@ -24,7 +24,7 @@ const indexByClients = new WeakMap<ClientNames[], ClientNameIndex>();
 
 export function parseName(text: string): ParsedName {
   const tokens = normalizeName(text);
-  const ownText = text.split(INNER_POSSESSIVE).slice(1).at(-1);
+  const ownText = AFTER_POSSESSIVE.exec(text)?.[1];
   const ownTokens = ownText ? normalizeName(ownText) : [];
   return {
     text,
@@ -47,7 +47,7 @@ function buildIndex(clients: ClientNames[]): ClientNameIndex {
   const index: ClientNameIndex = new Map();
   for (const client of clients) {
     for (const text of [client.name, ...client.aliases]) {
-      const name = { client, ...parseName(text) };
+      const name = Object.assign(parseName(text), { client });
       const keys = name.isFamilyForm
         ? name.ownTokens.flatMap(listSingularForms)
         : name.ownTokens;

@@ -5,8 +5,8 @@ import {
 } from '@curbnote/common';
 import { findDayAndTimeSpans } from './dueTime/findDayAndTimeSpans';
 import { resolveDueTime } from './dueTime/resolveDueTime';
-
-type NoteContext = { capturedAt: Date; timezone: string; currency: string };
+import { overlapsSpan } from './textSearch';
+import type { NoteContext } from './types';
 
 /** Bounds the work for a pasted schedule or price list. */
 const MAX_ITEM_COUNT_PER_KIND = 20;
@@ -18,12 +18,10 @@ const MAX_ITEM_COUNT_PER_KIND = 20;
 export function findMissedItems(
   text: string,
   coveredSpans: TextSpan[],
-  { capturedAt, timezone, currency }: NoteContext,
+  { capturedAt, timezone, currency }: Omit<NoteContext, 'text'>,
 ): MissedItem[] {
   const isUncovered = (span: TextSpan): boolean =>
-    coveredSpans.every(
-      ({ start, end }) => end <= span.start || start >= span.end,
-    );
+    !coveredSpans.some(coveredSpan => overlapsSpan(coveredSpan, span));
 
   const amounts = findAmountPhrases(text, { currency })
     .flatMap(({ span, hasUnit, ...amount }): MissedItem[] =>

@@ -13,6 +13,16 @@ const SCORES = { same: 10, nickname: 9, prefix: 7, soundAlike: 6, none: 0 };
 const MIN_PREFIX_LENGTH = 3;
 const MAX_COMPARED_TOKEN_COUNT = 6;
 
+/** Initials that can have the same sound, as in Cathy and Kathy. */
+const INITIAL_GROUPS = ['aehiouy', 'ckq', 'csxz', 'ghj', 'fpvw'];
+
+function listSimilarInitials(token: string): string {
+  const initial = token.charAt(0);
+  return (
+    initial + INITIAL_GROUPS.filter(group => group.includes(initial)).join('')
+  );
+}
+
 function isPrefix(prefix: string, token: string): boolean {
   return prefix.length >= MIN_PREFIX_LENGTH && token.startsWith(prefix);
 }
@@ -22,13 +32,12 @@ function listSoundCodes(token: string): string[] {
   return doubleMetaphone(token).filter(code => code !== '');
 }
 
-function createTokenScorer(
-  mentionToken: string,
-): (token: string, soundCodes: string[]) => number {
+function createTokenScorer(mentionToken: string): (token: string) => number {
   const forms = listSingularForms(mentionToken);
   const nicknames = listNicknames(mentionToken);
   const mentionCodes = listSoundCodes(mentionToken);
-  return (token, soundCodes) => {
+  const initials = listSimilarInitials(mentionToken);
+  return token => {
     if (forms.includes(token)) {
       return SCORES.same;
     }
@@ -38,9 +47,11 @@ function createTokenScorer(
     if (isPrefix(mentionToken, token) || isPrefix(token, mentionToken)) {
       return SCORES.prefix;
     }
-    return soundCodes.some(code => mentionCodes.includes(code))
-      ? SCORES.soundAlike
-      : SCORES.none;
+    // The initial is checked first because sound codes are slow to compute.
+    const soundsAlike =
+      initials.includes(token.charAt(0)) &&
+      listSoundCodes(token).some(code => mentionCodes.includes(code));
+    return soundsAlike ? SCORES.soundAlike : SCORES.none;
   };
 }
 
@@ -58,8 +69,7 @@ export function findSimilarClients(
     .map(createTokenScorer);
   const scoreByName = new Map<IndexedName, number>();
   for (const [token, names] of getClientNameIndex(clients)) {
-    const soundCodes = listSoundCodes(token);
-    const score = Math.max(...scorers.map(scorer => scorer(token, soundCodes)));
+    const score = Math.max(...scorers.map(scorer => scorer(token)));
     if (score > SCORES.none) {
       for (const name of names) {
         scoreByName.set(name, (scoreByName.get(name) ?? 0) + score);

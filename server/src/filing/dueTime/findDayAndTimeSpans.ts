@@ -6,6 +6,7 @@ function createWordPattern(words: string[]): string {
   return `(?:${words.flatMap(listSpellings).join('|')})\\b`;
 }
 
+const NUMBER_WORD = `(?:${[...NUMBER_BY_WORD.keys()].join('|')})\\b`;
 const NAMED_DAY = createWordPattern([
   'today',
   'tonight',
@@ -15,8 +16,7 @@ const NAMED_DAY = createWordPattern([
 const ORDINAL_DAY = `(?:\\d{1,2}(?:st|nd|rd|th)|${ORDINAL_PATTERN})`;
 const CALENDAR_DAY = `(?:${createWordPattern(MONTHS)}\\.? (?:${ORDINAL_DAY}|\\d{1,2})(?:,? 20\\d\\d)?|the ${ORDINAL_DAY}(?: of ${createWordPattern(MONTHS)})?|\\d{1,2}/\\d{1,2}(?:/\\d{2,4})?)`;
 /** These words change the day, so they belong to the span. */
-const DAY_MODIFIER =
-  '(?:this|next|last|next week(?: on)?|day after|\\w{1,9} (?:days?|weeks?) (?:from|after))';
+const DAY_MODIFIER = `(?:this|next|following|last|next week(?: on)?|day after|(?:a|\\d{1,2}|${NUMBER_WORD}) (?:days?|weeks?) (?:from|after))`;
 const DAY = `(?:${DAY_MODIFIER} )?(?:${NAMED_DAY}(?: next week|,? ${CALENDAR_DAY})?|${CALENDAR_DAY})`;
 const DAY_PART = createWordPattern([
   'morning',
@@ -25,13 +25,13 @@ const DAY_PART = createWordPattern([
   'night',
 ]);
 
-const NUMBER_WORD = `(?:${[...NUMBER_BY_WORD.keys()].join('|')})\\b`;
 const HOUR_AND_MINUTE = `(?:\\d{1,2}(?:[:.]?\\d{2})?|${NUMBER_WORD}(?:[- ](?:oh )?${NUMBER_WORD}){0,2})`;
 const MERIDIEM = "(?: ?[ap]\\.?m|[ap]| o['’]?clock)";
 const CLOCK_TIME = `(?:(?:at |by |around |@ ?)(?:noon|${HOUR_AND_MINUTE}${MERIDIEM}?)|${HOUR_AND_MINUTE}${MERIDIEM}|\\d{1,2}:\\d{2}|noon)`;
+const TIME_MODIFIER = `(?: (?:(?:in the|at) ${DAY_PART}|next week))`;
 
 const DAY_AND_TIME = new RegExp(
-  `\\b${DAY}(?: ${DAY_PART})?[.,]? {1,3}${CLOCK_TIME}(?: (?:in the|at) ${DAY_PART})?(?![\\w%]|[.,:]\\d)`,
+  `\\b${DAY}(?: ${DAY_PART})?[.,]? {1,3}${CLOCK_TIME}${TIME_MODIFIER}?(?![\\w%]|[.,:]\\d)`,
   'gi',
 );
 

@@ -52,8 +52,8 @@ function expandTimeWords(phrase: string): string {
       /\b(?:a )?quarter (?:to|till?) (\d+)\b(?! ?[ap]m)/,
       (_, hour) => `${getPreviousHour(hour)}:45`,
     )
-    .replace(/\b(?:12 )?noon\b/, '12pm')
-    .replace(/\b(?:12 )?midnight\b/, '12am night');
+    .replace(/\b(?:12 )?noon\b/, '12:00pm')
+    .replace(/\b(?:12 )?midnight\b/, '12:00am night');
 }
 
 function findClockMatch(phrase: string): RegExpExecArray | null {

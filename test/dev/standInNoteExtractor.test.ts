@@ -1,0 +1,111 @@
+import { standInNoteExtractor } from '../../dev/server/standInModel/standInNoteExtractor';
+
+async function extractMentions(text, clientNames = []) {
+  const { mentions } = await standInNoteExtractor.extractNote({
+    text,
+    capturedAt: new Date('2027-01-12T15:00:00Z'),
+    timezone: 'UTC',
+    selectedClientName: null,
+    clients: clientNames.map(name => ({ name, facts: [], openTasks: [] })),
+  });
+  return mentions;
+}
+
+test('reads a client, a budget and a promise from one note', async () => {
+  expect(
+    await extractMentions(
+      "Amy's budget went up to 1.4 million, call her Friday at 10",
+    ),
+  ).toMatchObject([
+    {
+      name: 'Amy',
+      facts: [{ key: 'budget', amountText: '1.4 million' }],
+      tasks: [{ title: 'Call Amy', dueText: 'Friday at 10' }],
+    },
+  ]);
+});
+
+test.each([
+  ['Met Sarah Johnson at the open house', [], 'Sarah Johnson'],
+  ['Spoke with Greg and Tina Walsh', [], 'Greg and Tina Walsh'],
+  ['john smith wants a pool', [], 'john smith'],
+  ['Call Mr. Nguyen Friday', [], 'Mr. Nguyen'],
+  ['gave lisa the keys', ['Lisa Henderson'], 'lisa'],
+  ["Amy's mom wants a condo", ['Amy Chen'], "Amy's mom"],
+  ['Nora called, looking in Oak Park', ['Amy Park'], 'Nora'],
+  ['Nora wants to move in June', ['June Ito'], 'Nora'],
+])('finds the one client in "%s"', async (text, clientNames, name) => {
+  expect(await extractMentions(text, clientNames)).toMatchObject([{ name }]);
+});
+
+test('gives each client of a note its own passage', async () => {
+  expect(
+    await extractMentions(
+      'Ben wants a pool, max 600k and Carla needs a garage',
+    ),
+  ).toMatchObject([
+    { name: 'Ben', passage: 'Ben wants a pool, max 600k' },
+    { name: 'Carla', passage: 'Carla needs a garage' },
+  ]);
+});
+
+test('marks a client that the note calls new', async () => {
+  expect(await extractMentions('New client: Nora Ito')).toMatchObject([
+    { name: 'Nora Ito', isNewClient: true },
+  ]);
+});
+
+test.each([
+  ['budget is eight fifty', { key: 'budget', amountText: 'eight fifty' }],
+  ['budget went up by 50k', { operation: 'increase', amountText: '50k' }],
+  ['budget went from 1.2 to 1.4M', { amountText: '1.4M' }],
+  ['is pre-approved for 580k', { key: 'other', label: 'Pre-approval' }],
+  ['is looking in Oakdale or Elm Park', { value: 'Oakdale or Elm Park' }],
+  ['is also open to Maplewood', { key: 'area', operation: 'append' }],
+  ['dropped Oakdale', { key: 'area', operation: 'remove_item' }],
+  ['needs to move by August', { key: 'timing', value: 'Move by August' }],
+  ['no longer needs a pool', { label: 'Pool', value: 'No pool' }],
+  ['prefers a quiet street', { label: 'Street', value: 'Quiet street' }],
+  ['is at 917-555-0100', { label: 'Phone', value: '917-555-0100' }],
+])('reads the fact in "Amy %s"', async (statement, fact) => {
+  const [{ facts }] = await extractMentions(`Amy ${statement}`, ['Amy Chen']);
+
+  expect(facts).toMatchObject([fact]);
+});
+
+test.each([
+  ['Remind me to order a lockbox on Monday', 'Order a lockbox', 'on Monday'],
+  ['Follow up with Amy in two weeks', 'Follow up with Amy', 'in two weeks'],
+  ['Showing with Amy Friday, Jan 15', 'Showing with Amy', 'Friday, Jan 15'],
+  ["Told Amy I'd send her comps", 'Send Amy comps', null],
+])('reads the task in "%s"', async (text, title, dueText) => {
+  const [{ tasks }] = await extractMentions(text, ['Amy Chen']);
+
+  expect(tasks).toMatchObject([{ title, dueText }]);
+});
+
+test.each(['Amy will call me Friday', 'Had a showing with Amy on Saturday'])(
+  'reads no task in "%s"',
+  async text => {
+    expect(await extractMentions(text, ['Amy Chen'])).toMatchObject([
+      { tasks: [] },
+    ]);
+  },
+);
+
+test.each([
+  ['Sent Amy the comps', { action: 'complete', title: 'Send Amy the comps' }],
+  [
+    'inspection moved to Tuesday at 2',
+    { action: 'move', dueText: 'Tuesday at 2' },
+  ],
+  ['the showing is off', { action: 'cancel', title: 'The showing' }],
+])('reads the task change in "%s"', async (text, taskChange) => {
+  expect(await extractMentions(text)).toMatchObject([
+    { tasks: [], taskChanges: [taskChange] },
+  ]);
+});
+
+test('returns no mention for a note with nothing to file', async () => {
+  expect(await extractMentions('traffic is terrible')).toEqual([]);
+});
