@@ -155,7 +155,7 @@ function createReader<Settings>(
       const name = String(path.findLast(key => typeof key === 'string'));
       return `${name} ${variables[name] ? message : 'is required'}.`;
     });
-    throw new Error(problems.join('\n'));
+    throw new Error([...new Set(problems)].join('\n'));
   };
 }
 
