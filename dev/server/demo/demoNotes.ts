@@ -26,7 +26,7 @@ export const DEMO_NOTES: DemoNote[] = [
   {
     clientName: 'Helen Whitaker',
     ageDays: 31,
-    text: 'Helen Whitaker is selling the house in Montclair after 30 years. Hoping to list at 1.65 million, not before spring. Phone calls only, she never reads texts.',
+    text: 'Helen Whitaker is selling the house in Montclair after 30 years. Hoping to list at 1.65 million, not before spring. She takes phone calls only, never reads texts.',
     facts: [
       buildArea('Montclair'),
       buildAmountFact(
@@ -56,7 +56,7 @@ export const DEMO_NOTES: DemoNote[] = [
   {
     clientName: 'Sofía Herrera',
     ageDays: 17,
-    text: 'Sofía Herrera wants to rent first, $3,400 a month, near Lake Merritt. Top floor only. Ask her about parking at some point.',
+    text: 'Sofía Herrera wants to rent first, $3,400 a month, near Lake Merritt, top floor only. Ask her about parking at some point.',
     facts: [
       buildBudget('$3,400 a month', 'rent first, $3,400 a month'),
       buildArea('Lake Merritt'),
