@@ -4,6 +4,8 @@ import { ApiError } from '../http/ApiError';
 
 /** A recorder that is stopped at the limit overruns it slightly. */
 const DURATION_TOLERANCE_SEC = 5;
+/** Stops the parser from loading a file that is one large tag. */
+const METADATA_MAX_BYTES = 1024 * 1024;
 
 /** music-metadata reports an MP4 container as its brands, joined by "/". */
 const CONTAINERS = [
@@ -38,7 +40,11 @@ async function readFormat(audio: Blob): Promise<IFormat> {
     const { format } = await parseWebStream(
       audio.stream(),
       { size: audio.size },
-      { duration: true, skipCovers: true },
+      {
+        duration: true,
+        skipCovers: true,
+        maxMemoryAllocation: METADATA_MAX_BYTES,
+      },
     );
     return format;
   } catch (cause) {
