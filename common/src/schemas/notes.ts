@@ -6,7 +6,6 @@ import {
 } from '../limits';
 import { clientReferenceSchema, clientSchema } from './clients';
 import {
-  createBoundedArraySchema,
   createTextSchema,
   idSchema,
   instantInputSchema,
@@ -87,18 +86,18 @@ export const listNotesQuerySchema = pageQuerySchema.extend({
 export type ListNotesQuery = z.infer<typeof listNotesQuerySchema>;
 
 export const confirmNoteBodySchema = z.object({
-  proposals: createBoundedArraySchema(
-    confirmedProposalSchema,
-    NOTE_MAX_PROPOSAL_COUNT,
-  ).refine(
-    proposals =>
-      proposals.flatMap(({ factChanges, tasks, taskChanges }) => [
-        ...factChanges,
-        ...tasks,
-        ...taskChanges,
-      ]).length <= NOTE_MAX_ITEM_COUNT,
-    `A note can file up to ${NOTE_MAX_ITEM_COUNT.toLocaleString('en-US')} items.`,
-  ),
+  proposals: z
+    .array(confirmedProposalSchema)
+    .max(NOTE_MAX_PROPOSAL_COUNT)
+    .refine(
+      proposals =>
+        proposals.flatMap(({ factChanges, tasks, taskChanges }) => [
+          ...factChanges,
+          ...tasks,
+          ...taskChanges,
+        ]).length <= NOTE_MAX_ITEM_COUNT,
+      `A note can file up to ${NOTE_MAX_ITEM_COUNT.toLocaleString('en-US')} items.`,
+    ),
 });
 export type ConfirmNoteBody = z.infer<typeof confirmNoteBodySchema>;
 

@@ -9,7 +9,6 @@ import {
   factValueSchema,
 } from './facts';
 import {
-  createBoundedArraySchema,
   currencySchema,
   idSchema,
   instantInputSchema,
@@ -119,15 +118,12 @@ export const confirmedProposalSchema = z.object({
   client: z
     .union([z.object({ id: idSchema }), z.object({ name: clientNameSchema })])
     .nullable(),
-  factChanges: createBoundedArraySchema(
-    confirmedFactChangeSchema,
-    PROPOSAL_MAX_ITEM_COUNT,
-  ),
-  tasks: createBoundedArraySchema(confirmedTaskSchema, PROPOSAL_MAX_ITEM_COUNT),
-  taskChanges: createBoundedArraySchema(
-    confirmedTaskChangeSchema,
-    PROPOSAL_MAX_ITEM_COUNT,
-  ).default([]),
+  factChanges: z.array(confirmedFactChangeSchema).max(PROPOSAL_MAX_ITEM_COUNT),
+  tasks: z.array(confirmedTaskSchema).max(PROPOSAL_MAX_ITEM_COUNT),
+  taskChanges: z
+    .array(confirmedTaskChangeSchema)
+    .max(PROPOSAL_MAX_ITEM_COUNT)
+    .default([]),
 });
 export type ConfirmedProposal = z.infer<typeof confirmedProposalSchema>;
 
