@@ -62,17 +62,35 @@ export async function listClients(
   return buildPage(rows, limit, client => [client.name, client.id]);
 }
 
-/** Returns every live client, by name. */
+/**
+ * Returns every live client, by name. Few clients have aliases, so a second
+ * query is faster than a subquery for each client.
+ */
 export async function listClientNames(
   executor: QueryExecutor,
   userId: string,
 ): Promise<ClientNames[]> {
-  const { id, name, aliases } = CLIENT_SELECTION;
-  return executor
-    .select({ id, name, aliases })
+  const clientRows = await executor
+    .select({ id: clients.id, name: clients.name })
     .from(clients)
     .where(isLiveClientOf(userId))
     .orderBy(...NAME_ORDER);
+  const aliasRows = await executor
+    .select({
+      clientId: clientAliases.clientId,
+      names: sql<
+        string[]
+      >`json_agg(${clientAliases.name} ORDER BY ${clientAliases.name})`,
+    })
+    .from(clientAliases)
+    .where(eq(clientAliases.userId, userId))
+    .groupBy(clientAliases.clientId);
+  const aliasesById = new Map(aliasRows.map(row => [row.clientId, row.names]));
+  return clientRows.map(({ id, name }) => ({
+    id,
+    name,
+    aliases: aliasesById.get(id) ?? [],
+  }));
 }
 
 /** Returns the live clients among `clientIds`, by name. */
