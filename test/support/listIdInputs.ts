@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { buildServer } from '../../server/src/buildServer';
+
+function findUuidPaths(jsonSchema, path) {
+  if (jsonSchema.format === 'uuid') {
+    return [path];
+  }
+  const { anyOf = [], oneOf = [], items = [], properties = {} } = jsonSchema;
+  return [
+    ...[anyOf, oneOf, items]
+      .flat()
+      .flatMap(child => findUuidPaths(child, path)),
+    ...Object.entries(properties).flatMap(([name, child]) =>
+      findUuidPaths(child, `${path}.${name}`),
+    ),
+  ];
+}
+
+function findIdPaths({ url, schema = {} }) {
+  const parameterPaths = [...url.matchAll(/:(\w+)/g)].map(
+    ([, name]) => `params.${name}`,
+  );
+  const fieldPaths = ['querystring', 'body']
+    .filter(part => schema[part])
+    .flatMap(part =>
+      findUuidPaths(z.toJSONSchema(schema[part], { io: 'input' }), part),
+    );
+  return [...parameterPaths, ...fieldPaths];
+}
+
+/**
+ * Returns every path parameter and UUID field that the server's routes take,
+ * such as "POST /tasks body.clientId".
+ */
+export async function listIdInputs(dependencies) {
+  const routes = [];
+  const server = buildServer(dependencies);
+  server.addHook('onRoute', route => {
+    routes.push(route);
+  });
+  await server.ready();
+  await server.close();
+  return routes
+    .filter(route => route.method !== 'HEAD')
+    .flatMap(route =>
+      findIdPaths(route).map(path => `${route.method} ${route.url} ${path}`),
+    );
+}
