@@ -6,8 +6,13 @@ const MAX_SCHEDULED_COUNT = 48;
 
 type ScheduledReminder = ReminderTask & { localNotificationId: string };
 
-/** By task id. */
-export type ScheduledReminders = Record<string, ScheduledReminder | undefined>;
+/** The result of a reconciliation, which the next one starts from. */
+export type ReminderSchedule = {
+  /** Every task with a reminder, scheduled or not. */
+  taskIds: string[];
+  /** By task id. */
+  scheduled: Record<string, ScheduledReminder | undefined>;
+};
 
 export function getUpcomingReminders(tasks: ReminderTask[]): ReminderTask[] {
   const nowMs = Date.now();
@@ -38,25 +43,27 @@ function hasSameContent(
 export async function reconcileReminders(
   reminders: Reminders,
   tasks: ReminderTask[],
-  previous: ScheduledReminders,
-): Promise<ScheduledReminders> {
+  previous: ReminderSchedule,
+): Promise<ReminderSchedule> {
   const pendingIds = await reminders.listScheduledIds();
   const upcomingTasks = getUpcomingReminders(tasks);
+  const taskIds = new Set(tasks.map(task => task.id));
 
   // Cancelling first keeps the count under the platform's limit.
-  for (const id of pendingIds) {
-    if (!upcomingTasks.some(task => task.id === id)) {
-      await runBestEffort('cancelReminder', () => reminders.cancel(id));
-    }
+  const obsoleteIds = new Set([
+    ...pendingIds.filter(id => !upcomingTasks.some(task => task.id === id)),
+    // A closed task's notification may be delivered, and so not pending.
+    ...previous.taskIds.filter(id => !taskIds.has(id)),
+  ]);
+  for (const id of obsoleteIds) {
+    await runBestEffort('cancelReminder', () => reminders.cancel(id));
   }
 
-  const scheduled: ScheduledReminders = {};
+  const scheduled: ReminderSchedule['scheduled'] = {};
   for (const task of upcomingTasks) {
-    if (
-      pendingIds.includes(task.id) &&
-      hasSameContent(task, previous[task.id])
-    ) {
-      scheduled[task.id] = previous[task.id];
+    const existing = previous.scheduled[task.id];
+    if (pendingIds.includes(task.id) && hasSameContent(task, existing)) {
+      scheduled[task.id] = existing;
     } else {
       await runBestEffort('scheduleReminder', async () => {
         const localNotificationId = await reminders.schedule(task);
@@ -64,5 +71,5 @@ export async function reconcileReminders(
       });
     }
   }
-  return scheduled;
+  return { taskIds: [...taskIds], scheduled };
 }

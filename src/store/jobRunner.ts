@@ -1,4 +1,5 @@
 import { runBestEffort } from '../utils/runBestEffort';
+import { createSerialQueue } from '../utils/serialQueue';
 
 /** Orders one session's asynchronous work. Jobs with one key never overlap. */
 export type JobRunner = {
@@ -19,7 +20,7 @@ export type JobRunner = {
 };
 
 export function createJobRunner(): JobRunner {
-  const lastJobs = new Map<string, Promise<unknown>>();
+  const queues = new Map<string, ReturnType<typeof createSerialQueue>>();
   const waitingJobs = new Map<string, Promise<void>>();
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   let isStopped = false;
@@ -31,9 +32,9 @@ export function createJobRunner(): JobRunner {
     if (isStopped) {
       throw new Error(`Job "${key}" was submitted after stopJobs.`);
     }
-    const result = Promise.allSettled([lastJobs.get(key)]).then(job);
-    lastJobs.set(key, result);
-    return result;
+    const runInOrder = queues.get(key) ?? createSerialQueue();
+    queues.set(key, runInOrder);
+    return runInOrder(job);
   }
 
   async function runCoalesced(
@@ -70,7 +71,9 @@ export function createJobRunner(): JobRunner {
   async function stopJobs(): Promise<void> {
     isStopped = true;
     timers.forEach(timer => clearTimeout(timer));
-    await Promise.allSettled([...lastJobs.values()]);
+    await Promise.all(
+      [...queues.values()].map(runInOrder => runInOrder(async () => {})),
+    );
   }
 
   return { runSerially, runCoalesced, setTimer, stopJobs };

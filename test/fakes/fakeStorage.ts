@@ -32,7 +32,12 @@ export function createFakeStorage() {
       }
       Object.entries(values).forEach(([key, value]) => entries.set(key, value));
     };
-    const removeMany = async keys => keys.forEach(key => entries.delete(key));
+    const removeMany = async keys => {
+      if (storage.failsRemovals) {
+        throw new Error('The database is locked.');
+      }
+      keys.forEach(key => entries.delete(key));
+    };
     return {
       getItem: async key => readValue(key),
       getMany: async keys =>
@@ -53,6 +58,7 @@ export function createFakeStorage() {
   const storage = {
     failsReads: false,
     failsWrites: false,
+    failsRemovals: false,
     openDatabase,
     getEntries,
     listAllKeys: () =>

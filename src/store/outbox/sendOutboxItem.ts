@@ -1,4 +1,6 @@
+import { hasErrorCode } from '../../api/errors';
 import { noteActions } from '../notes/notesSlice';
+import { refreshNotes } from '../notes/refreshNotes';
 import { createRevision } from '../revision';
 import { updateTask } from '../tasks/taskThunks';
 import type { AppThunk } from '../types';
@@ -33,7 +35,13 @@ function sendNote(item: QueuedNote): AppThunk {
 
 function sendDiscard(item: QueuedDiscard): AppThunk {
   return async (dispatch, _getState, { api }) => {
-    const note = await api.discardNote(item.id);
+    const note = await api.discardNote(item.id).catch(error => {
+      if (hasErrorCode(error, 'not_found', 'wrong_status')) {
+        // Another phone may have filed or deleted the note.
+        dispatch(refreshNotes());
+      }
+      throw error;
+    });
     dispatch(
       noteActions.itemsReceived({ items: [note], revision: createRevision() }),
     );

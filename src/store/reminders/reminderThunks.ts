@@ -1,35 +1,15 @@
-import { createSelector } from '@reduxjs/toolkit';
-import type { ReminderTask } from '../../device/Reminders';
 import {
   getUpcomingReminders,
   reconcileReminders,
 } from '../../notifications/reconcileReminders';
 import { reconcileReviewReminder } from '../../notifications/reconcileReviewReminder';
 import { runBestEffort } from '../../utils/runBestEffort';
-import { selectClientsById } from '../clients/clientSelectors';
-import { selectUnconfirmedNotes } from '../notes/noteSelectors';
-import { selectOpenTasks } from '../tasks/taskSelectors';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
+import {
+  selectReminderTasks,
+  selectReviewReminderNotes,
+} from './reminderSelectors';
 import { reminderActions } from './remindersSlice';
-
-/** Null while the task list is incomplete, when an absent task may still be open. */
-export const selectReminderTasks = createSelector(
-  [
-    selectOpenTasks,
-    selectClientsById,
-    (state: RootState) => state.tasks.loadState.isComplete,
-  ],
-  (tasks, clientsById, isComplete): ReminderTask[] | null => {
-    if (!isComplete) {
-      return null;
-    }
-    return tasks.flatMap(({ id, title, clientId, reminderAt }) => {
-      const client = clientId === null ? undefined : clientsById[clientId];
-      const clientName = client?.name ?? null;
-      return reminderAt === null ? [] : { id, title, clientName, reminderAt };
-    });
-  },
-);
 
 /** Shows the system prompt, where the platform still allows it. Never rejects. */
 export function requestReminderPermission(): AppThunk {
@@ -66,9 +46,11 @@ export function syncTaskReminders(): AppThunk {
       if (tasks === null) {
         return;
       }
-      const { scheduled, isScheduleStale } = getState().reminders;
+      const { schedule, isScheduleStale } = getState().reminders;
       dispatch(reminderActions.syncStarted());
-      const previous = isScheduleStale ? {} : scheduled;
+      const previous = isScheduleStale
+        ? { ...schedule, scheduled: {} }
+        : schedule;
       const current = await reconcileReminders(
         device.reminders,
         tasks,
@@ -78,15 +60,14 @@ export function syncTaskReminders(): AppThunk {
     });
 }
 
-/** Counts pending notes too: the app may be suspended before their result arrives. */
 export function syncReviewReminder(): AppThunk {
   return (_dispatch, getState, { device, jobs }) =>
-    jobs.runCoalesced('syncReviewReminder', () =>
-      reconcileReviewReminder(
-        device.reminders,
-        selectUnconfirmedNotes(getState()),
-      ),
-    );
+    jobs.runCoalesced('syncReviewReminder', async () => {
+      const notes = selectReviewReminderNotes(getState());
+      if (notes !== null) {
+        await reconcileReviewReminder(device.reminders, notes);
+      }
+    });
 }
 
 /**

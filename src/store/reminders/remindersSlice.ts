@@ -1,21 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderPermission } from '../../device/Reminders';
-import type { ScheduledReminders } from '../../notifications/reconcileReminders';
+import type { ReminderSchedule } from '../../notifications/reconcileReminders';
 import type { RootState } from '../types';
 
 type RemindersState = {
   permission: ReminderPermission;
   /** Limits the automatic prompt to one for each launch. */
   hasRequestedPermission: boolean;
-  scheduled: ScheduledReminders;
-  /** True when the next sync must not trust `scheduled`. */
+  schedule: ReminderSchedule;
+  /** True when the next sync must schedule every reminder anew. */
   isScheduleStale: boolean;
 };
 
 const initialState: RemindersState = {
   permission: { status: 'undetermined', allowsExactAlarms: true },
   hasRequestedPermission: false,
-  scheduled: {},
+  schedule: { taskIds: [], scheduled: {} },
   isScheduleStale: false,
 };
 
@@ -36,8 +36,8 @@ export const remindersSlice = createSlice({
     syncStarted(state): void {
       state.isScheduleStale = false;
     },
-    syncCompleted(state, action: PayloadAction<ScheduledReminders>): void {
-      state.scheduled = action.payload;
+    syncCompleted(state, action: PayloadAction<ReminderSchedule>): void {
+      state.schedule = action.payload;
     },
   },
 });

@@ -5,8 +5,8 @@ import { hasErrorCode } from '../../api/errors';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { Credentials } from '../../device/TokenStore';
 import { runBestEffort } from '../../utils/runBestEffort';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { passwordOffered, userReceived } from '../account/accountSlice';
-import { createJobRunner } from '../jobRunner';
 import { createRevision } from '../revision';
 import { throwStorageError } from '../userDatabases';
 import {
@@ -32,7 +32,7 @@ export function createSessionManager({
 }: SessionManagerOptions): SessionManager {
   const httpOptions = { baseUrl: apiBaseUrl, adapter: httpAdapter };
   const publicApi = createApi(httpOptions);
-  const jobs = createJobRunner();
+  const runInOrder = createSerialQueue();
   const listeners = new Set<() => void>();
   let state: SessionState = { status: 'loading' };
 
@@ -45,7 +45,7 @@ export function createSessionManager({
   function runTransition(
     transition: (session: Session | null) => Promise<void>,
   ): Promise<void> {
-    return jobs.runSerially('transition', () =>
+    return runInOrder(() =>
       transition(state.status === 'signed_in' ? state.session : null),
     );
   }

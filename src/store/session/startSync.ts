@@ -2,12 +2,14 @@ import type { Unsubscribe } from '../../device/types';
 import { deleteTemporaryFiles } from '../audioFiles';
 import { startCacheWriter } from '../cache/cache';
 import { connectionChanged, selectIsOnline } from '../connectionSlice';
-import { selectUnconfirmedNotes } from '../notes/noteSelectors';
 import { drainOutbox } from '../outbox/drainOutbox';
 import { refreshAll } from '../refreshAll';
 import {
-  recreateReminders,
   selectReminderTasks,
+  selectReviewReminderNotes,
+} from '../reminders/reminderSelectors';
+import {
+  recreateReminders,
   syncReviewReminder,
   syncTaskReminders,
 } from '../reminders/reminderThunks';
@@ -48,7 +50,7 @@ export function startSync(
     subscribeToSelector(store, selectReminderTasks, () =>
       dispatch(syncTaskReminders()),
     ),
-    subscribeToSelector(store, selectUnconfirmedNotes, () =>
+    subscribeToSelector(store, selectReviewReminderNotes, () =>
       dispatch(syncReviewReminder()),
     ),
     device.networkMonitor.subscribeToConnection(handleConnectionChange),

@@ -6,13 +6,15 @@ import {
 import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
 import { buildNote } from '../../fixtures/builders';
 import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { launchHeadlessApp, silenceWarnings } from '../../support/headlessApp';
 
 let app;
 
 beforeEach(async () => {
   app = await launchHeadlessApp();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const captureNote = (text = 'Call Amy tomorrow') =>
   app.dispatch(captureTypedNote({ text }));
@@ -51,6 +53,16 @@ describe('capturing a typed note', () => {
 
     await expect(captureNote()).rejects.toThrow('Couldn’t save on this phone');
     expect(app.select(selectUnsentNoteCount)).toBe(0);
+  });
+
+  it('is not sent in a loop when storage fails to remove it', async () => {
+    silenceWarnings();
+    app.device.storage.failsRemovals = true;
+    await captureNote();
+
+    await advanceTime(60_000);
+
+    expect(getSentBodies()).toHaveLength(1);
   });
 
   it('sends one request however many drains are triggered', async () => {

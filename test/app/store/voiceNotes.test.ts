@@ -1,0 +1,177 @@
+import {
+  captureTypedNote,
+  captureVoiceNote,
+  discardNote,
+  retryNote,
+  selectNote,
+  selectUploadProgress,
+  transcribeQuestion,
+} from '../../../src/store';
+import { advanceTime } from '../../support/createTestSession';
+import { launchHeadlessApp, silenceWarnings } from '../../support/headlessApp';
+
+const LONG_TRANSCRIPT = Array.from(
+  { length: 500 },
+  (_, index) => `This is sentence ${index}.`,
+).join(' ');
+let app;
+let audio;
+
+beforeEach(async () => {
+  app = await launchHeadlessApp({ transcript: 'Call Amy' });
+  audio = app.createAudioFile();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+const captureAudio = () => app.dispatch(captureVoiceNote(audio));
+const hasAudioFile = () => app.device.recorder.fileNames.has(audio.fileName);
+const getServerTexts = () => app.backend.records.notes.map(note => note.text);
+
+describe('a voice note', () => {
+  it('becomes a note with the id that the capture returned', async () => {
+    const noteId = await captureAudio();
+
+    expect(app.select(selectNote, noteId)).toMatchObject({
+      status: 'proposed',
+      text: 'Call Amy',
+      inputMode: 'voice',
+      recordingId: audio.recordingId,
+    });
+  });
+
+  it('reports upload progress until it is transcribed', async () => {
+    const releaseResponse = app.backend.deferResponseOnce('POST /recordings');
+    const noteId = await captureAudio();
+    expect(app.select(selectUploadProgress, noteId)).toBe(0.5);
+
+    releaseResponse();
+    await advanceTime();
+
+    expect(app.select(selectUploadProgress, noteId)).toBeNull();
+  });
+
+  it('keeps its order among typed notes across an offline restart', async () => {
+    await app.setOnline(false);
+    await captureAudio();
+    await app.dispatch(captureTypedNote({ text: 'Typed later' }));
+
+    await app.launch();
+    await app.setOnline(true);
+
+    expect(getServerTexts()).toEqual(['Call Amy', 'Typed later']);
+  });
+
+  it('succeeds on Retry after a failed transcription', async () => {
+    app.backend.failOnce('POST /recordings', 'provider_error');
+    const noteId = await captureAudio();
+    expect(app.select(selectNote, noteId).status).toBe('failed');
+
+    await app.dispatch(retryNote(noteId));
+
+    expect(getServerTexts()).toEqual(['Call Amy']);
+  });
+
+  it('fails when the transcript is blank', async () => {
+    app.backend.records.transcript = ' ';
+
+    const noteId = await captureAudio();
+
+    expect(app.select(selectNote, noteId).failureMessage).toBe(
+      'No speech heard.',
+    );
+  });
+
+  it('stops holding back later notes when its upload keeps dropping', async () => {
+    app.backend.setHandler('POST /recordings', () => {
+      throw new Error('The connection was reset.');
+    });
+    await captureAudio();
+    await app.dispatch(captureTypedNote({ text: 'Typed later' }));
+
+    await advanceTime(15_000);
+
+    expect(getServerTexts()).toEqual(['Typed later']);
+  });
+});
+
+describe('the audio file', () => {
+  it('is deleted after the upload', async () => {
+    await captureAudio();
+
+    expect(hasAudioFile()).toBe(false);
+  });
+
+  it('is deleted with a discarded note', async () => {
+    app.backend.failOnce('POST /recordings', 'no_speech');
+
+    await app.dispatch(discardNote(await captureAudio()));
+
+    expect(hasAudioFile()).toBe(false);
+  });
+
+  it('is kept when the transcript cannot be stored', async () => {
+    silenceWarnings();
+    app.backend.delayMs = 1000;
+    const noteId = await captureAudio();
+
+    app.device.storage.failsWrites = true;
+    await advanceTime(1000);
+
+    expect(app.select(selectNote, noteId).status).toBe('failed');
+    expect(hasAudioFile()).toBe(true);
+  });
+
+  it('is deleted at the next launch after a failed deletion', async () => {
+    silenceWarnings();
+    app.device.recorder.deleteFile.mockRejectedValueOnce(new Error('EBUSY'));
+    await captureAudio();
+    expect(hasAudioFile()).toBe(true);
+
+    await app.launch();
+
+    expect(hasAudioFile()).toBe(false);
+  });
+});
+
+describe('a transcript over 5,000 characters', () => {
+  beforeEach(() => {
+    app.backend.records.transcript = LONG_TRANSCRIPT;
+  });
+
+  it('reaches the server whole, as several notes', async () => {
+    await captureAudio();
+
+    expect(getServerTexts()).toHaveLength(3);
+    expect(getServerTexts().join(' ')).toBe(LONG_TRANSCRIPT);
+  });
+
+  it('keeps its ids and order when the app dies while sending', async () => {
+    app.backend.deferResponseOnce('POST /notes');
+    await captureAudio();
+    const storedKeys = [...app.outboxEntries.keys()];
+
+    await app.launch();
+
+    expect(app.backend.records.notes.map(note => `item:${note.id}`)).toEqual(
+      storedKeys,
+    );
+  });
+});
+
+describe('a spoken question', () => {
+  it('resolves with its transcript and leaves no file', async () => {
+    expect(await app.dispatch(transcribeQuestion(audio))).toBe('Call Amy');
+    expect(hasAudioFile()).toBe(false);
+  });
+
+  it('keeps its file after a failure, until sign-out', async () => {
+    app.backend.failOnce('POST /recordings', 'provider_error');
+    await expect(app.dispatch(transcribeQuestion(audio))).rejects.toThrow();
+    expect(hasAudioFile()).toBe(true);
+
+    await app.sessionManager.signOut();
+
+    expect(hasAudioFile()).toBe(false);
+  });
+});
