@@ -28,6 +28,8 @@ test('reads a client, a budget and a promise from one note', async () => {
 test.each([
   ['Met Sarah Johnson at the open house', [], 'Sarah Johnson'],
   ['Spoke with Greg and Tina Walsh', [], 'Greg and Tina Walsh'],
+  ['Showed Victor three condos', [], 'Victor'],
+  ['Zoe, budget 750k, Oakdale', [], 'Zoe'],
   ['john smith wants a pool', [], 'john smith'],
   ['Call Mr. Nguyen Friday', [], 'Mr. Nguyen'],
   ['gave lisa the keys', ['Lisa Henderson'], 'lisa'],
@@ -57,6 +59,8 @@ test('marks a client that the note calls new', async () => {
 
 test.each([
   ['budget is eight fifty', { key: 'budget', amountText: 'eight fifty' }],
+  ['has between 1 and 2M', { amountText: 'between 1 and 2M' }],
+  ['prefers Maplewood', { key: 'area', value: 'Maplewood' }],
   ['budget went up by 50k', { operation: 'increase', amountText: '50k' }],
   ['budget went from 1.2 to 1.4M', { amountText: '1.4M' }],
   ['is pre-approved for 580k', { key: 'other', label: 'Pre-approval' }],

@@ -84,8 +84,10 @@ function splitPhrase({ first, last, connector }: AmountPhrase): AmountPhrase[] {
 }
 
 function getSpan(tokens: Token[], { first, last }: AmountPhrase): TextSpan {
+  const hasBetween =
+    first !== last && getTokenText(tokens, first.index - 1) === 'between';
   return {
-    start: tokens[first.index].start,
+    start: tokens[hasBetween ? first.index - 1 : first.index].start,
     end: tokens[last.nextIndex - 1].end,
   };
 }

@@ -49,10 +49,13 @@ const TIMING = new RegExp(
 );
 const PROPER_NOUN = '\\p{Lu}\\p{Ll}+(?: (?:or |and )?\\p{Lu}\\p{Ll}+)*';
 const AREA = new RegExp(
-  `\\b(?:[Ii]n|near|around|open to|[Ss]witching to|[Dd]ropped) (${PROPER_NOUN})|(?:looking in|open to|switching to) (\\p{Ll}{4,})|^(${PROPER_NOUN})$`,
+  `\\b(?:[Ii]n|near|around|prefers|likes|open to|[Ss]witching to|[Dd]ropped) (${PROPER_NOUN})|(?:looking in|open to|switching to) (\\p{Ll}{4,})|^(${PROPER_NOUN})$`,
   'gu',
 );
-const NOT_AN_AREA = new RegExp(`^(?:${SEASONS}|thanks|ok|okay)\\b`, 'i');
+const NOT_AN_AREA = new RegExp(
+  `^(?:${SEASONS}|thanks|ok|okay|note|hi|hello|test)\\b`,
+  'i',
+);
 
 function createFact(
   key: FactKey,
@@ -137,7 +140,7 @@ function extractPreferences(clause: string): ExtractedFact[] {
 function extractWish(clause: string): ExtractedFact[] {
   const [, negation, object, subject] = WISH.exec(clause) ?? [];
   const wish = object ?? subject;
-  if (!wish) {
+  if (!wish || /^[A-Z][a-z]/.test(object ?? '')) {
     return [];
   }
   const noun = wish
@@ -163,5 +166,6 @@ export function extractFacts(
       ),
     ),
   ];
-  return facts.length > 0 ? facts : extractWish(clause);
+  const isRead = facts.some(({ key }) => key !== 'area');
+  return isRead ? facts : [...facts, ...extractWish(clause)];
 }

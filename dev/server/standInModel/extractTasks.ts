@@ -11,11 +11,11 @@ import { capitalizeText, findPhrase } from './phrases';
 const ACTIONS =
   'call|text|e-?mail|send|follow[ -]up|f/u|check|meet|show|schedule|book|order|pick up|drop off|get|owe|ask|pull|run|prep|prepare|write|submit|confirm|renew|bring|set up|reach out|touch base';
 const EVENTS =
-  'showing|tour|touring|meeting|coffee|lunch|appt|appointment|inspection|appraisal|closing|walk-?through|open house|due';
+  'showing|tour|touring|meeting|coffee|lunch|appt|appointment|inspection|appraisal|closing|walk-?through|open house|photos|to see|due';
 export const TASK_WORDS = `${ACTIONS}|${EVENTS}`;
 
 const PROMISE =
-  /\b(?:remind me to|reminder to|forget to|(?:i|we)(?:['’]ll|['’]d| will| would| should| need to| have to)|promised(?: \w+)? to|(?=promised))\s*|^(?:need to|have to|gotta|will) (?=call|send|get|text|email|follow|check|book|order)/i;
+  /\b(?:remind me to|reminder to|forget to|(?:i|we)(?:['’]ll|['’]d| will| would| should| need to| have to)|promised(?: \w+)? to|(?=promised)|i have an? )\s*|^(?:need to|have to|gotta|will) (?=call|send|get|text|email|follow|check|book|order)/i;
 const ACTION = new RegExp(
   `^(?:${ACTIONS})\\b(?<!call(?= w/| with| from))`,
   'i',

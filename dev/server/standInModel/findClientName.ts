@@ -3,8 +3,8 @@ import { listSingularForms } from '../../../server/src/filing/clientNameIndex';
 import { TASK_WORDS } from './extractTasks';
 
 const SUBJECT_VERBS =
-  "wants?|needs?|likes?|loves?|hates?|prefers?|says?|said|told|called|mentioned|can|has|have|(?:is|are) \\w+(?:ing|ed)|offered|dropped|budget|pre-?approved|looking|(?:no longer|also|really|now|only) \\w+|['’]s";
-const STOP_WORDS = `${SUBJECT_VERBS}|${TASK_WORDS}|is|are|i|we|she|he|they|it|her|him|his|them|their|my|me|a|an|the|and|but|so|um|uh|ok|okay|just|also|new|met|sent|to|with|w|for|at|in|on|by|of|re|about|from|up|back|this|that|next|no|not|must|buyers?|sellers?|clients?|lead|lender|inspector|today|tonight|tomorrow|tmrw|\\w{3,6}day|mon|tues?|wed|thu|thurs|fri|sat|sun`;
+  "wants?|needs?|(?:like|love|hate)[sd]?|raised|lowered|agreed|prefers?|says?|said|told|called|mentioned|can|has|have|(?:is|are) \\w+(?:ing|ed)|offered|dropped|budget|pre-?approved|looking|(?:no longer|also|really|now|only) \\w+|['’]s";
+const STOP_WORDS = `${SUBJECT_VERBS}|${TASK_WORDS}|is|are|i|we|she|he|they|it|her|him|his|them|their|my|me|a|an|the|and|but|so|um|uh|ok|okay|just|also|new|met|sent|showed|texted|emailed|saw|took|note|hi|hello|test|to|with|w|for|at|in|on|by|of|re|about|from|up|back|this|that|next|no|not|must|buyers?|sellers?|clients?|lead|lender|inspector|today|tonight|tomorrow|tmrw|\\w{3,6}day|mon|tues?|wed|thu|thurs|fri|sat|sun`;
 const WORD = `(?!(?:${STOP_WORDS})(?![\\p{L}-]))\\p{L}(?:['’](?!s\\b))?[\\p{L}-]+`;
 const CANDIDATE = new RegExp(
   `(?<![\\p{L}\\d'’@./-])((?:the|mrs?|ms|dr)\\.? )?(${WORD})(?=((?: (?:and |& )?${WORD}){0,2}))`,
@@ -12,7 +12,7 @@ const CANDIDATE = new RegExp(
 );
 
 const BEFORE_NAME =
-  /\b(?:buyers?|sellers?|clients?|lead|couple|named|met|with|w\/?|call(?:ed)?|text|email|send|sent|showed|(?:talked|spoke) to)[,:]? $/i;
+  /\b(?:buyers?|sellers?|clients?|lead|couple|named|met|with|w\/?|call(?:ed| from)?|(?:text|email)(?:ed)?|send|sent|showed|took|told|(?:talked|spoke) to)[,:]? $/i;
 const BEFORE_SUBJECT = /^(?:(?:so|um|uh|ok|okay|and|also) )*$/i;
 const AFTER_SUBJECT = new RegExp(`^ ?(?:${SUBJECT_VERBS})\\b`, 'i');
 /** After these, "June" is a month, "will" a verb and "Park" an area. */
@@ -42,14 +42,14 @@ export function findClientName(
     const after = clause.slice(match.index + (candidate + otherWords).length);
     const isCapitalized = CAPITALIZED.test(firstWord);
     const isSubject = BEFORE_SUBJECT.test(before) && AFTER_SUBJECT.test(after);
-    const isFullName =
+    const isHeading =
       before === '' &&
-      CAPITALIZED.test(otherWords) &&
+      CAPITALIZED.test(otherWords || (after ? '' : firstWord)) &&
       (isFirstMention || after !== '');
     const isName = isKnown(firstWord)
       ? !BEFORE_COMMON_WORD.test(before)
       : (isCapitalized || (isFirstMention && !/^the/i.test(prefix))) &&
-        (isSubject || isFullName || BEFORE_NAME.test(before));
+        (isSubject || isHeading || BEFORE_NAME.test(before));
     if (isName) {
       const words = otherWords.match(/ (?:and |& )?\S+/g) ?? [];
       const endIndex = words.findIndex(
