@@ -100,6 +100,7 @@ describe('a guess', () => {
     ['from 1.2 to 1.4 million', 140000000],
     ['twenty nine fifty a month', 295000],
     ['3500', 350000],
+    ['one twenty five million', 12500000000],
     ['1,250 million', 125000000000],
   ])('the home price %s is %d cents, flagged', (text, amountCents) => {
     expect(parseAmount(text, HOME_PRICE)).toMatchObject({

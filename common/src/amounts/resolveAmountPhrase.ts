@@ -17,7 +17,7 @@ export type ParsedAmount = FactValue & ReviewFlag;
 type ResolvedValue = { cents: number; reason: string | null };
 
 const MIN_HOME_PRICE = 20_000;
-const MAX_HOME_PRICE = 200_000_000;
+const MAX_HOME_PRICE = 100_000_000;
 const MIN_RENT = 200;
 const MAX_RENT = 100_000;
 

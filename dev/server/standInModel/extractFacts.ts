@@ -144,7 +144,7 @@ function extractWish(clause: string): ExtractedFact[] {
     return [];
   }
   const noun = wish
-    .split(/ (?:and|with|for|in|on|to|that|because|so|now)\b/)[0]
+    .split(/ (?:and|near|with|for|in|on|to|that|because|so|now)\b/)[0]
     .replace(/.* /, '');
   const value = capitalizeText(negation ? `No ${wish}` : wish);
   return [createFact('preference', capitalizeText(noun), clause, value)];
