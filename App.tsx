@@ -1,45 +1,54 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { NotifierRoot } from 'react-native-notifier';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { DeviceContext } from './src/device/DeviceContext';
+import type { DeviceServices } from './src/device/DeviceServices';
+import { SessionProvider } from './src/hooks/useSession';
+import { SessionRouter } from './src/navigation/SessionRouter';
+import type { SessionManager } from './src/store/session/types';
+import { darkPalette, lightPalette, PaletteContext } from './src/theme';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+const TOAST_ANIMATION_MS = 160;
 
+type Props = { device: DeviceServices; sessionManager: SessionManager };
+
+export function App({ device, sessionManager }: Props): ReactElement {
+  const isDark = useColorScheme() === 'dark';
+  const isMotionReduced = useReducedMotion();
+  const palette = isDark ? darkPalette : lightPalette;
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
-}
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <GestureHandlerRootView
+      style={[styles.root, { backgroundColor: palette.canvas }]}
+    >
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <PaletteContext value={palette}>
+            <DeviceContext value={device}>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <SessionProvider sessionManager={sessionManager}>
+                <ErrorBoundary>
+                  <SessionRouter />
+                </ErrorBoundary>
+                <NotifierRoot
+                  animationDuration={isMotionReduced ? 0 : TOAST_ANIMATION_MS}
+                />
+              </SessionProvider>
+            </DeviceContext>
+          </PaletteContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
+  root: { flex: 1 },
 });
-
-export default App;

@@ -12,6 +12,7 @@ import {
 import { AppText } from './AppText';
 import { CanvasGradient } from './CanvasGradient';
 import { CircleButton } from './CircleButton';
+import { OfflineMark } from './OfflineMark';
 
 export type ScreenProps = {
   title: string;
@@ -58,6 +59,7 @@ export function Screen({
             >
               {title}
             </AppText>
+            <OfflineMark />
           </View>
           <View style={styles.buttonSlot}>{headerAction}</View>
         </View>

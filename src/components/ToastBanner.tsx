@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BorderlessButton } from 'react-native-gesture-handler';
+import { Notifier } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   BAR_MAX_FONT_SCALE,
@@ -43,9 +44,16 @@ export function ToastBanner({ title, isError, action }: Props): ReactElement {
         {action && (
           // The notifier wraps this view in a gesture-handler button, which
           // yields touches only to another gesture-handler button.
-          <BorderlessButton onPress={action.onPress} style={styles.action}>
+          <BorderlessButton
+            accessible
+            accessibilityRole="button"
+            onPress={() => {
+              Notifier.hideNotification();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
             <AppText
-              role="button"
               variant="calloutStrong"
               color="onPrimary"
               maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}

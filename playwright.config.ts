@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { loadEnvironmentFile } from './dev/environment';
+import { findChromium } from './test/e2e/support/findChromium';
+import { TEST_TIME_ZONE } from './test/fakes/fakeClock';
+
+loadEnvironmentFile();
+
+export default defineConfig({
+  testDir: './test/e2e',
+  globalSetup: require.resolve('./test/e2e/support/buildPreview'),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: TEST_TIME_ZONE,
+    permissions: ['microphone'],
+    actionTimeout: 15_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+    },
+  },
+});

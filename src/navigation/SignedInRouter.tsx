@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { RootNavigator } from './RootNavigator';
+
+export function SignedInRouter(): ReactElement {
+  return <RootNavigator />;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { ScrollScreen } from '../../components/ScrollScreen';
+
+export function CaptureScreen(): ReactElement {
+  return <ScrollScreen title="Capture">{null}</ScrollScreen>;
+}

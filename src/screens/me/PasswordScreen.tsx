@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { ScrollScreen } from '../../components/ScrollScreen';
+
+export function PasswordScreen(): ReactElement {
+  return <ScrollScreen title="Password">{null}</ScrollScreen>;
+}

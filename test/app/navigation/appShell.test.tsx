@@ -1,0 +1,27 @@
+import { act, screen } from '@testing-library/react-native';
+import { openTab, renderApp } from '../../support/renderApp';
+
+test('a stored session opens on the Capture tab', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+});
+
+test.each(['Ask', 'Tasks', 'Clients', 'Me'])(
+  'the %s tab opens its screen',
+  async name => {
+    await renderApp();
+
+    await openTab(name);
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  },
+);
+
+test('the header shows an offline mark without a network', async () => {
+  const { device } = await renderApp();
+
+  await act(async () => device.networkMonitor.setOnline(false));
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Screens under the top one stay in the page, hidden. */
+export function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** The preview's pending notifications: `{ id, text, reminderAt, target }`. */
+export function listScheduledNotifications(page) {
+  return page.evaluate(() =>
+    JSON.parse(window.localStorage.getItem('scheduledNotifications') ?? '[]'),
+  );
+}

@@ -1,0 +1,41 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { advanceTime, createTestSession } from './createTestSession';
+
+/** Runs the pending promises, and the timers due within `durationMs`. */
+export function advanceAppTime(durationMs = 0) {
+  return act(() => advanceTime(durationMs));
+}
+
+/** Renders the whole app for a result of `createTestSession`. */
+export async function launchApp({ device, sessionManager }) {
+  render(<App device={device} sessionManager={sessionManager} />);
+  await advanceAppTime();
+}
+
+/** `options` are those of `createTestSession`, whose result this returns. */
+export async function renderApp(options = {}) {
+  const testSession = createTestSession(options);
+  await launchApp(testSession);
+  return testSession;
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceAppTime();
+}
+
+export function pressButton(name) {
+  return pressElement(screen.getByRole('button', { name }));
+}
+
+export function openTab(name) {
+  return pressElement(
+    screen.getByRole('tab', { name: new RegExp(`^${name}`) }),
+  );
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceAppTime();
+}
