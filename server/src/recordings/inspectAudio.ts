@@ -1,5 +1,5 @@
 import { RECORDING_MAX_DURATION_SEC } from '@curbnote/common';
-import { type IFormat, parseWebStream } from 'music-metadata';
+import { type IFormat, parseBlob } from 'music-metadata';
 import { ApiError } from '../http/ApiError';
 
 /** A recorder that is stopped at the limit overruns it slightly. */
@@ -37,15 +37,11 @@ async function readFormat(audio: Blob): Promise<IFormat> {
   try {
     // A live recorder writes no duration in the header of a WebM or a
     // fragmented MP4; `duration` makes the parser add up the samples.
-    const { format } = await parseWebStream(
-      audio.stream(),
-      { size: audio.size },
-      {
-        duration: true,
-        skipCovers: true,
-        maxMemoryAllocation: METADATA_MAX_BYTES,
-      },
-    );
+    const { format } = await parseBlob(audio, {
+      duration: true,
+      skipCovers: true,
+      maxMemoryAllocation: METADATA_MAX_BYTES,
+    });
     return format;
   } catch (cause) {
     throw createUnreadableError(cause);

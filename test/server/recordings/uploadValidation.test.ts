@@ -64,6 +64,15 @@ test.each([
   expect(response.body.durationSec).toBe(expectedSec);
 });
 
+test('measures a streamed wav whose header has no sizes', async () => {
+  const audio = buildWav(2);
+  audio.fill(0xff, 4, 8).fill(0xff, 40, 44);
+
+  const response = await uploadRecording(user, { audio });
+
+  expect(response.body.durationSec).toBe(2);
+});
+
 test('accepts a file of exactly the size limit', async () => {
   const response = await uploadRecording(user, {
     audio: buildWavOfSize(RECORDING_MAX_BYTES),
