@@ -29,6 +29,6 @@ export const PRIVACY_STATEMENTS: PrivacyStatement[] = [
   {
     id: 'deletion',
     title: 'Delete it all at any time',
-    body: 'Deleting your account erases your email address, clients, notes, tasks, questions and recordings right away. This cannot be undone.',
+    body: 'Deleting your account erases your email address, clients, notes, tasks, questions and recordings right away, and cannot be undone. Copies in backups are erased when those backups expire.',
   },
 ];

@@ -1,12 +1,4 @@
-import { constants as zlibConstants } from 'node:zlib';
-import compress, { type FastifyCompressOptions } from '@fastify/compress';
-import helmet from '@fastify/helmet';
-import Fastify, {
-  type FastifyInstance,
-  LogController,
-  type LogLevel,
-} from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import {
@@ -18,83 +10,15 @@ import { requireSession } from './auth/requireSession';
 import { clientRoutes } from './clients/clientRoutes';
 import type { ServerDependencies } from './dependencies';
 import { factRoutes } from './facts/factRoutes';
-import { ApiError } from './http/ApiError';
-import { compileValidator } from './http/compileValidator';
-import { drainRequestsOnClose } from './http/drainRequestsOnClose';
-import { handleClientError } from './http/handleClientError';
-import { handleError } from './http/handleError';
+import { createHttpServer, type HttpSettings } from './http/createHttpServer';
 import { healthRoutes } from './http/healthRoutes';
-import {
-  buildLoggerOptions,
-  logResponse,
-  type LogStream,
-} from './http/logging';
-import { addBodyParsers, JSON_BODY_MAX_BYTES } from './http/requestBodies';
 import { noteRoutes } from './notes/noteRoutes';
 import { privacyRoutes } from './privacy/privacyRoutes';
 import { questionRoutes } from './questions/questionRoutes';
 import { recordingRoutes } from './recordings/recordingRoutes';
 import { taskRoutes } from './tasks/taskRoutes';
 
-/** The time to receive a request. The app allows an upload 120 s. */
-const REQUEST_TIMEOUT_MS = 150_000;
-
-/** The threshold passes lists and skips single records, which gain little. */
-const COMPRESSION_OPTIONS: FastifyCompressOptions = {
-  encodings: ['gzip'],
-  threshold: 4096,
-  zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
-  globalDecompression: false,
-};
-
-export type ServerSettings = Partial<RateLimitSettings> & {
-  /** Receives one JSON line for each log entry. Without it nothing is logged. */
-  logStream?: LogStream;
-  logLevel?: LogLevel;
-  /** The proxies' addresses and CIDR ranges, or true for the direct peer. */
-  trustProxy?: boolean | string[];
-};
-
-/** Trusting further hops would let a client forge its X-Forwarded-For address. */
-function isDirectPeer(_address: string, hopIndex: number): boolean {
-  return hopIndex === 0;
-}
-
-/** A server with the behaviour that all routes share, and no routes. */
-function createHttpServer({
-  logStream,
-  logLevel = 'info',
-  trustProxy = false,
-}: ServerSettings): FastifyInstance {
-  const server = Fastify({
-    logger: logStream ? buildLoggerOptions(logStream, logLevel) : false,
-    // Fastify's request logs hold URLs and error messages; see `logResponse`.
-    logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: trustProxy === true ? isDirectPeer : trustProxy,
-    bodyLimit: JSON_BODY_MAX_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    // These three replace built-in responses that are not `{ code, message }`.
-    clientErrorHandler: handleClientError,
-    frameworkErrors: handleError,
-    return503OnClosing: false,
-  });
-  server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
-  server.setErrorHandler(handleError);
-  addBodyParsers(server);
-  server.register(helmet);
-  server.register(compress, COMPRESSION_OPTIONS);
-  drainRequestsOnClose(server);
-  server.addHook('onRequest', async (request, reply) => {
-    reply.header('Cache-Control', 'no-store');
-    // A not-found handler would run only after the body has been parsed.
-    if (request.is404) {
-      throw new ApiError('not_found', 'There is nothing at that address.');
-    }
-  });
-  server.addHook('onResponse', logResponse);
-  return server;
-}
+export type ServerSettings = HttpSettings & Partial<RateLimitSettings>;
 
 export function buildServer(
   dependencies: ServerDependencies,

@@ -120,7 +120,7 @@ test('the examples in .env.example are valid', () => {
   );
   const completedExample = example
     .replace(/^# (?=[A-Z_]+=)/gm, '')
-    .replace(/=$/gm, '=value');
+    .replaceAll('=\n', '=value\n');
 
   expect(() => readConfiguration(parseEnv(completedExample))).not.toThrow();
 });

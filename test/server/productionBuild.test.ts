@@ -33,26 +33,31 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  serverProcess.kill('SIGKILL');
+  serverProcess.kill('SIGTERM');
   await Promise.all([exitPromise, mockProvider.close(), smtpServer.close()]);
 });
 
 function spawnServer(overrides = {}) {
-  serverProcess = spawn(process.execPath, ['server/dist/main.js'], {
-    cwd: PROJECT_DIRECTORY,
-    env: {
-      DATABASE_URL: context.databaseUrl,
-      RECORDINGS_DIRECTORY: context.recordingsDirectory,
-      SMTP_URL: smtpServer.settings.url,
-      MAIL_FROM: smtpServer.settings.from,
-      AI_BASE_URL: mockProvider.settings.baseUrl,
-      AI_API_KEY: 'api-key',
-      AI_MODEL: 'chat-model',
-      AI_TRANSCRIPTION_MODEL: 'speech-model',
-      PORT: '0',
-      ...overrides,
+  serverProcess = spawn(
+    'npm',
+    ['run', 'start:server', '--no-update-notifier'],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: {
+        PATH: process.env.PATH,
+        DATABASE_URL: context.databaseUrl,
+        RECORDINGS_DIRECTORY: context.recordingsDirectory,
+        SMTP_URL: smtpServer.settings.url,
+        MAIL_FROM: smtpServer.settings.from,
+        AI_BASE_URL: mockProvider.settings.baseUrl,
+        AI_API_KEY: 'api-key',
+        AI_MODEL: 'chat-model',
+        AI_TRANSCRIPTION_MODEL: 'speech-model',
+        PORT: '0',
+        ...overrides,
+      },
     },
-  });
+  );
   exitPromise = once(serverProcess, 'exit');
   logReader = createInterface(serverProcess.stdout);
 }

@@ -71,21 +71,6 @@ export function createTextSchema(
     );
 }
 
-/**
- * An array of at most `maxCount` items. zod validates every item before the
- * length, so an oversized array is first cut to one item past the limit.
- */
-export function createBoundedArraySchema<ItemSchema extends z.ZodType>(
-  itemSchema: ItemSchema,
-  maxCount: number,
-): z.ZodType<z.output<ItemSchema>[], z.input<ItemSchema>[]> {
-  return z.preprocess(
-    (items: z.input<ItemSchema>[]) =>
-      Array.isArray(items) ? items.slice(0, maxCount + 1) : items,
-    z.array(itemSchema).max(maxCount),
-  );
-}
-
 export const pageQuerySchema = z.object({
   limit: z.coerce
     .number()

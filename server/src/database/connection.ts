@@ -11,6 +11,8 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_CONNECTION_TIMEOUT_MS = 2 * 60 * 1000;
 /** Releases the row locks of an instance that vanished mid-transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+/** Frees a connection whose peer vanished without closing it, as in a failover. */
+const QUERY_TIMEOUT_MS = 60_000;
 
 export const COLUMN_CASING = 'snake_case';
 
@@ -23,14 +25,18 @@ export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
  * An unhandled `error` event would end the process. The pool discards a broken
  * connection by itself, and a query that was using it rejects with the cause.
  */
-function ignoreConnectionError(): void {}
+export function ignoreConnectionError(): void {}
 
-export function openDatabase(databaseUrl: string): Database {
+export function openDatabase(
+  databaseUrl: string,
+  queryTimeoutMs: number = QUERY_TIMEOUT_MS,
+): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));

@@ -20,6 +20,7 @@ const DRIVER_ERROR_MESSAGES = new Set([
   'Connection terminated',
   'Connection terminated due to connection timeout',
   'Connection terminated unexpectedly',
+  'Query read timeout',
   'timeout exceeded when trying to connect',
 ]);
 

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { COLUMN_CASING, type Database, type Transaction } from './connection';
+import { isConnectionError } from './isConnectionError';
 
 /**
  * Use this, not `database.transaction`: Drizzle never releases a connection on
@@ -12,8 +13,13 @@ export async function runTransaction<Result>(
   const client = await database.$client.connect();
   try {
     const connection = drizzle({ client, casing: COLUMN_CASING });
-    return await connection.transaction(operation);
-  } finally {
+    const result = await connection.transaction(operation);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open on the connection.
+    const shouldDestroy = isConnectionError(error);
+    client.release(shouldDestroy);
+    throw error;
   }
 }

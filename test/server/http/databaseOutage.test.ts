@@ -113,3 +113,20 @@ test('runTransaction releases a connection on which BEGIN fails', async () => {
 
   expect(pool.idleCount).toBe(pool.totalCount);
 });
+
+test('runTransaction discards a connection whose query timed out', async () => {
+  const lockQuery = sql`SELECT pg_advisory_xact_lock(1)`;
+  const database = openDatabase(context.databaseUrl, 100);
+
+  const error = await runTransaction(context.database, async lockHolder => {
+    await lockHolder.execute(lockQuery);
+    return getRejection(
+      runTransaction(database, transaction => transaction.execute(lockQuery)),
+    );
+  });
+  const { totalCount } = database.$client;
+  await closeDatabase(database);
+
+  expect(isConnectionError(error)).toBe(true);
+  expect(totalCount).toBe(0);
+});
