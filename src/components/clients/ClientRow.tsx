@@ -1,0 +1,37 @@
+import type { Client } from '@curbnote/common';
+import { memo, type ReactElement } from 'react';
+import { BAR_MAX_FONT_SCALE } from '../../theme';
+import { AppText } from '../AppText';
+import { ListRow } from '../ListRow';
+import { formatClientSummary } from './formatClientSummary';
+
+type Props = {
+  client: Client;
+  /** Formatted by the list, so a clock tick re-renders only the rows whose text changes. */
+  timeSinceUpdate: string;
+  onPress: (client: Client) => void;
+};
+
+export const ClientRow = memo(function ClientRowContent({
+  client,
+  timeSinceUpdate,
+  onPress,
+}: Props): ReactElement {
+  return (
+    <ListRow
+      title={client.name}
+      subtitle={formatClientSummary(client)}
+      accessory={
+        <AppText
+          aria-label={`Updated ${timeSinceUpdate}`}
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {timeSinceUpdate}
+        </AppText>
+      }
+      onPress={() => onPress(client)}
+    />
+  );
+});
