@@ -12,20 +12,20 @@ export type ParsedQuestion = {
 
 const OUT_OF_SCOPE_PATTERNS = [
   /^(?:(?:please|can you|could you) )*(?:text|e-?mail|message|send|call|draft|write|tell(?! me))\b(?! (?:for|of|address)\b)/,
-  /\b(?:find|search|show|look up|get|match|recommend|any)\b.*\b(?:(?:home|house|listing|condo|townhome|apartment|bedroom)s?|propert(?:y|ies))\b(?!.*\b(?:liked?|loved?|saw|said|wants?)\b)/,
+  /\b(?:find|search|show|look up|get|match|recommend|any)\b.*\b(?:(?:home|house|listing|condo|townhome|apartment|bedroom)s?|propert(?:y|ies))\b(?!.*\b(?:liked?|loved?|saw|said|wants?|promised?|owe)\b)/,
   /\b(?:on the market|for sale|mls|zillow|zestimate|property tax(?:es)?|mortgage rates?|worth|weather)\b/,
   /\b(?:pull|run|find|get)\b.*\bcomps\b/,
 ];
 const CROSS_CLIENT =
   /\b(?:whos?|whose|any(?:one|body)|every(?:one|body)|clients|buyers)\b/;
 const TASKS =
-  /\b(?:owe|promised?|due|overdue|tasks?|to-? ?dos?|reminders?|scheduled?|follow[- ]?ups?|coming up|i (?:have|need to))\b/;
+  /\b(?:owe|promised?|due|overdue|tasks?|to-? ?dos?|reminders?|scheduled?|follow[- ]?ups?|coming up|what'?s on|i (?:have|need to))\b/;
 const HISTORY =
   /\b(?:before|previous(?:ly)?|earlier|original(?:ly)?|used to|history|changed?|old)\b/;
 
 const PATTERN_BY_LABEL = {
   budget:
-    /\b(?:afford|spend|price range|(?:over|under|above|below) \$?\d\S*)\b/,
+    /\b(?:afford|spend|price range|(?:over|under|above|below|between|least) \$?\d\S*)\b/,
   area: /\b(?:where|neighbou?rhoods?|location)\b/,
   timing: /\b(?:timeline|when\b.*\b(?:move|moving|buy|close|sell|by))\b/,
   phone: /\b(?:number|cell)\b/,
@@ -61,14 +61,14 @@ function getTopic(
   text: string,
   isCrossClient: boolean,
 ): ParsedQuestion['topic'] {
-  if (TASKS.test(text)) {
-    return 'tasks';
-  }
   if (
     !isCrossClient &&
     OUT_OF_SCOPE_PATTERNS.some(pattern => pattern.test(text))
   ) {
     return 'out_of_scope';
+  }
+  if (TASKS.test(text)) {
+    return 'tasks';
   }
   return HISTORY.test(text) ? 'history' : 'details';
 }

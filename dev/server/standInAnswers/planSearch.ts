@@ -17,8 +17,9 @@ const WEEKDAYS = [
   'saturday',
   'sunday',
 ];
-/** "Dana Ruiz's" or "dana's", but not the "What's" that opens a question. */
-const POSSESSIVE_NAME = /(?<= )(?:\p{Lu}\p{L}+ )?\p{L}+(?=['’]s\b)/gu;
+/** "Dana Ruiz's" and "does Dana", but not the "What's" that opens a question. */
+const NAME =
+  /(?<= )(?!today|tomorrow|week)(?:\p{Lu}\p{L}+ )?\p{L}+(?=['’]s\b)|(?<=\b(?:is|does|did|owe|me on) )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)?/gu;
 
 function createPeriod(
   time: DateTime,
@@ -90,16 +91,14 @@ export async function planSearch(
   );
   const words = normalizeName(text);
   const names =
-    request.question.match(POSSESSIVE_NAME) ??
+    request.question.match(NAME) ??
     request.possibleClientNames
       .flatMap(normalizeName)
       .filter(token => words.includes(token));
   const budgetRange = parseBudgetRange(text);
   return {
     isOutOfScope: topic === 'out_of_scope',
-    clientNames: isCrossClient
-      ? []
-      : names.filter(name => !/^(?:today|tomorrow|week)$/.test(name)),
+    clientNames: isCrossClient ? [] : names,
     terms: budgetRange || topic === 'tasks' ? [] : keywords,
     budgetRange,
     dueRange:

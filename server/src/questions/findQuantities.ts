@@ -20,6 +20,8 @@ const DATE_OR_TIME = new RegExp(
   ].join('|'),
   'gi',
 );
+/** Without them, the 0144 of a phone number is read as a number too. */
+const LEADING_ZEROS = /(?<=-)0+(?=\d)/g;
 const MEASURE_UNIT =
   /^[ -]?(?:%|(?:percent|ba|baths?|bathrooms?|acres?|sq|sqft|sf|square|ft|feet|miles?|hours?|years?)\b)/i;
 const STREET_NAME =
@@ -28,6 +30,11 @@ const PHONE_NUMBER_PART = /^(?:\)?[ -]\d{3})?[ -]\d{4}\b/;
 
 /** A smaller whole number with no unit is a count: "4 bedrooms". */
 const BARE_AMOUNT_MIN_VALUE = 100;
+
+/** Returns a separator as long as `text`, so that later offsets stay valid. */
+export function maskText(text: string): string {
+  return ';'.padEnd(text.length);
+}
 
 function isFollowedByMeasure(text: string, span: TextSpan): boolean {
   const remainingText = text.slice(span.end);
@@ -38,11 +45,11 @@ function isFollowedByMeasure(text: string, span: TextSpan): boolean {
 
 /** Finds the quantities in `text`, in digits or words. Dates hold none. */
 export function findQuantities(text: string): Quantity[] {
-  const textWithoutDates = text.replace(DATE_OR_TIME, date =>
-    ';'.padEnd(date.length),
-  );
+  const maskedText = text
+    .replace(DATE_OR_TIME, maskText)
+    .replace(LEADING_ZEROS, maskText);
   // Only values are compared, so the currency that is assumed has no effect.
-  return findNumbers(textWithoutDates, { currency: 'USD' })
+  return findNumbers(maskedText, { currency: 'USD' })
     .filter(
       ({ value, isMoney }) =>
         isMoney || value >= BARE_AMOUNT_MIN_VALUE || !Number.isInteger(value),

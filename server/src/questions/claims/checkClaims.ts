@@ -1,7 +1,7 @@
 import { replaceUnstorableCharacters } from '@curbnote/common';
 import type { ClaimReply } from '../../ai/questions/QuestionAnswerer';
 import type { AnswerContext } from '../buildContext';
-import { findPhrase } from '../findPhrase';
+import { includesPhrase } from '../findPhrase';
 import type { ClientsById } from '../Question';
 import { type EvidenceRecord, getRecordText } from '../retrieval/Evidence';
 import type { CheckedClaim } from './CheckedClaim';
@@ -11,7 +11,7 @@ import { hasSupportedAmounts } from './hasSupportedAmounts';
 function findClientNames(text: string, context: AnswerContext): string[] {
   return context.request.clients
     .flatMap(({ name }) => name ?? [])
-    .filter(name => text.includes(name) && findPhrase(text, name).length > 0);
+    .filter(name => text.includes(name) && includesPhrase(text, name));
 }
 
 /**
@@ -25,7 +25,7 @@ export function checkClaims(
 ): CheckedClaim[] {
   const isAboutClient = (record: EvidenceRecord, name: string): boolean =>
     clientsById.get(record.clientId)?.name === name ||
-    findPhrase(getRecordText(record), name).length > 0;
+    includesPhrase(getRecordText(record), name);
 
   return claims.flatMap(reply => {
     const text = replaceUnstorableCharacters(reply.text).trim();

@@ -1,5 +1,5 @@
 import { FIXED_FACT_LABELS } from '@curbnote/common';
-import { findPhrase } from '../findPhrase';
+import { findPhrase, includesPhrase } from '../findPhrase';
 import { findQuantities, includesQuantity } from '../findQuantities';
 import type { ClientsById } from '../Question';
 import {
@@ -33,7 +33,7 @@ function isBasedOn(
     (record.kind === 'note' &&
       record.clientId === earlier.clientId &&
       record.statedAt <= current.statedAt &&
-      findPhrase(claim.text, earlier.label).length > 0);
+      includesPhrase(claim.text, earlier.label));
   // A value such as "Yes" or "3" does not identify its fact without the label.
   const isDistinctiveSource = (record: EvidenceRecord): boolean =>
     isSourceOfFact(record, earlier) &&
@@ -58,9 +58,9 @@ function findEarlierValue(
     .join('; ');
   const earlierQuantities = findQuantities(earlier.value);
   if (earlierQuantities.length === 0) {
-    return findPhrase(currentText, earlier.value).length > 0
+    return includesPhrase(currentText, earlier.value)
       ? undefined
-      : findPhrase(claim.text, earlier.value)[0]?.start;
+      : findPhrase(claim.text, earlier.value);
   }
   const currentQuantities = findQuantities(currentText);
   return findQuantities(claim.text).find(

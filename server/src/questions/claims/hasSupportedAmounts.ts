@@ -2,6 +2,7 @@ import {
   findQuantities,
   getPriceCents,
   includesQuantity,
+  maskText,
   type Quantity,
 } from '../findQuantities';
 import { type EvidenceRecord, getRecordText } from '../retrieval/Evidence';
@@ -84,8 +85,7 @@ export function hasSupportedAmounts(
   const text = clientNames
     .filter(name => /\d/.test(name))
     .reduce(
-      (remainingText, name) =>
-        remainingText.replaceAll(name, ';'.padEnd(name.length)),
+      (remainingText, name) => remainingText.replaceAll(name, maskText),
       claim.text,
     );
   const recordQuantities = findRecordQuantities(claim.records);

@@ -75,12 +75,12 @@ async function planWithModel(
     return planForClients(namedClientIds, reply.terms);
   }
   // Someone who is not a client, such as a lender, can only be in a record's
-  // text. The other terms would find unrelated clients.
-  const terms = clientNames.length > 0 ? clientNames : reply.terms;
-  return {
-    plan: convertPlanReply({ ...reply, terms }, timeZone),
-    namedClientIds,
-  };
+  // text. The other conditions would find unrelated clients.
+  const search =
+    clientNames.length > 0
+      ? { ...reply, terms: clientNames, budgetRange: null, dueRange: null }
+      : reply;
+  return { plan: convertPlanReply(search, timeZone), namedClientIds };
 }
 
 /** Calls the model only when `question` does not plainly name its clients. */

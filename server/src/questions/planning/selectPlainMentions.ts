@@ -1,5 +1,5 @@
 import { findTitles } from '@curbnote/common';
-import { isCommonWord } from './commonWords';
+import { isCalendarWord, isCommonWord } from './commonWords';
 import type { NameMention } from './findNameMentions';
 import type { Word } from './splitWords';
 
@@ -14,57 +14,75 @@ const NON_PERSON_MARKERS =
   /^(?:in|near|around|at|until|during|a|an|my|any|this|next|last)$/;
 /** A word after one of these is the subject: "Who is Amy working with?" */
 const AUXILIARY_VERBS = /^(?:is|are|was|does|do|did)$/;
-const CONJUNCTIONS = /^(?:and|or|vs|versus)$/;
+const LIST_SEPARATOR = /^(?:and|or|vs|versus)(?: the)?$/;
 
 /** Returns whether a proper noun continues the name: "Amy Park", "Cedar Park". */
-function isPartOfLongerName(
-  { startIndex, endIndex }: NameMention,
-  words: Word[],
-): boolean {
-  const isJoined = (left?: Word, right?: Word): boolean =>
-    left !== undefined &&
-    right !== undefined &&
-    !left.isPossessive &&
-    !right.startsClause;
-  const isOtherName = (word: Word): boolean =>
-    word.isProperNoun && findTitles(word.text).length === 0;
+function isPartOfLongerName(index: number, words: Word[]): boolean {
+  const isOtherName = (word?: Word): word is Word =>
+    word?.isProperNoun === true &&
+    !isCalendarWord(word.token) &&
+    findTitles(word.text).length === 0;
+  const isJoined = (left: Word, right: Word): boolean =>
+    !left.isPossessive && !right.startsClause;
+  const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
   return (
-    (isJoined(words[startIndex - 1], words[startIndex]) &&
-      isOtherName(words[startIndex - 1])) ||
-    (isJoined(words[endIndex - 1], words[endIndex]) &&
-      isOtherName(words[endIndex]))
+    (isOtherName(previousWord) && isJoined(previousWord, words[index])) ||
+    (isOtherName(nextWord) && isJoined(words[index], nextWord))
   );
 }
 
 function rateMention(
-  mention: NameMention,
+  { startIndex, endIndex }: NameMention,
   words: Word[],
   isCrossClient: boolean,
 ): Certainty {
-  if (mention.endIndex - mention.startIndex > 1) {
+  if (endIndex - startIndex > 1) {
     return 'certain';
   }
-  const word = words[mention.startIndex];
-  const previousToken = words[mention.startIndex - 1]?.token ?? '';
-  if (isPartOfLongerName(mention, words)) {
-    return 'doubtful';
-  }
-  if (isCommonWord(word.token)) {
-    // "Will's budget" and "does Faith", but not "who's" or "the house's".
-    const isUsedAsName =
-      word.isPossessive || AUXILIARY_VERBS.test(previousToken);
-    return word.isProperNoun && isUsedAsName ? 'certain' : 'doubtful';
-  }
-  if (word.isPossessive) {
-    return 'certain';
-  }
+  const { token, isProperNoun, isPossessive } = words[startIndex];
+  const previousToken = words[startIndex - 1]?.token ?? '';
+  const isSubject = AUXILIARY_VERBS.test(previousToken);
   if (
-    NON_PERSON_MARKERS.test(previousToken) ||
-    (isCrossClient && !AUXILIARY_VERBS.test(previousToken))
+    isPartOfLongerName(startIndex, words) ||
+    (isCommonWord(token) && !isProperNoun)
   ) {
     return 'doubtful';
   }
-  return word.isProperNoun ? 'certain' : 'likely';
+  if (isCalendarWord(token)) {
+    return isProperNoun && (isPossessive || isSubject) ? 'certain' : 'doubtful';
+  }
+  if (isPossessive) {
+    return 'certain';
+  }
+  if (NON_PERSON_MARKERS.test(previousToken) || (isCrossClient && !isSubject)) {
+    return 'doubtful';
+  }
+  if (isProperNoun) {
+    return 'certain';
+  }
+  // "the hendersons" are a family, and "the kitchen" is a thing.
+  return previousToken === 'the' && !token.endsWith('s')
+    ? 'doubtful'
+    : 'likely';
+}
+
+/** Returns the mentions that are listed with another: "Amy, Raj and Will". */
+function findListedMentions(
+  mentions: NameMention[],
+  words: Word[],
+): NameMention[] {
+  return mentions.slice(1).flatMap((mention, index) => {
+    const previousMention = mentions[index];
+    const separator = words
+      .slice(previousMention.endIndex, mention.startIndex)
+      .map(word => word.token)
+      .join(' ');
+    const isListed =
+      separator === ''
+        ? words[mention.startIndex].startsClause
+        : LIST_SEPARATOR.test(separator);
+    return isListed ? [previousMention, mention] : [];
+  });
 }
 
 /**
@@ -78,23 +96,23 @@ export function selectPlainMentions(
   const hasWord = (pattern: RegExp): boolean =>
     words.some(word => pattern.test(word.token));
   const isCrossClient = hasWord(CROSS_CLIENT_WORDS);
+  const listedMentions = findListedMentions(mentions, words);
+  const isListed = (mention: NameMention): boolean =>
+    listedMentions.includes(mention);
   const selectMentions = (certainty: Certainty): NameMention[] =>
     mentions.filter(
       mention => rateMention(mention, words, isCrossClient) === certainty,
     );
 
-  const hasDoubtfulListItem = selectMentions('doubtful').some(
-    ({ startIndex, endIndex }) =>
-      [startIndex - 1, endIndex].some(index =>
-        CONJUNCTIONS.test(words[index]?.token ?? ''),
-      ),
-  );
-  if (hasDoubtfulListItem || (isCrossClient && hasWord(COMPARISON_WORDS))) {
+  if (
+    selectMentions('doubtful').some(isListed) ||
+    (isCrossClient && hasWord(COMPARISON_WORDS))
+  ) {
     return [];
   }
-  // A likely mention counts beside a certain one only in a list of names.
   const certainMentions = selectMentions('certain');
-  return certainMentions.length > 0 && !hasWord(CONJUNCTIONS)
-    ? certainMentions
-    : [...certainMentions, ...selectMentions('likely')];
+  const likelyMentions = selectMentions('likely');
+  return certainMentions.length > 0
+    ? [...certainMentions, ...likelyMentions.filter(isListed)]
+    : likelyMentions;
 }

@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableName, lte, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import {
   facts,
@@ -22,13 +22,27 @@ export async function listNoteRecords(
   condition: SQL | undefined,
   limitPerClient: number,
 ): Promise<{ records: NoteRecord[]; totalCount: number }> {
+  // A plain join is planned as a scan of all the user's notes. The subquery has
+  // the table's name, so that `condition` can refer to `notes`.
+  const note = executor
+    .select({ text: notes.text, capturedAt: notes.capturedAt })
+    .from(notes)
+    .where(
+      and(
+        eq(notes.userId, userId),
+        eq(notes.id, filings.noteId),
+        eq(notes.status, 'filed'),
+      ),
+    )
+    .limit(1)
+    .as(getTableName(notes));
   const ranked = executor
     .select({
       noteId: filings.noteId,
       clientId: filings.clientId,
       excerpt: filings.excerpt,
-      noteText: notes.text,
-      capturedAt: notes.capturedAt,
+      noteText: note.text,
+      capturedAt: note.capturedAt,
       isMatch: matchTerms(filings.searchVector, terms).as('is_match'),
       totalCount: sql<number>`(count(*) OVER ())::int`.as('total_count'),
       rowNumber: sql`row_number() OVER (
@@ -38,13 +52,8 @@ export async function listNoteRecords(
       )`.as('row_number'),
     })
     .from(filings)
-    .innerJoin(
-      notes,
-      and(eq(notes.userId, userId), eq(notes.id, filings.noteId)),
-    )
-    .where(
-      and(eq(filings.userId, userId), eq(notes.status, 'filed'), condition),
-    )
+    .crossJoinLateral(note)
+    .where(and(eq(filings.userId, userId), condition))
     .as('ranked');
   const taskQuery = sql`
     SELECT 1 FROM ${tasks}

@@ -1,5 +1,5 @@
 import type { TextSpan } from '@curbnote/common';
-import { findPhrase } from '../findPhrase';
+import { includesPhrase } from '../findPhrase';
 import { findQuantities, includesQuantity } from '../findQuantities';
 
 /** A deleted fact version. `sourceSpan` holds offsets in `noteText`. */
@@ -17,8 +17,8 @@ const CLAUSE = /(?:[^,.;!?\n…]|[.,](?=\d))+/g;
 function isStatementOf(clause: string, fact: DeletedFact): boolean {
   const factQuantities = findQuantities(fact.value);
   return (
-    findPhrase(clause, fact.label).length > 0 ||
-    findPhrase(clause, fact.value).length > 0 ||
+    includesPhrase(clause, fact.label) ||
+    includesPhrase(clause, fact.value) ||
     findQuantities(clause).some(quantity =>
       includesQuantity(factQuantities, quantity),
     )

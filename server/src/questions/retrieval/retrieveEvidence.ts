@@ -20,11 +20,13 @@ const LIST_MAX_LENGTH = 50;
 /** More notes or tasks than this would not fit in the context anyway. */
 const NOTE_MAX_COUNT = 300;
 const TASK_MAX_COUNT = 150;
+/** Two notes for each client of a full list. */
+const SEARCH_NOTE_MAX_COUNT = 2 * LIST_MAX_LENGTH;
 
 const NO_RECORDS = { records: [], totalCount: 0 };
 
-function getNoteLimitPerClient(clientIds: string[]): number {
-  return Math.floor(NOTE_MAX_COUNT / Math.max(clientIds.length, 1));
+function getLimitPerClient(limit: number, clientIds: string[]): number {
+  return Math.floor(limit / Math.max(clientIds.length, 1));
 }
 
 async function retrieveNamedClients(
@@ -35,12 +37,7 @@ async function retrieveNamedClients(
   const { terms } = plan;
   const clientIds = plan.clientIds.slice(0, LIST_MAX_LENGTH);
   const [factRecords, taskList, noteList] = await Promise.all([
-    listFactRecords(
-      database,
-      userId,
-      terms,
-      matchIds(facts.clientId, clientIds),
-    ),
+    listFactRecords(database, userId, terms, clientIds),
     listTaskRecords(
       database,
       userId,
@@ -53,7 +50,7 @@ async function retrieveNamedClients(
       userId,
       terms,
       matchIds(filings.clientId, clientIds),
-      getNoteLimitPerClient(clientIds),
+      getLimitPerClient(NOTE_MAX_COUNT, clientIds),
     ),
   ]);
   return {
@@ -94,7 +91,7 @@ async function searchClients(
           userId,
           terms,
           and(matchOwner(filings.clientId), filingCondition),
-          getNoteLimitPerClient(clientIds),
+          getLimitPerClient(SEARCH_NOTE_MAX_COUNT, clientIds),
         )
       : NO_RECORDS,
     terms.length > 0
@@ -115,12 +112,10 @@ async function searchClients(
     database,
     userId,
     terms,
-    and(
-      matchIds(facts.clientId, clientIds),
-      or(
-        eq(factVersions.id, facts.currentVersionId),
-        matchIds(factVersions.sourceNoteId, noteIds),
-      ),
+    clientIds,
+    or(
+      eq(factVersions.id, facts.currentVersionId),
+      matchIds(factVersions.sourceNoteId, noteIds),
     ),
   );
   return {

@@ -1,0 +1,90 @@
+import { standInQuestionAnswerer } from '../../dev/server/standInAnswers/standInQuestionAnswerer';
+import { AMY_NOTE, fileNote } from '../support/noteHelpers';
+import {
+  createClientWithFacts,
+  fileClientNote,
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
+
+const context = setUpTestServer();
+let user;
+
+async function createRecords() {
+  await createClientWithFacts(user, 'Amy Chen', {
+    Budget: '1.2M',
+    Area: 'Oakdale',
+    Pool: 'Wants a pool',
+  });
+  await fileNote(context, user, AMY_NOTE);
+  await fileClientNote(context, user, 'Amy', 'Amy loved the house on Elm');
+  await createClientWithFacts(user, 'Will Ortiz', { Budget: '3,500 a month' });
+  const { id: clientId } = await createClientWithFacts(
+    user,
+    'Tom and Lisa Henderson',
+    { Budget: '850K', Pool: 'No pool' },
+  );
+  await user.post('/tasks', { title: 'Send comps', clientId });
+}
+
+// Questions change no records, so the records are created once for all of them.
+beforeEach(async () => {
+  Object.assign(context.languageModel, standInQuestionAnswerer);
+  if (!user) {
+    user = await context.createUser();
+    await createRecords();
+  }
+});
+
+async function getAnswer(text) {
+  return (await user.post('/questions', { text })).body;
+}
+
+const AMY_BUDGET = 'Amy Chen — Budget: 1.4M';
+const AMY_TASK = 'Amy Chen — Call Amy, due Fri, Jan 15 at 10:00 AM';
+
+test.each([
+  ["What's Amy's budget?", AMY_BUDGET],
+  ['how much can amy afford', AMY_BUDGET],
+  ['Where is Amy looking?', 'Amy Chen — Area: Oakdale'],
+  ["what's will's budget", 'Will Ortiz — Budget: 3,500/mo'],
+  ["What was Amy's budget before?", `${AMY_BUDGET}\nBudget was 1.2M`],
+  [
+    'Which house did Amy like?',
+    'Amy Chen — You noted “Amy loved the house on Elm”',
+  ],
+  ['What do I owe the Hendersons?', 'Tom and Lisa Henderson — Send comps'],
+  ["What's due this week?", AMY_TASK],
+  ["What's on Friday?", AMY_TASK],
+  ['When should I call Amy?', AMY_TASK],
+  ['Who wants a pool?', 'Amy Chen — Pool: Wants a pool'],
+  ['Who has a budget over 1M?', AMY_BUDGET],
+  ['anyone under 900k', 'Tom and Lisa Henderson — Budget: 850K'],
+  ['Who is between 800k and 900k?', 'Tom and Lisa Henderson — Budget: 850K'],
+  [
+    'Brief me on the Hendersons',
+    'Tom and Lisa Henderson — Budget: 850K\nPool: No pool\nSend comps',
+  ],
+])('answers "%s"', async (text, answer) => {
+  expect((await getAnswer(text)).answer).toBe(answer);
+});
+
+test.each([
+  "What's Amy's email?",
+  "What's Zoe's budget?",
+  'Where is Zoe looking?',
+  'Who wants a sauna?',
+  "What's due tomorrow?",
+  '???',
+])('has nothing on "%s"', async text => {
+  expect((await getAnswer(text)).outcome).toBe('not_found');
+});
+
+test.each([
+  'Find homes under 1M in Oakdale',
+  'Show me listings for Amy',
+  "Text Amy that I'm late",
+  'Text Amy that I have to cancel',
+  'What is 12 Elm St worth?',
+])('refuses "%s"', async text => {
+  expect((await getAnswer(text)).outcome).toBe('out_of_scope');
+});
