@@ -7,3 +7,9 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+// react-native-notifier reads this deprecated export, whose getter logs a warning.
+const reactNative = require('react-native');
+Object.defineProperty(reactNative, 'SafeAreaView', {
+  get: () => reactNative.View,
+});
