@@ -94,7 +94,7 @@ function writeReply(response: ServerResponse, reply: MockReply): void {
     }
     case 'error': {
       const { status, retryAfterSec = 0, message = 'mock error' } = reply;
-      response.writeHead(status, { 'retry-after': retryAfterSec });
+      response.writeHead(status, { 'retry-after': String(retryAfterSec) });
       response.end(JSON.stringify({ error: { message } }));
       break;
     }

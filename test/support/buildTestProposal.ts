@@ -1,7 +1,8 @@
+import { parseFactValue } from '@curbnote/common';
 import { buildProposal } from '../../server/src/filing/buildProposal';
 import { createMatch } from '../../server/src/filing/matchMentions';
 import { TEST_NOW, TEST_TIME_ZONE } from '../fakes/fakeClock';
-import { buildMention } from './noteHelpers';
+import { buildExtractedFact, buildMention } from './noteHelpers';
 
 export const TEST_CLIENT = { id: 'amy-chen', name: 'Amy Chen', aliases: [] };
 
@@ -23,4 +24,22 @@ export function buildTestProposal(text, mention, overrides) {
     openTasks: [],
     ...overrides,
   });
+}
+
+export function buildStoredFact(key, value, overrides) {
+  const fact = { key, label: key, ...overrides };
+  return {
+    ...parseFactValue(value, { ...fact, currency: 'USD' }),
+    currentVersionId: 'version',
+    updatedAt: '2027-01-01T00:00:00.000Z',
+    ...fact,
+  };
+}
+
+export function listFactChanges(text, extractedFacts, ...storedFacts) {
+  const facts = [extractedFacts]
+    .flat()
+    .map(fact => buildExtractedFact({ sourceText: text, ...fact }));
+  return buildTestProposal(text, { facts }, { facts: storedFacts }).proposal
+    .factChanges;
 }

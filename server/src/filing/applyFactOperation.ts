@@ -5,11 +5,8 @@ import {
   RANGE_SEPARATOR,
 } from '@curbnote/common';
 import type { ExtractedFact } from '../ai/NoteExtractor';
-import {
-  type CheckedValue,
-  createPlainValue,
-  isDifference,
-} from './readFactValue';
+import { isDifference } from './checkAmountContext';
+import { type CheckedValue, createPlainValue } from './readFactValue';
 
 const EMPTY_LIST_VALUE = 'Undecided';
 const LIST_SEPARATOR = /\s*(?:,(?!\d)|;)\s*(?:(?:and|or)\s+)?/i;

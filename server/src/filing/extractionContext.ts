@@ -14,8 +14,8 @@ import { truncateText } from './truncateText';
 const MAX_CLIENT_COUNT = 20;
 const VALUE_MAX_LENGTH = 80;
 /** The context may take this many characters, and more for a longer note. */
-const BASE_CONTEXT_LENGTH = 500;
-const CONTEXT_LENGTH_PER_NOTE_CHARACTER = 8;
+const BASE_CONTEXT_LENGTH = 1600;
+const CONTEXT_LENGTH_PER_NOTE_CHARACTER = 4;
 /** Namesakes may take this share of it, which leaves room for records. */
 const NAME_LENGTH_RATIO = 0.4;
 /** Characters that the serialized request adds to each entry. */

@@ -1,6 +1,11 @@
 import { findTitles, normalizeName, type TextSpan } from '@curbnote/common';
 import { listSingularForms } from './clientNameIndex';
-import { getSpanContext, splitWords, type Word } from './textSearch';
+import {
+  findWordSequence,
+  getSpanContext,
+  splitWords,
+  type Word,
+} from './textSearch';
 
 export type LocatedName = {
   /** The part of the model's name that the note really holds. */
@@ -29,14 +34,11 @@ export function splitNameWords(text: string): Word[] {
   );
 }
 
-function findRuns(noteWords: Word[], run: Word[]): TextSpan[] {
-  return noteWords.flatMap(({ start }, index) => {
-    const isMatch = run.every(({ text }, offset) => {
-      const noteWord = noteWords[index + offset]?.text ?? '';
-      return noteWord === text || listSingularForms(noteWord).includes(text);
-    });
-    return isMatch ? { start, end: noteWords[index + run.length - 1].end } : [];
-  });
+function isSameOrPlural(noteWord: string, nameWord: string): boolean {
+  return (
+    noteWord.startsWith(nameWord) &&
+    listSingularForms(noteWord).includes(nameWord)
+  );
 }
 
 function getTextBefore(text: string, { start }: TextSpan): string {
@@ -55,7 +57,11 @@ export function locateName(
   const words = splitNameWords(name);
   for (let length = words.length; length > 0; length -= 1) {
     for (let index = 0; index + length <= words.length; index += 1) {
-      const spans = findRuns(noteWords, words.slice(index, index + length));
+      const spans = findWordSequence(
+        noteWords,
+        words.slice(index, index + length),
+        isSameOrPlural,
+      );
       if (spans.length === 0) {
         continue;
       }

@@ -8,27 +8,11 @@ import {
   type TextSpan,
 } from '@curbnote/common';
 import type { ExtractedFact } from '../ai/NoteExtractor';
+import { checkAmountContext, isDifference } from './checkAmountContext';
 import { locatePhrase, type MentionScope } from './sourceChecks';
-import {
-  expandToSentences,
-  findPhraseSpan,
-  getSpanContext,
-  overlapsSpan,
-  splitWords,
-} from './textSearch';
+import { findPhraseSpan, splitWords } from './textSearch';
 
 export type CheckedValue = FactValue & { reviewReason: string | null };
-
-const DIFFERENCE_BEFORE =
-  /\b(?:by|another|extra|(?:went|gone|goes|go|is|came|budget|it) (?:up|down))(?: about| around)? ?\$?$/;
-const DIFFERENCE_AFTER = /^(?:more|less|higher|lower)\b(?! or less)/;
-const TOTAL_BEFORE = /\b(?:to|at|now|is)(?: about| around)? ?\$?$/;
-const NON_BUDGET_TOPIC =
-  /pre-?\s?(?:approv|qualif)|down payment|\boffer|list(?:ing)? (?:price|at|for)|\bhoa\b/i;
-
-export function isDifference({ operation }: ExtractedFact): boolean {
-  return operation === 'increase' || operation === 'decrease';
-}
 
 export function createPlainValue(
   value: string,
@@ -73,58 +57,6 @@ function parseOrEstimate(
     ...createAmountValue({ amountCents, currency, amountPeriod }, currency),
     reviewReason: 'Best guess at the amount',
   };
-}
-
-/** Compares `amount` with the whole phrase that the note has at `span`. */
-function checkWholePhrase(
-  fact: ExtractedFact,
-  amount: FactValue,
-  span: TextSpan,
-  { text, currency }: MentionScope,
-): string | null {
-  const { start, end } = expandToSentences(text, span);
-  const sentence = text.slice(start, end);
-  const localSpan = { start: span.start - start, end: span.end - start };
-  const stated = findAmountPhrases(sentence, { currency }).find(found =>
-    overlapsSpan(found.span, localSpan),
-  );
-  if (!stated) {
-    return isHomePriceFact(fact) ? null : 'This may not be an amount';
-  }
-  const isSame =
-    stated.amountCents === amount.amountCents &&
-    stated.amountPeriod === amount.amountPeriod &&
-    stated.currency === amount.currency;
-  return isSame
-    ? null
-    : `Your note says “${sentence.slice(stated.span.start, stated.span.end)}”`;
-}
-
-/** Detects a total that the model read as a difference, and the reverse. */
-function checkOperation(
-  fact: ExtractedFact,
-  span: TextSpan,
-  text: string,
-): string | null {
-  const { before, after } = getSpanContext(text, span);
-  const readsAsDifference =
-    DIFFERENCE_BEFORE.test(before) || DIFFERENCE_AFTER.test(after);
-  if (!isDifference(fact)) {
-    return readsAsDifference ? 'This may be the change, not the total' : null;
-  }
-  const readsAsTotal =
-    TOTAL_BEFORE.test(before) || /^(?:up )?to\b/i.test(fact.amountText ?? '');
-  return readsAsTotal && !readsAsDifference
-    ? 'This may be the total, not the change'
-    : null;
-}
-
-function checkBudgetTopic({ key, sourceText }: ExtractedFact): string | null {
-  return key === 'budget' &&
-    NON_BUDGET_TOPIC.test(sourceText) &&
-    !/budget|spend|stay/i.test(sourceText)
-    ? 'This may not be the budget'
-    : null;
 }
 
 /** Returns the model's wording of the value, with the parser's figure in it. */
@@ -188,8 +120,6 @@ export function readFactValue(
     reviewReason:
       reviewReason ??
       amount.reviewReason ??
-      (span && checkWholePhrase(fact, amount, span, scope)) ??
-      (span && checkOperation(fact, span, scope.text)) ??
-      checkBudgetTopic(fact),
+      (span && checkAmountContext(fact, amount, span, scope)),
   };
 }

@@ -20,7 +20,7 @@ export type MentionScope = NoteContext & {
 export type Quote = { span: TextSpan | null; reviewReason: string | null };
 
 const CORRECTION_AFTER =
-  /^\W*(?:(?:uh|um|oh|or)\W+)?(?:no\W+(?:wait|sorry|actually)|(?:no|wait|actually|sorry)(?= ?[,.$\d])|wait no|i meant?|scratch that|make (?:that|it)|rather|correction)/;
+  /^\W*(?:(?:uh|um|oh|or|no|actually|sorry)\W+){0,2}(?:no\W+(?:wait|sorry|actually)|(?:no|wait|actually|sorry)(?= ?[,.$\d])|wait no|i meant?|scratch that|make (?:that|it)|rather|correction)/;
 const REJECTION_BEFORE = /\b(?:not|was|instead of|no longer)$/;
 
 /** Locates an item's `sourceText`. */

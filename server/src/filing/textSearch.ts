@@ -15,19 +15,27 @@ export function splitWords(text: string): Word[] {
   }));
 }
 
-/** Finds `phrase` in `words`, ignoring case, accents, spaces and punctuation. */
-export function findPhraseSpans(words: Word[], phrase: string): TextSpan[] {
-  const phraseWords = splitWords(phrase);
-  if (phraseWords.length === 0) {
-    return [];
+/** Returns the span of each occurrence of `sequence` in `words`. */
+export function findWordSequence(
+  words: Word[],
+  sequence: Word[],
+  isSameWord: (actual: string, expected: string) => boolean = Object.is,
+): TextSpan[] {
+  const spans: TextSpan[] = [];
+  const lastIndex = sequence.length === 0 ? -1 : words.length - sequence.length;
+  for (let index = 0; index <= lastIndex; index += 1) {
+    if (
+      sequence.every(({ text }, offset) =>
+        isSameWord(words[index + offset].text, text),
+      )
+    ) {
+      spans.push({
+        start: words[index].start,
+        end: words[index + sequence.length - 1].end,
+      });
+    }
   }
-  return words.flatMap(({ start }, index) =>
-    phraseWords.every(
-      ({ text }, offset) => text === words[index + offset]?.text,
-    )
-      ? { start, end: words[index + phraseWords.length - 1].end }
-      : [],
-  );
+  return spans;
 }
 
 export function containsSpan(outer: TextSpan, inner: TextSpan): boolean {
@@ -38,13 +46,16 @@ export function overlapsSpan(first: TextSpan, second: TextSpan): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-/** Returns the occurrence of `phrase` in `preferredSpan`, or else the first. */
+/**
+ * Finds `phrase`, ignoring case, accents, spaces and punctuation. Returns its
+ * occurrence in `preferredSpan`, or else the first.
+ */
 export function findPhraseSpan(
   words: Word[],
   phrase: string | null,
   preferredSpan: TextSpan | null = null,
 ): TextSpan | null {
-  const spans = findPhraseSpans(words, phrase ?? '');
+  const spans = findWordSequence(words, splitWords(phrase ?? ''));
   return (
     spans.find(span => preferredSpan && containsSpan(preferredSpan, span)) ??
     spans.at(0) ??

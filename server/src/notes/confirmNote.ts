@@ -12,7 +12,8 @@ import { addFactVersion } from '../facts/factVersions';
 import { buildExcerpts } from '../filing/buildExcerpts';
 import { ApiError, createNotFoundError } from '../http/ApiError';
 import { getTask, insertTasks } from '../tasks/taskQueries';
-import { loadNote } from './loadNotes';
+import { loadFilings } from './loadFilings';
+import { serializeNote } from './loadNotes';
 import {
   changeNoteStatus,
   getNoteRow,
@@ -121,7 +122,8 @@ async function loadFilingResult(
   user: UserRow,
   row: NoteRow,
 ): Promise<FilingResult> {
-  const note = await loadNote(transaction, user, row);
+  const filingsByNoteId = await loadFilings(transaction, user.id, [row.id]);
+  const note = serializeNote(row, { filings: filingsByNoteId.get(row.id) });
   const clientIds = note.filings.flatMap(filing => filing.client?.id ?? []);
   const clients = await listClientsByIds(transaction, user.id, clientIds);
   const tasks = note.filings.flatMap(filing => filing.tasks);

@@ -1,14 +1,19 @@
-import type { Filing, Note, NoteStatus } from '@curbnote/common';
+import type { Note, NoteStatus } from '@curbnote/common';
 import type { UserRow } from '../auth/requireSession';
-import type { QueryExecutor } from '../database/connection';
+import type { Database } from '../database/connection';
 import { loadFilings } from './loadFilings';
-import { loadReviews, type NoteReview } from './loadProposals';
+import { loadReviews } from './loadProposals';
 import { listProposalRows, type NoteRow } from './noteQueries';
+
+type NoteDetails = Pick<Note, 'proposals' | 'possiblyMissed' | 'filings'>;
 
 export function serializeNote(
   row: NoteRow,
-  review: NoteReview = { proposals: [], possiblyMissed: [] },
-  filings: Filing[] = [],
+  {
+    proposals = [],
+    possiblyMissed = [],
+    filings = [],
+  }: Partial<NoteDetails> = {},
 ): Note {
   const filedClient = filings.find(filing => filing.client)?.client;
   return {
@@ -21,7 +26,8 @@ export function serializeNote(
     capturedAt: row.capturedAt.toISOString(),
     timezone: row.timezone,
     createdAt: row.createdAt.toISOString(),
-    ...review,
+    proposals,
+    possiblyMissed,
     filings,
   };
 }
@@ -30,29 +36,32 @@ function listIds(rows: NoteRow[], status: NoteStatus): string[] {
   return rows.filter(row => row.status === status).map(row => row.id);
 }
 
-/** Adds proposals and filings to `rows`, with no query for a single note. */
+/** Adds proposals and filings to `rows`, in a fixed number of queries. */
 export async function loadNotes(
-  executor: QueryExecutor,
+  database: Database,
   user: UserRow,
   rows: NoteRow[],
 ): Promise<Note[]> {
   const reviews = await loadReviews(
-    executor,
+    database,
     user,
     rows.filter(row => row.status === 'proposed'),
-    await listProposalRows(executor, user.id, listIds(rows, 'proposed')),
+    await listProposalRows(database, user.id, listIds(rows, 'proposed')),
   );
-  const filings = await loadFilings(executor, user.id, listIds(rows, 'filed'));
+  const filings = await loadFilings(database, user.id, listIds(rows, 'filed'));
   return rows.map(row =>
-    serializeNote(row, reviews.get(row.id), filings.get(row.id)),
+    serializeNote(row, {
+      ...reviews.get(row.id),
+      filings: filings.get(row.id),
+    }),
   );
 }
 
 export async function loadNote(
-  executor: QueryExecutor,
+  database: Database,
   user: UserRow,
   row: NoteRow,
 ): Promise<Note> {
-  const [note] = await loadNotes(executor, user, [row]);
+  const [note] = await loadNotes(database, user, [row]);
   return note;
 }

@@ -9,7 +9,7 @@ import {
 } from '@curbnote/common';
 import type { UserRow } from '../auth/requireSession';
 import { listClientNames, listClientsByIds } from '../clients/clientQueries';
-import type { QueryExecutor } from '../database/connection';
+import type { Database } from '../database/connection';
 import { buildProposal, type BuiltProposal } from '../filing/buildProposal';
 import { findMissedItems } from '../filing/findMissedItems';
 import { createMatch, matchMentions } from '../filing/matchMentions';
@@ -23,7 +23,7 @@ import {
 } from './noteQueries';
 import { listOpenTasks } from './recordQueries';
 
-export type NoteReview = Pick<Note, 'proposals' | 'possiblyMissed'>;
+type NoteReview = Pick<Note, 'proposals' | 'possiblyMissed'>;
 
 type MatchedRow = {
   note: NoteRow;
@@ -35,7 +35,7 @@ type MatchedRow = {
 
 /** Builds each proposal against the current records of its client. */
 async function buildProposals(
-  executor: QueryExecutor,
+  database: Database,
   user: UserRow,
   matchedRows: MatchedRow[],
 ): Promise<(BuiltProposal & { noteId: string })[]> {
@@ -47,12 +47,10 @@ async function buildProposals(
     ({ row, clientMatch }) =>
       clientMatch.status === 'unnamed' && row.payload.taskChanges.length > 0,
   );
-  const clients = await listClientsByIds(executor, user.id, clientIds);
-  const openTasks = await listOpenTasks(
-    executor,
-    user.id,
-    needsAllTasks ? 'all' : clientIds,
-  );
+  const [clients, openTasks] = await Promise.all([
+    listClientsByIds(database, user.id, clientIds),
+    listOpenTasks(database, user.id, needsAllTasks ? 'all' : clientIds),
+  ]);
   const factsByClientId = new Map<string | null, Fact[]>(
     clients.map(client => [client.id, client.facts]),
   );
@@ -89,7 +87,7 @@ function matchRows(
 
 /** Computes the reviews of `proposedNotes` from their `proposalRows`, by note id. */
 export async function loadReviews(
-  executor: QueryExecutor,
+  database: Database,
   user: UserRow,
   proposedNotes: NoteRow[],
   proposalRows: ProposalRow[],
@@ -97,13 +95,13 @@ export async function loadReviews(
   if (proposedNotes.length === 0) {
     return new Map();
   }
-  const clients = await listClientNames(executor, user.id);
+  const clients = await listClientNames(database, user.id);
   const rowsByNoteId = groupBy(proposalRows, row => row.noteId);
   const matchedRows = proposedNotes.flatMap(note =>
     matchRows(note, rowsByNoteId.get(note.id) ?? [], clients),
   );
   const resultsByNoteId = groupBy(
-    await buildProposals(executor, user, matchedRows),
+    await buildProposals(database, user, matchedRows),
     result => result.noteId,
   );
   return new Map(
@@ -147,14 +145,14 @@ function applyClientChoice(
 
 /** Computes one proposal for the client that the agent chose in `query`. */
 export async function loadProposal(
-  executor: QueryExecutor,
+  database: Database,
   user: UserRow,
   proposalId: string,
   query: ProposalQuery,
 ): Promise<Proposal> {
-  const note = await getNoteRowOfProposal(executor, user.id, proposalId);
-  const noteRows = await listProposalRows(executor, user.id, [note.id]);
-  const clients = await listClientNames(executor, user.id);
+  const note = await getNoteRowOfProposal(database, user.id, proposalId);
+  const noteRows = await listProposalRows(database, user.id, [note.id]);
+  const clients = await listClientNames(database, user.id);
   const matchedRow = matchRows(note, noteRows, clients).find(
     ({ row }) => row.id === proposalId,
   );
@@ -162,7 +160,7 @@ export async function loadProposal(
     throw createNotFoundError('note');
   }
   const clientMatch = applyClientChoice(matchedRow, query, clients);
-  const [{ proposal }] = await buildProposals(executor, user, [
+  const [{ proposal }] = await buildProposals(database, user, [
     { ...matchedRow, clientMatch },
   ]);
   return proposal;

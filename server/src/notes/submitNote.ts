@@ -1,5 +1,7 @@
-import type { CreateNoteBody, Note } from '@curbnote/common';
+import { randomUUID } from 'node:crypto';
+import type { ClientNames, CreateNoteBody, Note } from '@curbnote/common';
 import { and, eq, lte, or, sql } from 'drizzle-orm';
+import type { ExtractedMention } from '../ai/NoteExtractor';
 import type { UserRow } from '../auth/requireSession';
 import { listClientNames, listClientsByIds } from '../clients/clientQueries';
 import type { Transaction } from '../database/connection';
@@ -12,7 +14,6 @@ import {
 } from '../filing/extractionContext';
 import { sanitizeExtraction } from '../filing/sanitizeExtraction';
 import { matchMentions } from '../filing/matchMentions';
-import type { StoredMention } from '../filing/types';
 import { getRecording } from '../recordings/recordingQueries';
 import { loadNote, serializeNote } from './loadNotes';
 import { loadReviews } from './loadProposals';
@@ -27,6 +28,15 @@ import { listOpenTasks, resolveClientId } from './recordQueries';
 /** After this time, the instance that began an extraction is presumed dead. */
 const EXTRACTION_LEASE_MS = 30_000;
 
+const EMPTY_MENTION: ExtractedMention = {
+  name: null,
+  isNewClient: false,
+  passage: null,
+  facts: [],
+  tasks: [],
+  taskChanges: [],
+};
+
 /**
  * Stores the note as `pending` and returns it. Returns undefined when it needs
  * no extraction, or when another request holds the lease.
@@ -40,7 +50,7 @@ async function claimExtraction(
   if (body.recordingId) {
     await getRecording(transaction, userId, body.recordingId);
   }
-  // A retry replaces these fields, because the agent can edit a failed note.
+  // A retry replaces these fields, so that the text last sent is the one read.
   const fields = {
     text: body.text,
     inputMode: body.inputMode,
@@ -91,38 +101,30 @@ async function finishExtraction(
   return rowCount === 1;
 }
 
-/** Returns the stored proposals, or null when the result came too late. */
+/** Returns false, and stores nothing, when the result came too late. */
 async function storeProposals(
   transaction: Transaction,
   note: NoteRow,
-  mentions: StoredMention[],
-  modelVersion: string,
-): Promise<ProposalRow[] | null> {
-  if (!(await finishExtraction(transaction, note, 'proposed'))) {
-    return null;
+  rows: ProposalRow[],
+): Promise<boolean> {
+  const isCurrent = await finishExtraction(transaction, note, 'proposed');
+  if (isCurrent && rows.length > 0) {
+    await transaction.insert(proposals).values(rows);
   }
-  const rows = mentions.map((payload, mentionIndex) => ({
-    userId: note.userId,
-    noteId: note.id,
-    mentionIndex,
-    payload,
-    modelVersion,
-  }));
-  return rows.length === 0
-    ? []
-    : transaction.insert(proposals).values(rows).returning();
+  return isCurrent;
 }
 
 /** Makes the one model call. No connection is held while it runs. */
-async function extractMentions(
+async function extractProposals(
   { database, languageModel }: ServerDependencies,
   note: NoteRow,
-): Promise<StoredMention[]> {
-  const clientNames = await listClientNames(database, note.userId);
+  clientNames: ClientNames[],
+): Promise<ProposalRow[]> {
+  const { userId } = note;
   const clientIds = selectContextClientIds(note, clientNames);
   const [clients, openTasks] = await Promise.all([
-    listClientsByIds(database, note.userId, clientIds),
-    clientIds.length > 0 ? listOpenTasks(database, note.userId, clientIds) : [],
+    listClientsByIds(database, userId, clientIds),
+    clientIds.length > 0 ? listOpenTasks(database, userId, clientIds) : [],
   ]);
   const { request, taskIdsByReference } = buildExtractionContext(
     note,
@@ -131,10 +133,20 @@ async function extractMentions(
   );
   const extraction = await languageModel.extractNote(request);
   const mentions = sanitizeExtraction(extraction, taskIdsByReference);
-  return matchMentions(mentions, note, clientNames).map((match, index) => ({
-    ...mentions[index],
-    matchedClientId: match.clientId,
-  }));
+  // A note written for a client belongs on their timeline, whatever it holds.
+  if (mentions.length === 0 && note.clientId !== null) {
+    mentions.push(EMPTY_MENTION);
+  }
+  return matchMentions(mentions, note, clientNames).map(
+    (match, mentionIndex) => ({
+      userId,
+      id: randomUUID(),
+      noteId: note.id,
+      mentionIndex,
+      payload: { ...mentions[mentionIndex], matchedClientId: match.clientId },
+      modelVersion: languageModel.modelVersion,
+    }),
+  );
 }
 
 /**
@@ -146,20 +158,23 @@ export async function submitNote(
   user: UserRow,
   body: CreateNoteBody,
 ): Promise<Note> {
-  const { database, languageModel, clock } = dependencies;
+  const { database, clock } = dependencies;
   const loadStoredNote = async (): Promise<Note> =>
     loadNote(database, user, await getNoteRow(database, user.id, body.id));
 
-  const note = await runUserTransaction(database, user.id, transaction =>
-    claimExtraction(transaction, user.id, body, clock.getNow()),
-  );
+  const [note, clientNames] = await Promise.all([
+    runUserTransaction(database, user.id, transaction =>
+      claimExtraction(transaction, user.id, body, clock.getNow()),
+    ),
+    listClientNames(database, user.id),
+  ]);
   if (!note) {
     return loadStoredNote();
   }
 
-  let mentions: StoredMention[];
+  let rows: ProposalRow[];
   try {
-    mentions = await extractMentions(dependencies, note);
+    rows = await extractProposals(dependencies, note, clientNames);
   } catch (error) {
     await runUserTransaction(database, user.id, transaction =>
       finishExtraction(transaction, note, 'failed'),
@@ -167,15 +182,14 @@ export async function submitNote(
     throw error;
   }
 
-  const proposalRows = await runUserTransaction(
-    database,
-    user.id,
-    transaction =>
-      storeProposals(transaction, note, mentions, languageModel.modelVersion),
-  );
-  if (!proposalRows) {
-    return loadStoredNote();
-  }
-  const reviews = await loadReviews(database, user, [note], proposalRows);
-  return serializeNote({ ...note, status: 'proposed' }, reviews.get(note.id));
+  // The records are read again, because they can change during the model call.
+  const [isStored, reviews] = await Promise.all([
+    runUserTransaction(database, user.id, transaction =>
+      storeProposals(transaction, note, rows),
+    ),
+    loadReviews(database, user, [note], rows),
+  ]);
+  return isStored
+    ? serializeNote({ ...note, status: 'proposed' }, reviews.get(note.id))
+    : loadStoredNote();
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { recordings } from '../../../server/src/database/schema';
 import { ApiError } from '../../../server/src/http/ApiError';
 import {
   AMY_NOTE,
@@ -34,10 +32,6 @@ async function startBlockedSend() {
     resolveExtraction(extraction);
     return response;
   };
-}
-
-async function createClient(name, owner = user) {
-  return (await owner.post('/clients', { name })).body;
 }
 
 test('a first note proposes a new client, a budget and a task', async () => {
@@ -76,7 +70,7 @@ test('a due time counts from the capture, not from the delivery', async () => {
 
 test('the model receives the records of the named client only', async () => {
   await fileNote(context, user, AMY_NOTE);
-  await createClient('Robert Diaz');
+  await user.post('/clients', { name: 'Robert Diaz' });
 
   await user.post('/notes', body);
 
@@ -207,45 +201,20 @@ test('an amount and a time that no item covers are possibly missed', async () =>
   ]);
 });
 
-test('a queued note follows its client into a merge', async () => {
-  const source = await createClient('Amy');
-  const target = await createClient('Amy Chen');
-  await user.post(`/clients/${source.id}/merge`, { targetClientId: target.id });
+test('a client created during the model call is matched', async () => {
+  const finishSend = await startBlockedSend();
+  await user.post('/clients', { name: 'Amy Chen' });
 
-  const response = await user.post('/notes', { ...body, clientId: source.id });
+  const { body: note } = await finishSend();
 
-  expect(response.body.clientId).toBe(target.id);
+  expect(note.proposals[0].clientMatch.status).toBe('matched');
 });
 
-test('a queued note outlives its deleted client', async () => {
-  const client = await createClient('Amy');
-  await user.delete(`/clients/${client.id}`);
+test('a failed note can be discarded', async () => {
+  extractNote.mockRejectedValueOnce(new ApiError('provider_error', 'Retry.'));
+  await user.post('/notes', body);
 
-  const response = await user.post('/notes', { ...body, clientId: client.id });
+  const response = await user.post(`/notes/${body.id}/discard`);
 
-  expect(response.body).toMatchObject({ status: 'proposed', clientId: null });
-});
-
-test("another user's clientId is not found", async () => {
-  const client = await createClient('Amy', await context.createUser());
-
-  const response = await user.post('/notes', { ...body, clientId: client.id });
-
-  expect(response.status).toBe(404);
-});
-
-test("another user's recordingId is not found", async () => {
-  const recordingId = randomUUID();
-  await context.database.insert(recordings).values({
-    userId: (await context.createUser()).id,
-    id: recordingId,
-    storagePath: recordingId,
-    mediaType: 'audio/wav',
-    durationSec: 1,
-    createdAt: context.clock.getNow(),
-  });
-
-  expect((await user.post('/notes', { ...body, recordingId })).status).toBe(
-    404,
-  );
+  expect(response.body.status).toBe('discarded');
 });

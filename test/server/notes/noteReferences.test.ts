@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { recordings } from '../../../server/src/database/schema';
+import { AMY_NOTE, buildNoteBody } from '../../support/noteHelpers';
+import { setUpTestServer } from '../../support/setUpTestServer';
+
+const context = setUpTestServer();
+let user;
+let body;
+
+beforeEach(async () => {
+  user = await context.createUser();
+  body = buildNoteBody(context);
+  context.languageModel.extractNote.mockResolvedValue({
+    mentions: AMY_NOTE.mentions,
+  });
+});
+
+async function createClient(name, owner = user) {
+  return (await owner.post('/clients', { name })).body;
+}
+
+test('a note for a client is proposed under them, even with nothing to file', async () => {
+  const client = await createClient('Amy');
+  context.languageModel.extractNote.mockResolvedValue({ mentions: [] });
+
+  const response = await user.post('/notes', {
+    ...body,
+    text: 'Had a nice chat',
+    clientId: client.id,
+  });
+
+  expect(response.body.proposals).toMatchObject([
+    { clientMatch: { clientId: client.id } },
+  ]);
+});
+
+test('a queued note follows its client into a merge', async () => {
+  const source = await createClient('Amy');
+  const target = await createClient('Amy Chen');
+  await user.post(`/clients/${source.id}/merge`, { targetClientId: target.id });
+
+  const response = await user.post('/notes', { ...body, clientId: source.id });
+
+  expect(response.body.clientId).toBe(target.id);
+});
+
+test('a queued note outlives its deleted client', async () => {
+  const client = await createClient('Amy');
+  await user.delete(`/clients/${client.id}`);
+
+  const response = await user.post('/notes', { ...body, clientId: client.id });
+
+  expect(response.body).toMatchObject({ status: 'proposed', clientId: null });
+});
+
+test("another user's clientId is not found", async () => {
+  const client = await createClient('Amy', await context.createUser());
+
+  const response = await user.post('/notes', { ...body, clientId: client.id });
+
+  expect(response.status).toBe(404);
+});
+
+test("another user's recordingId is not found", async () => {
+  const recordingId = randomUUID();
+  await context.database.insert(recordings).values({
+    userId: (await context.createUser()).id,
+    id: recordingId,
+    storagePath: recordingId,
+    mediaType: 'audio/wav',
+    durationSec: 1,
+    createdAt: context.clock.getNow(),
+  });
+
+  expect((await user.post('/notes', { ...body, recordingId })).status).toBe(
+    404,
+  );
+});
