@@ -1,4 +1,4 @@
-import type { TextSpan } from '@curbnote/common';
+import type { FactKey, TextSpan } from '@curbnote/common';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -23,7 +23,7 @@ export type RootStackParamList = {
   ClientNote: { clientId: string };
   ClientDetail: { clientId: string };
   FactDetail: { factId: string };
-  NewFact: { clientId: string };
+  NewFact: { clientId: string; factKey?: FactKey };
   TaskDetail: { taskId: string };
   NewTask: { clientId?: string } | undefined;
   AiNotice: undefined;

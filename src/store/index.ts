@@ -20,6 +20,7 @@ export {
 export {
   searchClients,
   selectClient,
+  selectClientOfFact,
   selectClients,
   selectClientsLoadState,
 } from './clients/clientSelectors';

@@ -35,6 +35,14 @@ export const selectClients = createSelector(
       .map(({ client }) => client),
 );
 
+export const selectClientOfFact = createSelector(
+  [selectClientsById, (_state: RootState, factId: string) => factId],
+  (clientsById, factId): Client | undefined =>
+    Object.values(clientsById).find(({ facts }) =>
+      facts.some(fact => fact.id === factId),
+    ),
+);
+
 export function selectClientsLoadState(state: RootState): LoadState {
   return state.clients.loadState;
 }

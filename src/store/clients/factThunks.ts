@@ -6,7 +6,7 @@ import {
 } from '@curbnote/common';
 import { ignoreNotFound } from '../../api/errors';
 import type { AppThunk } from '../types';
-import { selectClient, selectClients } from './clientSelectors';
+import { selectClient, selectClientOfFact } from './clientSelectors';
 import { storeClient } from './clientThunks';
 import { refreshClients } from './refreshClients';
 
@@ -49,9 +49,7 @@ export function updateFact(
 export function deleteFact(factId: string): AppThunk {
   return async (dispatch, getState, { api }) => {
     await api.deleteFact(factId).catch(ignoreNotFound);
-    const client = selectClients(getState()).find(({ facts }) =>
-      facts.some(fact => fact.id === factId),
-    );
+    const client = selectClientOfFact(getState(), factId);
     if (client !== undefined) {
       const facts = client.facts.filter(fact => fact.id !== factId);
       const updatedAt = new Date().toISOString();
