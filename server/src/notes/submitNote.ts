@@ -114,11 +114,15 @@ async function storeProposals(
   return isCurrent;
 }
 
-/** Makes the one model call. No connection is held while it runs. */
+/**
+ * Makes the one model call, with no connection held. `deletedClientId` is the
+ * note's client where that was deleted; it flags a match with a namesake.
+ */
 async function extractProposals(
   { database, languageModel }: ServerDependencies,
   note: NoteRow,
   clientNames: ClientNames[],
+  deletedClientId: string | null,
 ): Promise<ProposalRow[]> {
   const { userId } = note;
   const clientIds = selectContextClientIds(note, clientNames);
@@ -143,7 +147,10 @@ async function extractProposals(
       id: randomUUID(),
       noteId: note.id,
       mentionIndex,
-      payload: { ...mentions[mentionIndex], matchedClientId: match.clientId },
+      payload: {
+        ...mentions[mentionIndex],
+        matchedClientId: deletedClientId ?? match.clientId,
+      },
       modelVersion: languageModel.modelVersion,
     }),
   );
@@ -172,9 +179,15 @@ export async function submitNote(
     return loadStoredNote();
   }
 
+  const deletedClientId = note.clientId ? null : (body.clientId ?? null);
   let rows: ProposalRow[];
   try {
-    rows = await extractProposals(dependencies, note, clientNames);
+    rows = await extractProposals(
+      dependencies,
+      note,
+      clientNames,
+      deletedClientId,
+    );
   } catch (error) {
     await runUserTransaction(database, user.id, transaction =>
       finishExtraction(transaction, note, 'failed'),

@@ -53,6 +53,16 @@ test('a queued note outlives its deleted client', async () => {
   expect(response.body).toMatchObject({ status: 'proposed', clientId: null });
 });
 
+test("a deleted client's queued note is flagged under a namesake", async () => {
+  const client = await createClient('Amy Chen');
+  await createClient('Amy Park');
+  await user.delete(`/clients/${client.id}`);
+
+  const response = await user.post('/notes', { ...body, clientId: client.id });
+
+  expect(response.body.proposals[0].clientMatch.needsReview).toBe(true);
+});
+
 test("another user's clientId is not found", async () => {
   const client = await createClient('Amy', await context.createUser());
 
