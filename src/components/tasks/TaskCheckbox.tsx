@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, type Palette, RADIUS, useStyles } from '../../theme';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+type Props = { taskTitle: string; isChecked: boolean; onPress: () => void };
+
+export function TaskCheckbox({
+  taskTitle,
+  isChecked,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Complete ${taskTitle}`}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.ring, isChecked && styles.checkedRing]}>
+        {isChecked && <Icon name="checkmark" size={16} color="onPrimary" />}
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    touchTarget: {
+      justifyContent: 'center',
+      paddingLeft: GUTTER.row,
+      paddingRight: 12,
+    },
+    ring: {
+      width: 24,
+      height: 24,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1.5,
+      borderRadius: RADIUS.capsule,
+      borderColor: palette.textMuted,
+    },
+    checkedRing: {
+      borderColor: palette.success,
+      backgroundColor: palette.success,
+    },
+  });

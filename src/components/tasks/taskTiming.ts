@@ -1,0 +1,23 @@
+import type { Task } from '@curbnote/common';
+import { addDays, addHours, addWeeks, max, startOfMinute } from 'date-fns';
+
+type SnoozeOption = { label: string; dueTime: Date };
+
+export function hasPassed(instant: string | null, now: Date): boolean {
+  return instant !== null && Date.parse(instant) <= now.getTime();
+}
+
+/** A task is overdue once its due time or its reminder time has passed. */
+export function isOverdue(task: Task, now: Date): boolean {
+  return hasPassed(task.dueAt, now) || hasPassed(task.reminderAt, now);
+}
+
+/** Counts from the later of `now` and the due time, so no option moves `task` earlier. */
+export function listSnoozeOptions(task: Task, now: Date): SnoozeOption[] {
+  const startTime = startOfMinute(max([now, task.dueAt ?? now]));
+  return [
+    { label: '1 hour', dueTime: addHours(startTime, 1) },
+    { label: '1 day', dueTime: addDays(startTime, 1) },
+    { label: '1 week', dueTime: addWeeks(startTime, 1) },
+  ];
+}
