@@ -27,6 +27,7 @@ export {
 export {
   createClient,
   deleteClient,
+  fetchClient,
   mergeClient,
   renameClient,
 } from './clients/clientThunks';
@@ -52,6 +53,7 @@ export {
 export type { NoteView } from './notes/noteView';
 export { fetchNote, refreshNotes } from './notes/refreshNotes';
 export {
+  selectIsOutboxRetrying,
   selectUnsentNoteCount,
   selectUnsentTaskChangeCount,
   selectUploadProgress,

@@ -51,3 +51,8 @@ export function selectUploadProgress(
   const { upload } = state.outbox;
   return upload?.noteId === noteId ? upload.fraction : null;
 }
+
+/** True from a transient send failure until a drain succeeds. */
+export function selectIsOutboxRetrying(state: RootState): boolean {
+  return state.outbox.retryCount > 0;
+}
