@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Palette, RADIUS, SIZE, useStyles } from '../../theme';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+const CIRCLE_DIAMETER = 38;
+
+type Props = {
+  accessibilityLabel: string;
+  isDisabled: boolean;
+  onPress: () => void;
+};
+
+export function SendButton({
+  accessibilityLabel,
+  isDisabled,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.circle, isDisabled && styles.disabledCircle]}>
+        <Icon name="arrow-up" color={isDisabled ? 'textMuted' : 'onPrimary'} />
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    touchTarget: {
+      width: SIZE.touchTarget,
+      height: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    circle: {
+      width: CIRCLE_DIAMETER,
+      height: CIRCLE_DIAMETER,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.capsule,
+      backgroundColor: palette.primary,
+    },
+    disabledCircle: { backgroundColor: palette.selectedFill },
+  });

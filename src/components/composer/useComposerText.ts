@@ -1,0 +1,70 @@
+import { useRef, useState } from 'react';
+import type { ZodString } from 'zod';
+import { getErrorMessage } from '../../api/errors';
+import { useDraft } from '../../hooks/useDraft';
+
+export type ComposerTextOptions = {
+  draftKey: string;
+  /** Trims the text and limits its length. */
+  schema: ZodString;
+  /** The draft is cleared when this resolves, and kept when it rejects. */
+  onSend: (text: string) => Promise<void> | void;
+};
+
+type ComposerText = {
+  text: string;
+  isValid: boolean;
+  errorMessage: string | null;
+  changeText: (text: string) => void;
+  sendText: () => Promise<void>;
+};
+
+function getLimitMessage(schema: ZodString, text: string): string | null {
+  const issue = schema.safeParse(text).error?.issues[0];
+  if (issue?.code !== 'too_big') {
+    return null;
+  }
+  const length = text.trim().length.toLocaleString('en-US');
+  return `${issue.message} This one has ${length}.`;
+}
+
+export function useComposerText({
+  draftKey,
+  schema,
+  onSend,
+}: ComposerTextOptions): ComposerText {
+  const [text, setText] = useDraft(draftKey);
+  const [sendErrorMessage, setSendErrorMessage] = useState<string | null>(null);
+  // Not state, because a second tap can arrive before the next render.
+  const isSendingRef = useRef(false);
+  const limitMessage = getLimitMessage(schema, text);
+
+  function changeText(nextText: string): void {
+    setSendErrorMessage(null);
+    setText(nextText);
+  }
+
+  async function sendText(): Promise<void> {
+    const result = schema.safeParse(text);
+    if (!result.success || isSendingRef.current) {
+      return;
+    }
+    isSendingRef.current = true;
+    setSendErrorMessage(null);
+    try {
+      await onSend(result.data);
+      setText('');
+    } catch (error) {
+      setSendErrorMessage(getErrorMessage(error));
+    }
+    isSendingRef.current = false;
+  }
+
+  return {
+    text,
+    isValid: text.trim() !== '' && limitMessage === null,
+    errorMessage: limitMessage ?? sendErrorMessage,
+    changeText,
+    sendText,
+  };
+}

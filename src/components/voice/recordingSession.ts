@@ -1,0 +1,103 @@
+import { RECORDING_MAX_DURATION_SEC } from '@curbnote/common';
+import { v4 as createUuid } from 'uuid';
+import type { DeviceServices } from '../../device/DeviceServices';
+import type { RecordingProgress } from '../../device/Recorder';
+import type { RecordedAudio } from '../../store';
+
+const MAX_DURATION_MS = RECORDING_MAX_DURATION_SEC * 1000;
+/** The recorder has no interruption event: a phone call stalls its progress. */
+const STALL_TIMEOUT_MS = 3000;
+
+export type StopReason = 'duration_limit' | 'interruption';
+
+type RecordingListener = {
+  onProgress: (progress: RecordingProgress) => void;
+  onStartError: () => void;
+  /** The recording cannot continue, and the listener must stop it. */
+  onStopRequired: (reason: StopReason) => void;
+};
+
+/** `audio` is null when nothing was captured. */
+export type RecordingResult = {
+  audio: RecordedAudio | null;
+  durationMs: number;
+};
+
+export type RecordingSession = {
+  /** For an interruption that only the caller can detect. */
+  reportInterruption: () => void;
+  /** Never rejects. The listener receives no event after this call. */
+  stopSession: () => Promise<RecordingResult>;
+};
+
+/** Starts the microphone, and monitors the duration limit and interruptions. */
+export function startRecordingSession(
+  { recorder, appLifecycle }: DeviceServices,
+  listener: RecordingListener,
+): RecordingSession {
+  const recordingId = createUuid();
+  let durationMs = 0;
+  let isMonitoring = true;
+  let stallTimer: ReturnType<typeof setTimeout> | null = null;
+
+  const unsubscribe = appLifecycle.subscribeToForeground(isForeground => {
+    if (!isForeground) {
+      reportInterruption();
+    }
+  });
+
+  function reportInterruption(): void {
+    listener.onStopRequired('interruption');
+  }
+
+  function clearStallTimer(): void {
+    if (stallTimer !== null) {
+      clearTimeout(stallTimer);
+    }
+  }
+
+  function restartStallTimer(): void {
+    clearStallTimer();
+    if (isMonitoring) {
+      stallTimer = setTimeout(reportInterruption, STALL_TIMEOUT_MS);
+    }
+  }
+
+  function stopMonitoring(): void {
+    isMonitoring = false;
+    clearStallTimer();
+    unsubscribe();
+  }
+
+  function handleProgress(progress: RecordingProgress): void {
+    // An event whose `elapsedMs` has not advanced is part of a stall.
+    if (!isMonitoring || progress.elapsedMs <= durationMs) {
+      return;
+    }
+    durationMs = progress.elapsedMs;
+    restartStallTimer();
+    listener.onProgress(progress);
+    if (durationMs >= MAX_DURATION_MS) {
+      listener.onStopRequired('duration_limit');
+    }
+  }
+
+  function handleStartError(): void {
+    if (isMonitoring) {
+      stopMonitoring();
+      listener.onStartError();
+    }
+  }
+
+  async function stopSession(): Promise<RecordingResult> {
+    stopMonitoring();
+    const fileName = await recorder.stopRecording().catch(() => null);
+    const audio = fileName === null ? null : { recordingId, fileName };
+    return { audio, durationMs };
+  }
+
+  recorder
+    .startRecording(recordingId, handleProgress)
+    .then(restartStallTimer, handleStartError);
+  return { reportInterruption, stopSession };
+}

@@ -1,0 +1,88 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { MicButton } from '../../components/voice/MicButton';
+import { MicUnavailableNotice } from '../../components/voice/MicUnavailableNotice';
+import { RecordingStatus } from '../../components/voice/RecordingStatus';
+import type { AudioHandler } from '../../components/voice/useAudioSubmission';
+import { useVoiceRecorder } from '../../components/voice/useVoiceRecorder';
+import {
+  BAR_MAX_FONT_SCALE,
+  CONTENT_COLUMN,
+  createFloatingStyle,
+  GUTTER,
+  type Palette,
+  RADIUS,
+  useStyles,
+} from '../../theme';
+
+type Props = { onRecorded: AudioHandler };
+
+/** The large MicButton. Its status is above it, where the thumb covers nothing. */
+export function DictationBar({ onRecorded }: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  const voiceRecorder = useVoiceRecorder(onRecorded);
+  const isRecording = voiceRecorder.mode !== null;
+  // The screen stays until the audio is queued, so a failure can offer Retry.
+  usePreventRemove(isRecording, voiceRecorder.finishRecording);
+
+  function renderHint(text: string, textAlign: 'left' | 'right'): ReactElement {
+    return (
+      <AppText
+        aria-hidden
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={[styles.hint, { textAlign }]}
+      >
+        {text}
+      </AppText>
+    );
+  }
+
+  return (
+    <View style={styles.bar}>
+      <DiscardChangesGuard
+        hasUnsavedChanges={voiceRecorder.submission.errorMessage !== null}
+      />
+      <MicUnavailableNotice voiceRecorder={voiceRecorder} />
+      {isRecording && (
+        <View style={styles.statusCard}>
+          <RecordingStatus voiceRecorder={voiceRecorder} />
+        </View>
+      )}
+      {voiceRecorder.isAvailable && (
+        <View style={styles.micRow}>
+          {!isRecording && renderHint('Hold to talk', 'right')}
+          <MicButton voiceRecorder={voiceRecorder} size="large" />
+          {!isRecording && renderHint('Tap for hands-free', 'left')}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    bar: {
+      ...CONTENT_COLUMN,
+      gap: 20,
+      paddingHorizontal: GUTTER.screen,
+      paddingBottom: 4,
+    },
+    statusCard: {
+      ...createFloatingStyle(palette),
+      flexDirection: 'row',
+      padding: 4,
+      borderRadius: RADIUS.composer,
+    },
+    micRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 14,
+    },
+    hint: { flex: 1 },
+  });
