@@ -9,6 +9,7 @@ export {
 } from './account/accountSlice';
 export {
   acknowledgeAiNotice,
+  refreshAccount,
   setPassword,
   updateAccount,
 } from './account/accountThunks';
@@ -35,6 +36,7 @@ export { createFact, deleteFact, updateFact } from './clients/factThunks';
 export { refreshClients } from './clients/refreshClients';
 export type { LoadState } from './collection';
 export { selectIsOnline } from './connectionSlice';
+export { selectDraftCount } from './drafts/draftsSlice';
 export {
   captureTypedNote,
   captureVoiceNote,

@@ -21,3 +21,7 @@ export const { draftChanged } = draftsSlice.actions;
 export function selectDraft(state: RootState, key: string): string {
   return state.drafts[key] ?? '';
 }
+
+export function selectDraftCount(state: RootState): number {
+  return Object.values(state.drafts).filter(text => text.trim() !== '').length;
+}

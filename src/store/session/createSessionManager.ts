@@ -1,13 +1,18 @@
 import type { AuthResult } from '@curbnote/common';
 import type { AxiosAdapter } from 'axios';
 import { createApi, type Api } from '../../api/createApi';
-import { hasErrorCode } from '../../api/errors';
+import { ApiError, hasErrorCode } from '../../api/errors';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { Credentials } from '../../device/TokenStore';
 import { runBestEffort } from '../../utils/runBestEffort';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { passwordOffered, userReceived } from '../account/accountSlice';
+import {
+  passwordOffered,
+  selectPasswordOffer,
+  userReceived,
+} from '../account/accountSlice';
 import { createRevision } from '../revision';
+import type { AppStore } from '../types';
 import { throwStorageError } from '../userDatabases';
 import {
   hasDeletionRequest,
@@ -16,7 +21,12 @@ import {
 } from './deletionRequest';
 import { openSession, type Session } from './openSession';
 import { tearDownSession } from './tearDownSession';
-import type { SessionManager, SessionState, SignOutReason } from './types';
+import type {
+  EmailCode,
+  SessionManager,
+  SessionState,
+  SignOutReason,
+} from './types';
 
 type SessionManagerOptions = {
   device: DeviceServices;
@@ -42,9 +52,9 @@ export function createSessionManager({
   }
 
   /** Transitions never overlap. `transition` receives the session that is open by then. */
-  function runTransition(
-    transition: (session: Session | null) => Promise<void>,
-  ): Promise<void> {
+  function runTransition<Result>(
+    transition: (session: Session | null) => Promise<Result>,
+  ): Promise<Result> {
     return runInOrder(() =>
       transition(state.status === 'signed_in' ? state.session : null),
     );
@@ -122,6 +132,41 @@ export function createSessionManager({
     });
   }
 
+  async function reauthenticate(
+    previousSession: Session | null,
+    emailCode: EmailCode,
+  ): Promise<AppStore> {
+    if (previousSession === null) {
+      throw new ApiError('session_expired', 'Sign in again to continue.');
+    }
+    const { token, user } = await publicApi.verifyCode({
+      ...emailCode,
+      timezone: device.systemSettings.getTimeZone(),
+    });
+    // Another phone deleted the account, and the code created an empty one.
+    if (user.id !== previousSession.credentials.userId) {
+      await endSession(previousSession, 'deleted');
+      throw new ApiError('session_expired', 'This account was deleted.');
+    }
+    const revision = createRevision();
+    const credentials = { token, userId: user.id };
+    await device.tokenStore
+      .writeCredentials(credentials)
+      .catch(throwStorageError);
+    await previousSession.closeSession();
+    const session = await startSession(credentials).catch(error => {
+      setState({ status: 'error' });
+      throw error;
+    });
+    session.store.dispatch(userReceived({ user, revision }));
+    const passwordOffer = selectPasswordOffer(previousSession.store.getState());
+    if (passwordOffer !== null) {
+      session.store.dispatch(passwordOffered(passwordOffer));
+    }
+    setState({ status: 'signed_in', session });
+    return session.store;
+  }
+
   async function signOut(session: Session | null): Promise<void> {
     if (session !== null) {
       // Not awaited: a token that cannot be revoked now expires on the server.
@@ -164,6 +209,8 @@ export function createSessionManager({
         timezone => publicApi.verifyCode({ email, code, timezone }),
         isPasswordForgotten,
       ),
+    reauthenticate: emailCode =>
+      runTransition(session => reauthenticate(session, emailCode)),
     signOut: () => runTransition(signOut),
     deleteAccount: () => runTransition(deleteAccount),
   };

@@ -1,5 +1,6 @@
 import type { LoginBody } from '@curbnote/common';
 import type { Unsubscribe } from '../../device/types';
+import type { AppStore } from '../types';
 import type { Session } from './openSession';
 
 export type SignOutReason = 'expired' | 'deleted';
@@ -11,11 +12,9 @@ export type SessionState =
   | { status: 'signed_out'; reason: SignOutReason | null }
   | { status: 'signed_in'; session: Session };
 
-export type CodeSignIn = {
-  email: string;
-  code: string;
-  isPasswordForgotten?: boolean;
-};
+export type EmailCode = { email: string; code: string };
+
+export type CodeSignIn = EmailCode & { isPasswordForgotten?: boolean };
 
 export type SessionManager = {
   getState: () => SessionState;
@@ -26,6 +25,12 @@ export type SessionManager = {
   signInWithPassword: (input: LoginBody) => Promise<void>;
   requestCode: (email: string) => Promise<void>;
   signInWithCode: (input: CodeSignIn) => Promise<void>;
+  /**
+   * Replaces the open session with one from a code sign-in, which may set a
+   * password without the current one. The outbox, drafts and cache carry over,
+   * and the screens stay mounted. Resolves with the new session's store.
+   */
+  reauthenticate: (emailCode: EmailCode) => Promise<AppStore>;
   /** Erases the user's data from the phone, unsent notes included. Works offline. */
   signOut: () => Promise<void>;
   /** When it rejects, nothing has been erased from the phone. */
