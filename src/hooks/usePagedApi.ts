@@ -7,7 +7,7 @@ import { useApiClient } from './useSession';
 
 type FetchPage<Item> = (api: Api, cursor?: string) => Promise<Page<Item>>;
 
-type PagedApiResult<Item> = RequestState & {
+export type PagedApiResult<Item> = RequestState & {
   /** Undefined until the first page has arrived. */
   items: Item[] | undefined;
   hasMore: boolean;

@@ -1,6 +1,165 @@
-import type { ReactElement } from 'react';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import type { Client } from '@curbnote/common';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  type ReactElement,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { ClientRow } from '../../components/clients/ClientRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { FloatingAddButton } from '../../components/FloatingAddButton';
+import { InlineBanner } from '../../components/InlineBanner';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/routes';
+import {
+  createClient,
+  refreshClients,
+  searchClients,
+  selectClients,
+  selectClientsLoadState,
+  selectIsOnline,
+} from '../../store';
+import { CONTENT_COLUMN, GUTTER, SIZE } from '../../theme';
+import { formatTimeSince } from '../../utils/dates';
+import { ClientNameDialog } from './ClientNameDialog';
 
-export function ClientsScreen(): ReactElement {
-  return <ScrollScreen title="Clients">{null}</ScrollScreen>;
+/** In screen heights. A search keystroke replaces every mounted row. */
+const LIST_WINDOW_SIZE = 5;
+
+export function ClientsScreen({
+  navigation,
+}: TabScreenProps<'Clients'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const clients = useAppSelector(selectClients);
+  const { isComplete, errorMessage } = useAppSelector(selectClientsLoadState);
+  const isOnline = useAppSelector(selectIsOnline);
+  const now = useMinuteClock();
+  const { paddingTop, paddingBottom } = useContentInsets();
+  const [query, setQuery] = useState('');
+  const [isNameDialogVisible, setIsNameDialogVisible] = useState(false);
+  const matchingClients = useMemo(
+    () => searchClients(clients, query),
+    [clients, query],
+  );
+  const hasClients = clients.length > 0;
+  const reloadClients = (): Promise<void> => dispatch(refreshClients());
+  const refreshControl = useRefreshControl(reloadClients);
+  const listRef = useRef<FlatList<Client>>(null);
+  useScrollToTop(listRef);
+
+  const openClient = useCallback(
+    (client: Client): void => {
+      Keyboard.dismiss();
+      navigation.navigate('ClientDetail', { clientId: client.id });
+    },
+    [navigation],
+  );
+
+  async function addClient(name: string): Promise<void> {
+    openClient(await dispatch(createClient(name)));
+    setQuery('');
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (!isComplete) {
+      return errorMessage === null ? (
+        <SkeletonRows />
+      ) : (
+        <ErrorState
+          title="Couldn’t load your clients"
+          message={errorMessage}
+          onRetry={reloadClients}
+        />
+      );
+    }
+    return hasClients ? (
+      <EmptyState
+        icon="search-outline"
+        title="No client by that name"
+        description="Check the spelling, or tap + to add them."
+      />
+    ) : (
+      <EmptyState
+        icon="people-outline"
+        title="No clients yet"
+        description="Capture a note after your next call or showing, and that client appears here."
+        action={{
+          label: 'Capture your first note',
+          onPress: () => navigation.navigate('Capture'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Clients">
+      <FlatList
+        ref={listRef}
+        data={matchingClients}
+        renderItem={({ item: client }) => (
+          <ClientRow
+            client={client}
+            timeSinceUpdate={formatTimeSince(client.updatedAt, now)}
+            onPress={openClient}
+          />
+        )}
+        windowSize={LIST_WINDOW_SIZE}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[
+          CONTENT_COLUMN,
+          !hasClients && styles.centeredContent,
+          {
+            paddingTop,
+            paddingBottom: paddingBottom + SIZE.floatingButton,
+          },
+        ]}
+        ListHeaderComponent={
+          hasClients ? (
+            <View style={styles.listHeader}>
+              <SearchField
+                label="Search clients"
+                value={query}
+                onChangeText={setQuery}
+              />
+              {isOnline && errorMessage !== null && (
+                <InlineBanner
+                  tone="neutral"
+                  message={`This list may be out of date. ${errorMessage}`}
+                  action={{ label: 'Retry', onPress: reloadClients }}
+                />
+              )}
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyList()}
+      />
+      <FloatingAddButton
+        accessibilityLabel="Add client"
+        onPress={() => setIsNameDialogVisible(true)}
+      />
+      {isNameDialogVisible && (
+        <ClientNameDialog
+          onSubmit={addClient}
+          onClose={() => setIsNameDialogVisible(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  centeredContent: { flexGrow: 1 },
+  listHeader: { gap: 8, paddingHorizontal: GUTTER.screen, paddingBottom: 8 },
+});

@@ -1,6 +1,139 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
+import type { Api } from '../../api/createApi';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DetailCard } from '../../components/DetailCard';
+import { DetailRow } from '../../components/DetailRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { InlineBanner } from '../../components/InlineBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useApi } from '../../hooks/useApi';
+import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { deleteFact, selectClientOfFact, updateFact } from '../../store';
+import { CurrentValueRow } from './CurrentValueRow';
+import { FactEditor } from './FactEditor';
+import { FactHistoryCard } from './FactHistoryCard';
+import { FactVersionRow } from './FactVersionRow';
 
-export function FactDetailScreen(): ReactElement {
-  return <ScrollScreen title="FactDetail">{null}</ScrollScreen>;
+export function FactDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'FactDetail'>): ReactElement {
+  const { factId } = route.params;
+  const dispatch = useAppDispatch();
+  const now = useMinuteClock();
+  const [isEditing, setIsEditing] = useState(false);
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const client = useAppSelector(state => selectClientOfFact(state, factId));
+  const {
+    data: factDetail,
+    errorMessage,
+    isNotFound,
+    reload,
+    setData,
+  } = useApi(useCallback((api: Api) => api.getFact(factId), [factId]));
+  // The store holds the current value, so it shows at once and offline.
+  const fact = factDetail ?? client?.facts.find(({ id }) => id === factId);
+  const currentVersion = factDetail?.versions.find(
+    version => version.id === factDetail.currentVersionId,
+  );
+
+  async function saveValue(value: string): Promise<void> {
+    setData(await dispatch(updateFact(factId, value)));
+  }
+
+  async function confirmDelete(): Promise<void> {
+    await dispatch(deleteFact(factId));
+    navigation.goBack();
+  }
+
+  function renderMissingFact(): ReactElement {
+    if (isNotFound) {
+      return (
+        <EmptyState
+          icon="document-outline"
+          title="This detail is gone"
+          description="It was deleted, undone or merged into another client."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      );
+    }
+    return errorMessage ? (
+      <ErrorState
+        title="Couldn’t load this detail"
+        message={errorMessage}
+        onRetry={reload}
+      />
+    ) : (
+      <SkeletonRows rowCount={3} />
+    );
+  }
+
+  if (isNotFound || fact === undefined) {
+    return (
+      <ScrollScreen
+        title="Detail"
+        onBack={navigation.goBack}
+        onRefresh={reload}
+      >
+        {renderMissingFact()}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      title={fact.label}
+      onBack={navigation.goBack}
+      onRefresh={reload}
+    >
+      <DetailCard caption={client?.name}>
+        {isEditing ? (
+          <FactEditor
+            fact={fact}
+            onSave={saveValue}
+            onClose={() => setIsEditing(false)}
+          />
+        ) : (
+          <CurrentValueRow fact={fact} onEdit={() => setIsEditing(true)} />
+        )}
+        {currentVersion && (
+          <FactVersionRow version={currentVersion} now={now} />
+        )}
+      </DetailCard>
+      {errorMessage !== null && (
+        <InlineBanner
+          tone="neutral"
+          message={`Couldn’t load the source and history. ${errorMessage}`}
+          action={{ label: 'Retry', onPress: reload }}
+        />
+      )}
+      {!factDetail && errorMessage === null && <SkeletonRows rowCount={1} />}
+      {factDetail && factDetail.versions.length > 1 && (
+        <FactHistoryCard fact={factDetail} now={now} />
+      )}
+      <DetailCard>
+        <DetailRow
+          icon="trash-outline"
+          label="Delete detail"
+          color="danger"
+          hasChevron={false}
+          onPress={() => setIsDeleteDialogVisible(true)}
+        />
+      </DetailCard>
+      {isDeleteDialogVisible && (
+        <ConfirmDialog
+          title={`Delete “${fact.label}”?`}
+          message="It leaves this client’s record and your answers. Its history is kept, and comes back if you add it again."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={confirmDelete}
+          onClose={() => setIsDeleteDialogVisible(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
 }

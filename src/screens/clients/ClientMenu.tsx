@@ -1,0 +1,106 @@
+import type { Client } from '@curbnote/common';
+import { type ReactElement, useState } from 'react';
+import { CircleButton } from '../../components/CircleButton';
+import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
+import { formatClientSummary } from '../../components/clients/formatClientSummary';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { OptionSheet } from '../../components/OptionSheet';
+import { useAppDispatch } from '../../hooks/useStore';
+import { deleteClient, mergeClient, renameClient } from '../../store';
+import { ClientNameDialog } from './ClientNameDialog';
+
+type Overlay = 'menu' | 'rename' | 'mergeChooser' | 'delete';
+
+type Props = {
+  client: Client;
+  onMerged: (targetClient: Client) => void;
+  onDeleted: () => void;
+};
+
+function formatMergeMessage(client: Client, targetClient: Client): string {
+  const summary = formatClientSummary(targetClient);
+  const targetName = summary
+    ? `${targetClient.name} (${summary})`
+    : targetClient.name;
+  return `Everything about ${client.name} moves to ${targetName}. Where both have the same detail, the newer value becomes current. This can’t be undone.`;
+}
+
+/** The header button that renames, merges or deletes `client`. */
+export function ClientMenu({
+  client,
+  onMerged,
+  onDeleted,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const [targetClient, setTargetClient] = useState<Client | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  return (
+    <>
+      <CircleButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel="Client options"
+        onPress={() => setOverlay('menu')}
+      />
+      <OptionSheet
+        title={client.name}
+        isVisible={overlay === 'menu'}
+        onClose={closeOverlay}
+        options={[
+          {
+            label: 'Rename',
+            icon: 'pencil-outline',
+            onSelect: () => setOverlay('rename'),
+          },
+          {
+            label: 'Merge into another client',
+            icon: 'git-merge-outline',
+            onSelect: () => setOverlay('mergeChooser'),
+          },
+          {
+            label: 'Delete client',
+            icon: 'trash-outline',
+            isDestructive: true,
+            onSelect: () => setOverlay('delete'),
+          },
+        ]}
+      />
+      <ClientChooserSheet
+        title="Merge into"
+        isVisible={overlay === 'mergeChooser'}
+        excludedClientId={client.id}
+        onSelect={setTargetClient}
+        onClose={closeOverlay}
+      />
+      {overlay === 'rename' && (
+        <ClientNameDialog
+          client={client}
+          onSubmit={name => dispatch(renameClient(client.id, name))}
+          onClose={closeOverlay}
+        />
+      )}
+      {targetClient && (
+        <ConfirmDialog
+          title="Merge these clients?"
+          message={formatMergeMessage(client, targetClient)}
+          confirmLabel="Merge"
+          onConfirm={() =>
+            dispatch(mergeClient(client.id, targetClient.id)).then(onMerged)
+          }
+          onClose={() => setTargetClient(null)}
+        />
+      )}
+      {overlay === 'delete' && (
+        <ConfirmDialog
+          title={`Delete ${client.name}?`}
+          message="This erases their details, history, tasks and reminders, and the notes and recordings that are only about them. It can’t be undone."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => dispatch(deleteClient(client.id)).then(onDeleted)}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

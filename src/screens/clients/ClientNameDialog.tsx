@@ -1,0 +1,83 @@
+import {
+  type Client,
+  type ClientNameBody,
+  clientNameBodySchema,
+  normalizeText,
+} from '@curbnote/common';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { getErrorMessage } from '../../api/errors';
+import { Dialog } from '../../components/Dialog';
+import { FormTextField } from '../../components/FormTextField';
+import { useAppSelector } from '../../hooks/useStore';
+import { searchClients, selectClients } from '../../store';
+
+type Props = {
+  /** The client to rename. Without one, the dialog names a new client. */
+  client?: Client;
+  /** A rejection is shown in the dialog, which keeps the typed name. */
+  onSubmit: (name: string) => Promise<unknown>;
+  onClose: () => void;
+};
+
+function listClientsByName(clients: Client[], name: string): Client[] {
+  const normalizedName = normalizeText(name);
+  return searchClients(clients, name).filter(
+    client => normalizeText(client.name) === normalizedName,
+  );
+}
+
+export function ClientNameDialog({
+  client,
+  onSubmit,
+  onClose,
+}: Props): ReactElement {
+  const clients = useAppSelector(selectClients);
+  const { control, handleSubmit, setError, formState } =
+    useForm<ClientNameBody>({
+      resolver: zodResolver(clientNameBodySchema),
+      defaultValues: { name: client?.name ?? '' },
+    });
+  const { errors, isSubmitting } = formState;
+  const typedName = useWatch({ control, name: 'name' });
+  const isDuplicateName =
+    !isSubmitting &&
+    listClientsByName(clients, typedName).some(({ id }) => id !== client?.id);
+
+  const submitName = handleSubmit(async ({ name }) => {
+    try {
+      await onSubmit(name);
+      onClose();
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Dialog
+      title={client ? 'Rename client' : 'New client'}
+      confirmLabel={client ? 'Save' : 'Create'}
+      errorMessage={errors.root?.message}
+      isLoading={isSubmitting}
+      onConfirm={submitName}
+      onCancel={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        hint={
+          isDuplicateName
+            ? 'You already have a client with this name.'
+            : undefined
+        }
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={isSubmitting ? undefined : submitName}
+      />
+    </Dialog>
+  );
+}

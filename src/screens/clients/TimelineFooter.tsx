@@ -1,0 +1,44 @@
+import type { Note } from '@curbnote/common';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { InlineBanner } from '../../components/InlineBanner';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import type { PagedApiResult } from '../../hooks/usePagedApi';
+import { GUTTER } from '../../theme';
+import { EmptySectionText } from './EmptySectionText';
+
+type Props = { timeline: PagedApiResult<Note> };
+
+export function TimelineFooter({ timeline }: Props): ReactElement | null {
+  const { items, errorMessage, hasMore, isLoading, isLoadingMore } = timeline;
+  if (errorMessage !== null) {
+    return (
+      <InlineBanner
+        tone="neutral"
+        message={`Couldn’t load notes. ${errorMessage}`}
+        action={{ label: 'Retry', onPress: timeline.reload }}
+        style={styles.banner}
+      />
+    );
+  }
+  if (items === undefined) {
+    return <SkeletonRows rowCount={2} />;
+  }
+  if (items.length === 0) {
+    return <EmptySectionText text="No notes yet." />;
+  }
+  return hasMore ? (
+    <Button
+      label="Show earlier notes"
+      variant="text"
+      shape="pill"
+      isLoading={isLoading || isLoadingMore}
+      onPress={timeline.loadMore}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: GUTTER.screen, marginVertical: 4 },
+});

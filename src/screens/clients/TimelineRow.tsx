@@ -1,0 +1,50 @@
+import type { Note } from '@curbnote/common';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DetailRow } from '../../components/DetailRow';
+import { GUTTER, type Palette, useStyles } from '../../theme';
+import { formatDayAndTime } from '../../utils/dates';
+import { getClientExcerpt } from './getClientExcerpt';
+
+type Props = { note: Note; clientId: string; now: Date };
+
+export const TimelineRow = memo(function TimelineRowContent({
+  note,
+  clientId,
+  now,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const excerpt = getClientExcerpt(note, clientId);
+  const captureTime = formatDayAndTime(note.capturedAt, now);
+  return (
+    <View style={styles.row}>
+      <DetailRow
+        caption={
+          note.inputMode === 'voice' ? `${captureTime} · Dictated` : captureTime
+        }
+        onPress={() =>
+          navigation.navigate('Note', {
+            noteId: note.id,
+            sourceSpan: excerpt.span,
+          })
+        }
+      >
+        <AppText variant="callout" numberOfLines={4}>
+          {excerpt.text}
+        </AppText>
+      </DetailRow>
+    </View>
+  );
+});
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: {
+      paddingHorizontal: GUTTER.row,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: palette.separator,
+    },
+  });
