@@ -2,12 +2,12 @@ import type { Client } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
 import { CircleButton } from '../../components/CircleButton';
 import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
+import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
 import { formatClientSummary } from '../../components/clients/formatClientSummary';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deleteClient, mergeClient, renameClient } from '../../store';
-import { ClientNameDialog } from './ClientNameDialog';
 
 type Overlay = 'menu' | 'rename' | 'mergeChooser' | 'delete';
 

@@ -8,6 +8,7 @@ import {
   useState,
 } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
 import { ClientRow } from '../../components/clients/ClientRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -31,7 +32,6 @@ import {
 } from '../../store';
 import { CONTENT_COLUMN, GUTTER, SIZE } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
-import { ClientNameDialog } from './ClientNameDialog';
 
 /** In screen heights. A search keystroke replaces every mounted row. */
 const LIST_WINDOW_SIZE = 5;

@@ -8,16 +8,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
-import { Dialog } from '../../components/Dialog';
-import { FormTextField } from '../../components/FormTextField';
 import { useAppSelector } from '../../hooks/useStore';
 import { searchClients, selectClients } from '../../store';
+import { Dialog } from '../Dialog';
+import { FormTextField } from '../FormTextField';
 
 type Props = {
   /** The client to rename. Without one, the dialog names a new client. */
   client?: Client;
+  /** The name to correct, of a new client that is created later. */
+  proposedName?: string;
   /** A rejection is shown in the dialog, which keeps the typed name. */
-  onSubmit: (name: string) => Promise<unknown>;
+  onSubmit: (name: string) => Promise<unknown> | void;
   onClose: () => void;
 };
 
@@ -30,14 +32,16 @@ function listClientsByName(clients: Client[], name: string): Client[] {
 
 export function ClientNameDialog({
   client,
+  proposedName,
   onSubmit,
   onClose,
 }: Props): ReactElement {
   const clients = useAppSelector(selectClients);
+  const initialName = client?.name ?? proposedName;
   const { control, handleSubmit, setError, formState } =
     useForm<ClientNameBody>({
       resolver: zodResolver(clientNameBodySchema),
-      defaultValues: { name: client?.name ?? '' },
+      defaultValues: { name: initialName ?? '' },
     });
   const { errors, isSubmitting } = formState;
   const typedName = useWatch({ control, name: 'name' });
@@ -57,7 +61,7 @@ export function ClientNameDialog({
   return (
     <Dialog
       title={client ? 'Rename client' : 'New client'}
-      confirmLabel={client ? 'Save' : 'Create'}
+      confirmLabel={initialName === undefined ? 'Create' : 'Save'}
       errorMessage={errors.root?.message}
       isLoading={isSubmitting}
       onConfirm={submitName}
