@@ -18,6 +18,7 @@ import {
 } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database, QueryExecutor } from '../database/connection';
+import { memoizeByObject } from '../database/memoizeByObject';
 import { clientAliases, clients } from '../database/schema';
 import { createNotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor } from '../http/pagination';
@@ -62,6 +63,29 @@ export async function listClients(
   return buildPage(rows, limit, client => [client.name, client.id]);
 }
 
+const getNamesQuery = memoizeByObject((executor: QueryExecutor) =>
+  executor
+    .select({ id: clients.id, name: clients.name })
+    .from(clients)
+    .where(isLiveClientOf(sql.placeholder('userId')))
+    .orderBy(...NAME_ORDER)
+    .prepare('list_client_names'),
+);
+
+const getAliasesQuery = memoizeByObject((executor: QueryExecutor) =>
+  executor
+    .select({
+      clientId: clientAliases.clientId,
+      names: sql<
+        string[]
+      >`json_agg(${clientAliases.name} ORDER BY ${clientAliases.name})`,
+    })
+    .from(clientAliases)
+    .where(eq(clientAliases.userId, sql.placeholder('userId')))
+    .groupBy(clientAliases.clientId)
+    .prepare('list_client_aliases'),
+);
+
 /**
  * Returns every live client, by name. Few clients have aliases, so a second
  * query is faster than a subquery for each client.
@@ -70,21 +94,8 @@ export async function listClientNames(
   executor: QueryExecutor,
   userId: string,
 ): Promise<ClientNames[]> {
-  const clientRows = await executor
-    .select({ id: clients.id, name: clients.name })
-    .from(clients)
-    .where(isLiveClientOf(userId))
-    .orderBy(...NAME_ORDER);
-  const aliasRows = await executor
-    .select({
-      clientId: clientAliases.clientId,
-      names: sql<
-        string[]
-      >`json_agg(${clientAliases.name} ORDER BY ${clientAliases.name})`,
-    })
-    .from(clientAliases)
-    .where(eq(clientAliases.userId, userId))
-    .groupBy(clientAliases.clientId);
+  const clientRows = await getNamesQuery(executor).execute({ userId });
+  const aliasRows = await getAliasesQuery(executor).execute({ userId });
   const aliasesById = new Map(aliasRows.map(row => [row.clientId, row.names]));
   return clientRows.map(({ id, name }) => ({
     id,
@@ -92,6 +103,20 @@ export async function listClientNames(
     aliases: aliasesById.get(id) ?? [],
   }));
 }
+
+const getClientsByIdsQuery = memoizeByObject((executor: QueryExecutor) =>
+  executor
+    .select(CLIENT_SELECTION)
+    .from(clients)
+    .where(
+      and(
+        isLiveClientOf(sql.placeholder('userId')),
+        sql`${clients.id} = ANY(${sql.placeholder('clientIds')})`,
+      ),
+    )
+    .orderBy(...NAME_ORDER)
+    .prepare('list_clients_by_ids'),
+);
 
 /** Returns the live clients among `clientIds`, by name. */
 export async function listClientsByIds(
@@ -102,11 +127,7 @@ export async function listClientsByIds(
   if (clientIds.length === 0) {
     return [];
   }
-  return executor
-    .select(CLIENT_SELECTION)
-    .from(clients)
-    .where(and(isLiveClientOf(userId), inArray(clients.id, clientIds)))
-    .orderBy(...NAME_ORDER);
+  return getClientsByIdsQuery(executor).execute({ userId, clientIds });
 }
 
 /** Throws `not_found` unless `clientId` is a live client of the user. */

@@ -1,6 +1,13 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
+import type { PoolClient } from 'pg';
 import { COLUMN_CASING, type Database, type Transaction } from './connection';
 import { isConnectionError } from './isConnectionError';
+import { memoizeByObject } from './memoizeByObject';
+
+/** A Drizzle instance caches column names, so each client keeps its own. */
+const getConnection = memoizeByObject((client: PoolClient) =>
+  drizzle({ client, casing: COLUMN_CASING }),
+);
 
 /**
  * Use this, not `database.transaction`: Drizzle never releases a connection on
@@ -12,8 +19,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    const connection = drizzle({ client, casing: COLUMN_CASING });
-    const result = await connection.transaction(operation);
+    const result = await getConnection(client).transaction(operation);
     client.release();
     return result;
   } catch (error) {

@@ -1,7 +1,8 @@
 import type { Task } from '@curbnote/common';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/connection';
+import { memoizeByObject } from '../database/memoizeByObject';
 import { clients, tasks } from '../database/schema';
 import { createNotFoundError } from '../http/ApiError';
 import { serializeTask } from '../tasks/taskQueries';
@@ -39,24 +40,35 @@ export async function resolveClientId(
   return deletedAt === null ? id : null;
 }
 
+const getOpenTasksQuery = memoizeByObject((executor: QueryExecutor) =>
+  executor
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.userId, sql.placeholder('userId')),
+        eq(tasks.status, 'open'),
+        or(
+          sql`${sql.placeholder('includesAllClients')}`,
+          isNull(tasks.clientId),
+          sql`${tasks.clientId} = ANY(${sql.placeholder('clientIds')})`,
+        ),
+      ),
+    )
+    .orderBy(tasks.dueAt, tasks.title, tasks.id)
+    .prepare('list_open_tasks'),
+);
+
 /** Returns the open tasks of `clientIds` and those of no client, by due time. */
 export async function listOpenTasks(
   executor: QueryExecutor,
   userId: string,
   clientIds: string[] | 'all',
 ): Promise<Task[]> {
-  const rows = await executor
-    .select()
-    .from(tasks)
-    .where(
-      and(
-        eq(tasks.userId, userId),
-        eq(tasks.status, 'open'),
-        clientIds === 'all'
-          ? undefined
-          : or(isNull(tasks.clientId), inArray(tasks.clientId, clientIds)),
-      ),
-    )
-    .orderBy(tasks.dueAt, tasks.title, tasks.id);
+  const rows = await getOpenTasksQuery(executor).execute({
+    userId,
+    includesAllClients: clientIds === 'all',
+    clientIds: clientIds === 'all' ? [] : clientIds,
+  });
   return rows.map(serializeTask);
 }
