@@ -1,6 +1,49 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { PasswordResetForm } from '../../components/account/PasswordResetForm';
+import { AppText } from '../../components/AppText';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { showToast } from '../../components/toast';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectUser } from '../../store';
+import { ChangePasswordForm } from './ChangePasswordForm';
 
-export function PasswordScreen(): ReactElement {
-  return <ScrollScreen title="Password">{null}</ScrollScreen>;
+export function PasswordScreen({
+  navigation,
+}: RootScreenProps<'Password'>): ReactElement {
+  const user = useAppSelector(selectUser);
+  const [isPasswordForgotten, setIsPasswordForgotten] = useState(false);
+
+  function handleSaved(): void {
+    showToast('Password saved');
+    // The agent may have left while the request was in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  if (user !== null && (isPasswordForgotten || !user.hasPassword)) {
+    return (
+      <ScrollScreen title="Set a password" onBack={navigation.goBack}>
+        <PasswordResetForm
+          email={user.email}
+          introduction={
+            <AppText variant="callout" color="textMuted">
+              We may email you a code to confirm it’s you. Saving a password
+              signs you out on your other devices.
+            </AppText>
+          }
+          onSaved={handleSaved}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen title="Change password" onBack={navigation.goBack}>
+      <ChangePasswordForm
+        onSaved={handleSaved}
+        onForgotPassword={() => setIsPasswordForgotten(true)}
+      />
+    </ScrollScreen>
+  );
 }

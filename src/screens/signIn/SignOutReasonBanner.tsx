@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useSessionState } from '../../hooks/useSession';
+
+const BANNER_PROPS_BY_REASON = {
+  expired: {
+    tone: 'neutral',
+    message:
+      'You were signed out. Sign in again, and any unsent notes will go through.',
+  },
+  deleted: {
+    tone: 'success',
+    message: 'Your account and everything in it have been deleted.',
+  },
+} as const;
+
+export function SignOutReasonBanner(): ReactElement | null {
+  const state = useSessionState();
+  if (state.status !== 'signed_out' || state.reason === null) {
+    return null;
+  }
+  return <InlineBanner {...BANNER_PROPS_BY_REASON[state.reason]} />;
+}
