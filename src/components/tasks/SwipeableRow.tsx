@@ -3,7 +3,6 @@ import {
   type ReactNode,
   type RefObject,
   useRef,
-  useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
@@ -30,18 +29,29 @@ export type SwipeAction = {
   onPress: () => void;
 };
 
-type Props = { actions: SwipeAction[]; children: ReactNode };
+type Props = {
+  actions: SwipeAction[];
+  /** True from the start of a drag until the row is back at rest. */
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+  children: ReactNode;
+};
 
 /** At most one row is open. */
 let lastOpenedRowRef: RefObject<SwipeableMethods | null> | undefined;
 
 /** Reveals `actions` on a swipe to the left. */
-export function SwipeableRow({ actions, children }: Props): ReactElement {
+export function SwipeableRow({
+  actions,
+  isOpen,
+  onOpenChange,
+  children,
+}: Props): ReactElement {
   const palette = usePalette();
   const rowRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
 
-  function closeOtherRow(): void {
+  function handleDragStart(): void {
+    onOpenChange(true);
     if (lastOpenedRowRef !== rowRef) {
       lastOpenedRowRef?.current?.close();
       lastOpenedRowRef = rowRef;
@@ -83,9 +93,8 @@ export function SwipeableRow({ actions, children }: Props): ReactElement {
       overshootFriction={8}
       dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={closeOtherRow}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableClose={() => onOpenChange(false)}
       childrenContainerStyle={{ backgroundColor: palette.canvas }}
     >
       {children}

@@ -4,7 +4,7 @@ import { GUTTER, type Palette, RADIUS, useStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-type Props = { taskTitle: string; isChecked: boolean; onPress: () => void };
+type Props = { taskTitle: string; isChecked: boolean; onPress?: () => void };
 
 export function TaskCheckbox({
   taskTitle,
@@ -17,7 +17,7 @@ export function TaskCheckbox({
       role="checkbox"
       aria-label={`Complete ${taskTitle}`}
       aria-checked={isChecked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.touchTarget}
     >
       <View style={[styles.ring, isChecked && styles.checkedRing]}>

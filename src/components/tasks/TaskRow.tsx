@@ -26,7 +26,7 @@ type Props = {
   onSnooze: (task: Task) => void;
 };
 
-export const TaskRow = memo(function TaskRow({
+export const TaskRow = memo(function TaskRowContent({
   task,
   now,
   showsClientName = true,
@@ -40,6 +40,12 @@ export const TaskRow = memo(function TaskRow({
     showsClientName ? selectClient(state, task.clientId)?.name : undefined,
   );
   const [isChecked, setIsChecked] = useState(false);
+  // Presses are ignored meanwhile, so that the end of a swipe is not a tap.
+  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
+
+  function openTask(): void {
+    navigation.navigate('TaskDetail', { taskId: task.id });
+  }
 
   function handleComplete(): void {
     if (isChecked) {
@@ -63,7 +69,7 @@ export const TaskRow = memo(function TaskRow({
     },
     {
       name: 'complete',
-      label: 'Done',
+      label: 'Complete',
       icon: 'checkmark',
       colors: TONES.primary,
       onPress: handleComplete,
@@ -77,12 +83,16 @@ export const TaskRow = memo(function TaskRow({
   }
 
   return (
-    <SwipeableRow actions={actions}>
+    <SwipeableRow
+      actions={actions}
+      isOpen={isSwipedOpen}
+      onOpenChange={setIsSwipedOpen}
+    >
       <View style={styles.row}>
         <TaskCheckbox
           taskTitle={task.title}
           isChecked={isChecked}
-          onPress={handleComplete}
+          onPress={isSwipedOpen ? undefined : handleComplete}
         />
         <Touchable
           accessibilityActions={actions.map(({ name, label }) => ({
@@ -90,7 +100,7 @@ export const TaskRow = memo(function TaskRow({
             label,
           }))}
           onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+          onPress={isSwipedOpen ? undefined : openTask}
           style={styles.summary}
         >
           <TaskSummary

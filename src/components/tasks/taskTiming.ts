@@ -1,5 +1,12 @@
 import type { Task } from '@curbnote/common';
-import { addDays, addHours, addWeeks, max, startOfMinute } from 'date-fns';
+import {
+  addDays,
+  addHours,
+  addWeeks,
+  max,
+  startOfHour,
+  startOfMinute,
+} from 'date-fns';
 
 type SnoozeOption = { label: string; dueTime: Date };
 
@@ -20,4 +27,11 @@ export function listSnoozeOptions(task: Task, now: Date): SnoozeOption[] {
     { label: '1 day', dueTime: addDays(startTime, 1) },
     { label: '1 week', dueTime: addWeeks(startTime, 1) },
   ];
+}
+
+/** The due time while that is in the future, else the next full hour. */
+export function getDefaultReminderAt(dueAt: string | null, now: Date): string {
+  return dueAt === null || hasPassed(dueAt, now)
+    ? addHours(startOfHour(now), 1).toISOString()
+    : dueAt;
 }

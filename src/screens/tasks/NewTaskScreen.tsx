@@ -1,6 +1,117 @@
-import type { ReactElement } from 'react';
+import { type CreateTaskBody, createTaskBodySchema } from '@curbnote/common';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { getErrorMessage } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
+import { DetailCard } from '../../components/DetailCard';
+import { DetailRow } from '../../components/DetailRow';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { FormTextField } from '../../components/FormTextField';
+import { InlineBanner } from '../../components/InlineBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { createTask, selectClient } from '../../store';
+import { DateTimeRow } from './DateTimeRow';
+import { ReminderWarning } from './ReminderWarning';
 
-export function NewTaskScreen(): ReactElement {
-  return <ScrollScreen title="NewTask">{null}</ScrollScreen>;
+const newTaskFormSchema = createTaskBodySchema.required();
+
+export function NewTaskScreen({
+  navigation,
+  route,
+}: RootScreenProps<'NewTask'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isChooserVisible, setIsChooserVisible] = useState(false);
+  const { control, handleSubmit, setError, formState } = useForm<
+    Required<CreateTaskBody>
+  >({
+    resolver: zodResolver(newTaskFormSchema),
+    defaultValues: {
+      title: '',
+      dueAt: null,
+      clientId: route.params?.clientId ?? null,
+    },
+  });
+  const { errors, isSubmitting, isSubmitSuccessful } = formState;
+  const title = useWatch({ control, name: 'title' });
+  const { field: dueAtField } = useController({ control, name: 'dueAt' });
+  const { field: clientIdField } = useController({ control, name: 'clientId' });
+  const client = useAppSelector(state =>
+    selectClient(state, clientIdField.value),
+  );
+
+  const saveTask = handleSubmit(async body => {
+    try {
+      await dispatch(createTask(body));
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  // An effect, because DiscardChangesGuard must re-render before the screen closes.
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      navigation.goBack();
+    }
+  }, [isSubmitSuccessful, navigation]);
+
+  return (
+    <ScrollScreen
+      title="New task"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {errors.root?.message ? (
+            <InlineBanner tone="danger" message={errors.root.message} />
+          ) : null}
+          <Button
+            label="Save"
+            isLoading={isSubmitting || isSubmitSuccessful}
+            onPress={saveTask}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Send the inspection report"
+        autoFocus
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <DetailCard>
+        <DateTimeRow
+          label="Due"
+          value={dueAtField.value}
+          errorMessage={errors.dueAt?.message}
+          onChange={dueAtField.onChange}
+          onClear={() => dueAtField.onChange(null)}
+        />
+        <DetailRow
+          caption="Client"
+          label={client?.name ?? 'None'}
+          onPress={() => setIsChooserVisible(true)}
+        />
+      </DetailCard>
+      {dueAtField.value !== null && (
+        <ReminderWarning reminderAt={dueAtField.value} />
+      )}
+      <ClientChooserSheet
+        title="Who is this task for?"
+        isVisible={isChooserVisible}
+        onSelect={({ id }) => clientIdField.onChange(id)}
+        onSelectNone={() => clientIdField.onChange(null)}
+        onClose={() => setIsChooserVisible(false)}
+      />
+      <DiscardChangesGuard
+        hasUnsavedChanges={title.trim() !== '' && !isSubmitSuccessful}
+      />
+    </ScrollScreen>
+  );
 }

@@ -1,6 +1,125 @@
-import type { ReactElement } from 'react';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import type { Task } from '@curbnote/common';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { FloatingAddButton } from '../../components/FloatingAddButton';
+import { InlineBanner } from '../../components/InlineBanner';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { SnoozeSheet } from '../../components/tasks/SnoozeSheet';
+import { TASK_ROW_MIN_HEIGHT, TaskRow } from '../../components/tasks/TaskRow';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/routes';
+import {
+  refreshTasks,
+  selectIsOnline,
+  selectOpenTasks,
+  selectTasksLoadState,
+} from '../../store';
+import { CONTENT_COLUMN, GUTTER, SIZE } from '../../theme';
+import { groupTasks, type TaskGroup } from './groupTasks';
+import { ReminderPermissionBanner } from './ReminderPermissionBanner';
 
-export function TasksScreen(): ReactElement {
-  return <ScrollScreen title="Tasks">{null}</ScrollScreen>;
+function renderGroupHeader({ section }: { section: TaskGroup }): ReactElement {
+  return (
+    <SectionHeader
+      title={section.key}
+      count={section.data.length}
+      color={section.key === 'Overdue' ? 'danger' : undefined}
+    />
+  );
 }
+
+export function TasksScreen({
+  navigation,
+}: TabScreenProps<'Tasks'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const now = useMinuteClock();
+  const tasks = useAppSelector(selectOpenTasks);
+  const { isComplete, errorMessage } = useAppSelector(selectTasksLoadState);
+  const isOnline = useAppSelector(selectIsOnline);
+  const groups = useMemo(() => groupTasks(tasks, now), [tasks, now]);
+  const [taskToSnooze, setTaskToSnooze] = useState<Task | null>(null);
+  const { paddingTop, paddingBottom } = useContentInsets();
+  const refreshControl = useRefreshControl(reloadTasks);
+  const listRef = useRef<SectionList<Task, TaskGroup>>(null);
+  useScrollToTop(listRef);
+  const hasList = isComplete || tasks.length > 0;
+
+  function reloadTasks(): Promise<void> {
+    return dispatch(refreshTasks());
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (isComplete) {
+      return (
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="No open tasks."
+          description="Mention a follow-up in a note, like “call Amy Friday at 10”, or tap + to add one."
+        />
+      );
+    }
+    return errorMessage ? (
+      <ErrorState
+        title="Couldn’t load your tasks"
+        message={errorMessage}
+        onRetry={reloadTasks}
+      />
+    ) : (
+      <SkeletonRows rowHeight={TASK_ROW_MIN_HEIGHT} />
+    );
+  }
+
+  return (
+    <Screen title="Tasks">
+      <SectionList
+        ref={listRef}
+        sections={groups}
+        keyExtractor={task => task.id}
+        renderItem={({ item }) => (
+          <TaskRow task={item} now={now} onSnooze={setTaskToSnooze} />
+        )}
+        renderSectionHeader={renderGroupHeader}
+        stickySectionHeadersEnabled={false}
+        // Each row holds gesture handlers, so mount fewer screens than the default 21.
+        windowSize={7}
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop, paddingBottom: paddingBottom + SIZE.floatingButton },
+        ]}
+        ListHeaderComponent={
+          <>
+            <ReminderPermissionBanner style={styles.banner} />
+            {hasList && isOnline && errorMessage !== null && (
+              <InlineBanner
+                tone="neutral"
+                message={`Couldn’t refresh your tasks. ${errorMessage}`}
+                action={{ label: 'Retry', onPress: reloadTasks }}
+                style={styles.banner}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={renderEmptyList()}
+      />
+      <FloatingAddButton
+        accessibilityLabel="New task"
+        onPress={() => navigation.navigate('NewTask')}
+      />
+      <SnoozeSheet task={taskToSnooze} onClose={() => setTaskToSnooze(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, flexGrow: 1 },
+  banner: { marginHorizontal: GUTTER.screen, marginTop: 8 },
+});

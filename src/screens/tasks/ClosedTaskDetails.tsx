@@ -1,0 +1,73 @@
+import type { Task } from '@curbnote/common';
+import { type ReactElement, useState } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { DetailCard } from '../../components/DetailCard';
+import { DetailRow } from '../../components/DetailRow';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { useAppDispatch } from '../../hooks/useStore';
+import { updateTask } from '../../store';
+import { formatDayAndTime } from '../../utils/dates';
+import { TaskLinksCard } from './TaskLinksCard';
+
+type Props = { task: Task };
+
+/** A done or deleted task, which is read-only until it is reopened. */
+export function ClosedTaskDetails({ task }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const now = useMinuteClock();
+  const [isReopening, setIsReopening] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function reopenTask(): Promise<void> {
+    setIsReopening(true);
+    setErrorMessage(null);
+    try {
+      await dispatch(updateTask(task.id, { status: 'open' }));
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      setIsReopening(false);
+    }
+  }
+
+  return (
+    <>
+      {task.completedAt === null ? (
+        <InlineBanner
+          tone="neutral"
+          icon="trash-outline"
+          message="This task was deleted."
+        />
+      ) : (
+        <InlineBanner
+          tone="success"
+          message={`Completed · ${formatDayAndTime(task.completedAt, now)}`}
+        />
+      )}
+      <DetailCard>
+        <DetailRow caption="Title">
+          <AppText selectable variant="detail">
+            {task.title}
+          </AppText>
+        </DetailRow>
+        <DetailRow
+          caption="Due"
+          label={task.dueAt ? formatDayAndTime(task.dueAt, now) : 'No date'}
+        />
+      </DetailCard>
+      <TaskLinksCard task={task} />
+      {errorMessage !== null && (
+        <InlineBanner tone="danger" message={errorMessage} />
+      )}
+      <Button
+        label="Reopen task"
+        icon="arrow-undo-outline"
+        variant="secondary"
+        isLoading={isReopening}
+        onPress={reopenTask}
+      />
+    </>
+  );
+}

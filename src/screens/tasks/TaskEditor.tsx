@@ -1,0 +1,153 @@
+import type { Task } from '@curbnote/common';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DetailCard } from '../../components/DetailCard';
+import { DetailRow } from '../../components/DetailRow';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { FormTextField } from '../../components/FormTextField';
+import { InlineBanner } from '../../components/InlineBanner';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SnoozeSheet } from '../../components/tasks/SnoozeSheet';
+import { useTaskActions } from '../../components/tasks/useTaskActions';
+import { useDevice } from '../../device/DeviceContext';
+import { useAppDispatch } from '../../hooks/useStore';
+import { deleteTask } from '../../store';
+import { ReminderWarning } from './ReminderWarning';
+import { TaskLinksCard } from './TaskLinksCard';
+import { TaskScheduleCard } from './TaskScheduleCard';
+import { useTaskForm } from './useTaskForm';
+
+type Props = { task: Task; onClose: () => void };
+
+/** Task Detail for an open task. */
+export function TaskEditor({ task, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { haptics } = useDevice();
+  const { completeWithUndo } = useTaskActions();
+  const form = useTaskForm(task);
+  const { errors, dirtyFields, isDirty, isSubmitting } = form.formState;
+  const [isCompleting, setIsCompleting] = useState(false);
+  const [isSnoozeSheetVisible, setIsSnoozeSheetVisible] = useState(false);
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const isSaving = isSubmitting || form.isSaved;
+
+  // An effect, because DiscardChangesGuard must re-render before the screen closes.
+  useEffect(() => {
+    if (form.isSaved) {
+      onClose();
+    }
+  }, [form.isSaved, onClose]);
+
+  async function handleComplete(): Promise<void> {
+    setIsCompleting(true);
+    if (await completeWithUndo(task)) {
+      haptics.playFeedback('success');
+      onClose();
+    } else {
+      setIsCompleting(false);
+    }
+  }
+
+  async function handleDelete(): Promise<void> {
+    await dispatch(deleteTask(task.id));
+    onClose();
+  }
+
+  const editActions = (
+    <>
+      {errors.root?.message ? (
+        <InlineBanner tone="danger" message={errors.root.message} />
+      ) : null}
+      <View style={styles.buttons}>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isDisabled={isSaving}
+          onPress={form.discardChanges}
+          style={styles.button}
+        />
+        <Button
+          label="Save"
+          isLoading={isSaving}
+          onPress={form.saveChanges}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+
+  const taskActions = (
+    <View style={styles.buttons}>
+      <Button
+        label="Snooze"
+        icon="alarm-outline"
+        variant="secondary"
+        onPress={() => setIsSnoozeSheetVisible(true)}
+        style={styles.button}
+      />
+      <Button
+        label="Complete"
+        icon="checkmark"
+        isLoading={isCompleting}
+        onPress={handleComplete}
+        style={styles.button}
+      />
+    </View>
+  );
+
+  return (
+    <ScrollScreen
+      title="Task"
+      onBack={onClose}
+      footer={isDirty || isSaving ? editActions : taskActions}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        multiline
+        readOnly={isSaving}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <TaskScheduleCard form={form} />
+      {form.reminderAt !== null && dirtyFields.reminderAt && (
+        <ReminderWarning reminderAt={form.reminderAt} />
+      )}
+      <TaskLinksCard task={task} />
+      <DetailCard>
+        <DetailRow
+          icon="trash-outline"
+          label="Delete task"
+          color="danger"
+          hasChevron={false}
+          onPress={() => setIsDeleteDialogVisible(true)}
+        />
+      </DetailCard>
+      <SnoozeSheet
+        task={isSnoozeSheetVisible ? task : null}
+        onClose={() => setIsSnoozeSheetVisible(false)}
+      />
+      {isDeleteDialogVisible && (
+        <ConfirmDialog
+          title="Delete this task?"
+          message="It leaves your list, and you won’t be reminded of it."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={handleDelete}
+          onClose={() => setIsDeleteDialogVisible(false)}
+        />
+      )}
+      <DiscardChangesGuard
+        hasUnsavedChanges={isDirty && !form.isSaved && !isDeleteDialogVisible}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
+});
