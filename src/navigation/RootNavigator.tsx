@@ -1,5 +1,6 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ClientNoteScreen } from '../screens/capture/ClientNoteScreen';
 import { NeedsReviewScreen } from '../screens/capture/NeedsReviewScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
@@ -12,6 +13,7 @@ import { DataPrivacyScreen } from '../screens/me/DataPrivacyScreen';
 import { PasswordScreen } from '../screens/me/PasswordScreen';
 import { NewTaskScreen } from '../screens/tasks/NewTaskScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { NotificationTapRouter } from './NotificationTapRouter';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -19,8 +21,13 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
   return (
-    <ThemedNavigationContainer>
+    <ThemedNavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="FilingResult" component={FilingResultScreen} />
@@ -36,6 +43,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen name="DataPrivacy" component={DataPrivacyScreen} />
       </Stack.Navigator>
+      {isReady && <NotificationTapRouter navigation={navigationRef} />}
     </ThemedNavigationContainer>
   );
 }

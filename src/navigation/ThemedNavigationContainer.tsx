@@ -4,15 +4,22 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { darkPalette, type Palette, useStyles } from '../theme';
+import type { RootStackParamList } from './routes';
 
-type Props = { children: ReactNode };
+type Props = Pick<
+  ComponentProps<typeof NavigationContainer<RootStackParamList>>,
+  'children' | 'onReady' | 'ref'
+>;
 
-export function ThemedNavigationContainer({ children }: Props): ReactElement {
+export function ThemedNavigationContainer({
+  children,
+  ...containerProps
+}: Props): ReactElement {
   const theme = useStyles(createNavigationTheme);
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer {...containerProps} theme={theme}>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
     </NavigationContainer>
   );
