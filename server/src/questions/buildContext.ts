@@ -6,7 +6,7 @@ import type {
   NoteEntry,
   TaskEntry,
 } from '../ai/questions/QuestionAnswerer';
-import { formatModelDate, formatModelTime } from './localTime';
+import { createModelDateFormat, formatModelTime } from './localTime';
 import type { Question } from './Question';
 import type { EvidenceRecord, TaskRecord } from './retrieval/Evidence';
 
@@ -33,6 +33,7 @@ function createRecordEntry(
   id: string,
   record: EvidenceRecord,
   { now, timeZone }: Question,
+  dateFormat: Intl.DateTimeFormat,
 ): RecordEntry {
   switch (record.kind) {
     case 'fact':
@@ -41,7 +42,7 @@ function createRecordEntry(
         label: record.label,
         value: record.value,
         status: record.isCurrent ? 'current' : 'earlier',
-        date: formatModelDate(record.statedAt, timeZone),
+        date: dateFormat.format(record.statedAt),
       };
     case 'task':
       return {
@@ -53,7 +54,7 @@ function createRecordEntry(
     case 'note':
       return {
         id,
-        date: formatModelDate(record.statedAt, timeZone),
+        date: dateFormat.format(record.statedAt),
         text: record.text,
         hasTasks: record.hasTasks || undefined,
       };
@@ -89,6 +90,7 @@ export function buildContext(
     question: text,
     currentTime: formatModelTime(now, timeZone),
   };
+  const dateFormat = createModelDateFormat(timeZone);
   const clientEntries = new Map<string | null, ClientEntry>();
   const recordsByEntryId = new Map<string, EvidenceRecord>();
   let length = measureElement({ ...questionRequest, clients: [] });
@@ -102,7 +104,7 @@ export function buildContext(
       length += measureElement(clientEntry);
     }
     const entryId = `${kind[0]}${recordsByEntryId.size + 1}`;
-    const entry = createRecordEntry(entryId, record, question);
+    const entry = createRecordEntry(entryId, record, question, dateFormat);
     length += measureElement(entry);
     if (length > CONTEXT_MAX_LENGTH) {
       break;

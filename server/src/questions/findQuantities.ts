@@ -4,7 +4,10 @@ import { findNumbers, type TextSpan } from '@curbnote/common';
 export type Quantity = {
   value: number;
   span: TextSpan;
-  /** `bare` has no unit ("850", "one point four"); `measure` has another one. */
+  /**
+   * `bare` has no unit: "850", "one point four". `measure` is plainly not money:
+   * a floor area, a rate, a house number or a part of a phone number.
+   */
   kind: 'money' | 'bare' | 'measure';
 };
 
@@ -13,7 +16,7 @@ const MONTH =
 const DATE_OR_TIME = new RegExp(
   [
     String.raw`\b(?:${MONTH})\.? (?:\d{1,2}(?:st|nd|rd|th)?(?:,? 20\d\d)?|20\d\d)\b(?![.,]\d| (?:mil|thousand))`,
-    String.raw`\b(?:in|since|until) 20\d\d\b`,
+    String.raw`\b(?:in|since|until|early|late|spring|summer|fall|winter) 20\d\d\b`,
     String.raw`\b20\d\d-\d\d-\d\d\b`,
     String.raw`\b\d{1,2}/\d{1,2}/\d{2,4}\b`,
     String.raw`\b\d{1,2}:\d\d\b`,
@@ -25,7 +28,7 @@ const LEADING_ZEROS = /(?<=-)0+(?=\d)/g;
 const MEASURE_UNIT =
   /^[ -]?(?:%|(?:percent|ba|baths?|bathrooms?|acres?|sq|sqft|sf|square|ft|feet|miles?|hours?|years?)\b)/i;
 const STREET_NAME =
-  /^(?: \p{L}+){1,2} (?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|court)\b/iu;
+  /^(?! (?:on|for|at|in|near) )(?: \p{L}+){1,2} (?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|court)\b/iu;
 const PHONE_NUMBER_PART = /^(?:\)?[ -]\d{3})?[ -]\d{4}\b/;
 
 /** A smaller whole number with no unit is a count: "4 bedrooms". */
@@ -36,11 +39,20 @@ export function maskText(text: string): string {
   return ';'.padEnd(text.length);
 }
 
-function isFollowedByMeasure(text: string, span: TextSpan): boolean {
-  const remainingText = text.slice(span.end);
-  return [MEASURE_UNIT, STREET_NAME, PHONE_NUMBER_PART].some(pattern =>
-    pattern.test(remainingText),
-  );
+function getQuantityKind(
+  isMoney: boolean,
+  followingText: string,
+): Quantity['kind'] {
+  if (MEASURE_UNIT.test(followingText)) {
+    return 'measure';
+  }
+  if (isMoney) {
+    return 'money';
+  }
+  return STREET_NAME.test(followingText) ||
+    PHONE_NUMBER_PART.test(followingText)
+    ? 'measure'
+    : 'bare';
 }
 
 /** Finds the quantities in `text`, in digits or words. Dates hold none. */
@@ -54,10 +66,11 @@ export function findQuantities(text: string): Quantity[] {
       ({ value, isMoney }) =>
         isMoney || value >= BARE_AMOUNT_MIN_VALUE || !Number.isInteger(value),
     )
-    .map(({ value, span, isMoney }) => {
-      const otherKind = isFollowedByMeasure(text, span) ? 'measure' : 'bare';
-      return { value, span, kind: isMoney ? 'money' : otherKind };
-    });
+    .map(({ value, span, isMoney }) => ({
+      value,
+      span,
+      kind: getQuantityKind(isMoney, text.slice(span.end)),
+    }));
 }
 
 /** Reads a bare "850" as 850K and a bare "1.2" as 1.2M. */

@@ -9,9 +9,15 @@ function convertToLocalTime(instant: Date, timeZone: string): DateTime {
   });
 }
 
-/** Returns "Tue 2027-01-12", because models often derive a weekday wrongly. */
-export function formatModelDate(instant: Date, timeZone: string): string {
-  return convertToLocalTime(instant, timeZone).toFormat('ccc yyyy-MM-dd');
+/**
+ * Formats "Tue, Jan 12, 2027", because models often derive a weekday wrongly. A
+ * context has hundreds of dates, for which one formatter is faster than Luxon.
+ */
+export function createModelDateFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    ...DateTime.DATE_MED_WITH_WEEKDAY,
+    timeZone,
+  });
 }
 
 export function formatModelTime(instant: Date, timeZone: string): string {

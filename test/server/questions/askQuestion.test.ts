@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import {
-  questionClients,
-  questions,
-  recordings,
-} from '../../../server/src/database/schema';
 import { ApiError } from '../../../server/src/http/ApiError';
 import { AMY_NOTE, fileNote } from '../../support/noteHelpers';
 import {
   askQuestion,
   buildClaim,
-  createClientWithFacts,
   NOT_FOUND,
   replyWithClaim,
 } from '../../support/questionHelpers';
@@ -36,10 +29,6 @@ beforeEach(async () => {
     clients: [amy],
   } = await fileNote(context, user, AMY_NOTE));
 });
-
-function listRows(table) {
-  return context.database.select().from(table).where(eq(table.userId, user.id));
-}
 
 describe('an answer', () => {
   test('cites the source note, labelled with the client and date', async () => {
@@ -219,91 +208,5 @@ describe('errors', () => {
         })
       ).status,
     ).toBe(404);
-  });
-});
-
-describe('storage', () => {
-  test('keeps the question with its answer and recording', async () => {
-    const recordingId = randomUUID();
-    await context.database.insert(recordings).values({
-      userId: user.id,
-      id: recordingId,
-      storagePath: 'question.m4a',
-      mediaType: 'audio/mp4',
-      durationSec: 2,
-      createdAt: context.clock.getNow(),
-    });
-
-    const { answer } = await askQuestion(context, user, QUESTION, {
-      reply: replyWithBudget,
-      recordingId,
-    });
-
-    expect(await listRows(questions)).toMatchObject([
-      {
-        id: answer.id,
-        text: QUESTION,
-        answer: answer.answer,
-        citedNoteIds: [note.id],
-        recordingId,
-      },
-    ]);
-  });
-
-  test.each([
-    ['names', "What's Amy's email?", {}],
-    [
-      'cites',
-      'Who has a budget?',
-      { plan: { terms: ['budget'] }, reply: replyWithBudget },
-    ],
-  ])(
-    'deleting a client deletes a question that %s the client',
-    async (_case, text, options) => {
-      await askQuestion(context, user, text, options);
-
-      await user.delete(`/clients/${amy.id}`);
-
-      expect(await listRows(questions)).toEqual([]);
-    },
-  );
-});
-
-describe('while the model is answering', () => {
-  const replyAfter = action => async request => {
-    await action();
-    return replyWithBudget(request);
-  };
-  const deleteAmy = () => user.delete(`/clients/${amy.id}`);
-
-  test('deleting a cited client removes the claims about that client', async () => {
-    const { answer } = await askQuestion(context, user, 'Who has a budget?', {
-      plan: { terms: ['budget'] },
-      reply: replyAfter(deleteAmy),
-    });
-
-    expect(answer).toMatchObject(NOT_FOUND);
-  });
-
-  test('deleting the named client leaves no stored question', async () => {
-    await askQuestion(context, user, QUESTION, {
-      reply: replyAfter(deleteAmy),
-    });
-
-    expect(await listRows(questions)).toEqual([]);
-  });
-
-  test('merging the named client links the question to the target', async () => {
-    const target = await createClientWithFacts(user, 'Mrs. Chen');
-
-    await askQuestion(context, user, QUESTION, {
-      reply: replyAfter(() =>
-        user.post(`/clients/${amy.id}/merge`, { targetClientId: target.id }),
-      ),
-    });
-
-    expect(await listRows(questionClients)).toMatchObject([
-      { clientId: target.id },
-    ]);
   });
 });

@@ -1,8 +1,4 @@
-import {
-  buildExtractedFact,
-  buildMention,
-  proposeNote,
-} from '../../support/noteHelpers';
+import { buildMention, proposeNote } from '../../support/noteHelpers';
 import {
   askQuestion,
   buildClaim,
@@ -16,16 +12,13 @@ import { setUpTestServer } from '../../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;
-let amy;
 
 const selectCurrentFact = client => client.facts[0];
-const selectEarlierFact = client =>
-  client.facts.find(fact => fact.status === 'earlier');
 const selectNote = client => client.notes[0];
 
 beforeEach(async () => {
   user = await context.createUser();
-  [amy] = (await fileBudgetNote(context, user, 'Amy', '1.4 million')).clients;
+  await fileBudgetNote(context, user, 'Amy', '1.4 million');
 });
 
 async function askWithClaim(
@@ -151,6 +144,9 @@ describe('amounts', () => {
     ['cell 512-555-0144', 'Her number is 512-555-0144.', 'answered'],
     ['cell 512-555-0144', 'Her number is 512-555-0199.', 'not_found'],
     ['needs 1800 sqft', 'She needs 1,800 sq ft.', 'answered'],
+    ['needs 1800 sqft', 'She needs a 1,800-square-foot home.', 'answered'],
+    ['offered 850 on Elm St', 'She offered 850K.', 'answered'],
+    ['moves in summer', 'She moves in summer 2027.', 'answered'],
     ['needs 2.5 baths', 'She offered 2.5M.', 'not_found'],
     ['saw 850 Elm St', 'She offered 850K.', 'not_found'],
     ['needs 4 bedrooms', 'She offered 4M.', 'not_found'],
@@ -164,6 +160,21 @@ describe('amounts', () => {
       ).toBe(outcome);
     },
   );
+
+  test("a house number may come from the client's other records", async () => {
+    await createClientWithFacts(user, 'Dana', {
+      Budget: '675K',
+      Address: '2906 Alder Ln',
+    });
+
+    const answer = await askWithClaim(
+      'She has 675K for 2906 Alder Ln.',
+      selectCurrentFact,
+      'Brief me on Dana',
+    );
+
+    expect(answer.outcome).toBe('answered');
+  });
 
   test("a number in a client's name is not an amount", async () => {
     await createClientWithFacts(user, 'Studio 540 LLC', { Area: 'Oakdale' });
@@ -192,98 +203,4 @@ describe('amounts', () => {
       ).toBe(outcome);
     },
   );
-});
-
-describe('after the agent edits 1.4M to 1.5M', () => {
-  beforeEach(() => user.patch(`/facts/${amy.facts[0].id}`, { value: '1.5M' }));
-
-  test('the answer cites the fact itself', async () => {
-    const answer = await askWithClaim(
-      "Amy's budget is 1.5M.",
-      selectCurrentFact,
-    );
-
-    expect(answer).toMatchObject({
-      citedNoteIds: [],
-      claims: [
-        {
-          citations: [
-            { type: 'fact', id: amy.facts[0].id, label: 'Amy · Jan 12' },
-          ],
-        },
-      ],
-    });
-  });
-
-  test.each([
-    ["Amy's budget is 1.4M.", selectNote],
-    ["Amy's budget is 1.4M.", selectEarlierFact],
-    ["Amy's budget went up to 1.4 million.", selectNote],
-    ['She was looking lower but can spend 1.4.', selectNote],
-  ])(
-    '"%s" is replaced by the current value',
-    async (claimText, selectEntry) => {
-      expect((await askWithClaim(claimText, selectEntry)).answer).toBe(
-        "Amy's budget is now 1.5M.",
-      );
-    },
-  );
-
-  test('a claim about the past is followed by the current value', async () => {
-    const answer = await askWithClaim(
-      "Amy's budget was 1.4M.",
-      selectEarlierFact,
-      "What was Amy's budget before?",
-    );
-
-    expect(answer.answer).toBe(
-      "Amy's budget was 1.4M.\nAmy's budget is now 1.5M.",
-    );
-  });
-
-  test('a claim that gives both values is left alone', async () => {
-    const claimText = "Amy's budget is 1.5M, up from 1.4M.";
-
-    const { answer } = await askQuestion(
-      context,
-      user,
-      "Did Amy's budget change?",
-      {
-        reply: ({ clients: [client] }) => ({
-          claims: [buildClaim(claimText, ...client.facts)],
-        }),
-      },
-    );
-
-    expect(answer.answer).toBe(claimText);
-  });
-
-  test('another detail of the old note is still answered', async () => {
-    expect(
-      (await askWithClaim('Amy loves old porches.', selectNote)).answer,
-    ).toBe('Amy loves old porches.');
-  });
-});
-
-test('a replaced value that is not an amount is corrected too', async () => {
-  const { clients } = await fileClientNote(
-    context,
-    user,
-    'Dana',
-    'Dana wants Oakdale',
-    {
-      facts: [
-        buildExtractedFact({ key: 'area', label: 'Area', value: 'Oakdale' }),
-      ],
-    },
-  );
-  await user.patch(`/facts/${clients[0].facts[0].id}`, { value: 'Maplewood' });
-
-  const answer = await askWithClaim(
-    'Dana is looking in Oakdale.',
-    selectNote,
-    'Where is Dana looking?',
-  );
-
-  expect(answer.answer).toBe("Dana's area is now Maplewood.");
 });

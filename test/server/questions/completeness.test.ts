@@ -26,15 +26,13 @@ async function createUserWithClients(clientCount) {
   const now = clock.getNow();
   const ids = Array.from({ length: clientCount }, () => randomUUID());
   const insertRows = (table, buildRow) =>
-    database
-      .insert(table)
-      .values(
-        ids.map((id, index) => ({
-          userId: user.id,
-          id,
-          ...buildRow(id, index),
-        })),
-      );
+    database.insert(table).values(
+      ids.map((id, index) => ({
+        userId: user.id,
+        id,
+        ...buildRow(id, index),
+      })),
+    );
   await insertRows(clients, (_id, index) => ({
     name: `Amy ${1000 + index}`,
     createdAt: now,

@@ -40,7 +40,7 @@ export function checkClaims(
     const isSupported =
       text !== '' &&
       records.length > 0 &&
-      hasSupportedAmounts(claim, context.request.question, names);
+      hasSupportedAmounts(claim, context, names);
     return isSupported ? [claim] : [];
   });
 }

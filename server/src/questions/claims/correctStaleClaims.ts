@@ -81,6 +81,17 @@ function listReplacements(records: EvidenceRecord[]): Replacement[] {
   });
 }
 
+function statesFact(claim: CheckedClaim, fact: FactRecord): boolean {
+  return (
+    claim.records.some(
+      record => record === fact || isSourceOfFact(record, fact),
+    ) &&
+    findQuantities(fact.value).every(quantity =>
+      includesQuantity(findQuantities(claim.text), quantity),
+    )
+  );
+}
+
 function createCurrentValueClaim(
   fact: FactRecord,
   clientName?: string,
@@ -117,17 +128,20 @@ export function correctStaleClaims(
     };
   });
 
-  const citedRecords = new Set(
-    reviews.flatMap(({ claim, isKept }) => (isKept ? claim.records : [])),
-  );
+  const keptClaims = reviews
+    .filter(review => review.isKept)
+    .map(review => review.claim);
   const correctedClaims: CheckedClaim[] = [];
   for (const { claim, isKept, currentFacts } of reviews) {
     if (isKept) {
       correctedClaims.push(claim);
     }
     for (const fact of currentFacts) {
-      if (!citedRecords.has(fact)) {
-        citedRecords.add(fact);
+      if (
+        ![...keptClaims, ...correctedClaims].some(other =>
+          statesFact(other, fact),
+        )
+      ) {
         const clientName = clientsById.get(fact.clientId)?.name;
         correctedClaims.push(createCurrentValueClaim(fact, clientName));
       }

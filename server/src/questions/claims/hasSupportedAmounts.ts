@@ -1,3 +1,4 @@
+import type { AnswerContext } from '../buildContext';
 import {
   findQuantities,
   getPriceCents,
@@ -72,14 +73,25 @@ function isTrueComparison(claim: CheckedClaim, threshold: Quantity): boolean {
   );
 }
 
+/** Returns the records in `context` of the clients that `claim` cites. */
+function listClientRecords(
+  claim: CheckedClaim,
+  context: AnswerContext,
+): EvidenceRecord[] {
+  return [...context.recordsByEntryId.values()].filter(({ clientId }) =>
+    claim.records.some(record => record.clientId === clientId),
+  );
+}
+
 /**
  * Returns whether the cited records hold every amount in `claim`. A claim may
- * also repeat the threshold of `question`: "1.4M, which is over 1M". The
+ * also repeat the question's threshold ("1.4M, which is over 1M"), and take a
+ * measure such as a house number from any record of the same client. The
  * numbers in `clientNames` are not amounts.
  */
 export function hasSupportedAmounts(
   claim: CheckedClaim,
-  question: string,
+  context: AnswerContext,
   clientNames: string[],
 ): boolean {
   const text = clientNames
@@ -88,11 +100,21 @@ export function hasSupportedAmounts(
       (remainingText, name) => remainingText.replaceAll(name, maskText),
       claim.text,
     );
-  const recordQuantities = findRecordQuantities(claim.records);
+  const citedQuantities = findRecordQuantities(claim.records);
+  const isRepeatedThreshold = (quantity: Quantity): boolean =>
+    includesQuantity(findQuantities(context.request.question), quantity) &&
+    isTrueComparison(claim, quantity);
+  const isKnownMeasure = (quantity: Quantity): boolean =>
+    quantity.kind === 'measure' &&
+    includesQuantity(
+      findRecordQuantities(listClientRecords(claim, context)),
+      quantity,
+    );
+
   return findQuantities(text).every(
     quantity =>
-      includesQuantity(recordQuantities, quantity) ||
-      (includesQuantity(findQuantities(question), quantity) &&
-        isTrueComparison(claim, quantity)),
+      includesQuantity(citedQuantities, quantity) ||
+      isRepeatedThreshold(quantity) ||
+      isKnownMeasure(quantity),
   );
 }

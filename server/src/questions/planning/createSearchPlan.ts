@@ -15,6 +15,7 @@ const POSSIBLE_NAME_MAX_COUNT = 10;
 type PlanningResult = {
   /** Null when the question is out of scope. */
   plan: SearchPlan | null;
+  /** The clients whose name the question's text may hold. */
   namedClientIds: string[];
 };
 
@@ -97,15 +98,27 @@ export async function createSearchPlan(
     const terms = listTerms(words, findNameMentions(words, selectedClients));
     return planForClients([question.clientId], terms);
   }
-  const mentions = selectPlainMentions(findNameMentions(words, clients), words);
+  const possibleMentions = findNameMentions(words, clients);
+  const mentions = selectPlainMentions(possibleMentions, words);
   if (mentions.length > 0) {
     const clientIds = listUniqueIds(
       mentions.flatMap(mention => mention.clients),
     );
     return planForClients(clientIds, listTerms(words, mentions));
   }
-  return planWithModel(answerer, question, clients, [
-    ...findMentionedClients(question.text, clients).map(client => client.name),
-    ...findSimilarNames(words, clients),
-  ]);
+  const { plan, namedClientIds } = await planWithModel(
+    answerer,
+    question,
+    clients,
+    [
+      ...findMentionedClients(question.text, clients).map(
+        client => client.name,
+      ),
+      ...findSimilarNames(words, clients),
+    ],
+  );
+  const possibleClientIds = listUniqueIds(
+    possibleMentions.flatMap(mention => mention.clients),
+  );
+  return { plan, namedClientIds: [...namedClientIds, ...possibleClientIds] };
 }
