@@ -19,6 +19,7 @@ import { SearchField } from '../SearchField';
 import { SectionHeader } from '../SectionHeader';
 import { Sheet } from '../Sheet';
 import { ClientRow } from './ClientRow';
+import { EmptyClientList } from './EmptyClientList';
 import { type ClientChoice, listClientChoices } from './listClientChoices';
 
 type ChooserProps = {
@@ -79,7 +80,7 @@ function ClientChooser({
     onClose();
   }, [onClose]);
 
-  const selectClient = useCallback(
+  const chooseClient = useCallback(
     (client: Client): void => {
       closeSheet();
       onSelect(client);
@@ -94,7 +95,7 @@ function ClientChooser({
         <ClientRow
           client={item.client}
           timeSinceUpdate={formatTimeSince(item.client.updatedAt, now)}
-          onPress={selectClient}
+          onPress={chooseClient}
         />
       </>
     );
@@ -147,19 +148,21 @@ function ClientChooser({
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="people-outline"
-            title={
-              isSearching
-                ? 'No client by that name'
-                : 'No clients to choose from'
-            }
-            description={
-              onCreate && !newClientName
-                ? 'Type a name to create one.'
-                : undefined
-            }
-          />
+          <EmptyClientList>
+            <EmptyState
+              icon="people-outline"
+              title={
+                isSearching
+                  ? 'No client by that name'
+                  : 'No clients to choose from'
+              }
+              description={
+                onCreate && !newClientName
+                  ? 'Type a name to create one.'
+                  : undefined
+              }
+            />
+          </EmptyClientList>
         }
       />
     </>

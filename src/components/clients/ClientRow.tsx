@@ -12,6 +12,10 @@ type Props = {
   onPress: (client: Client) => void;
 };
 
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export const ClientRow = memo(function ClientRowContent({
   client,
   timeSinceUpdate,
@@ -28,7 +32,7 @@ export const ClientRow = memo(function ClientRowContent({
           color="textMuted"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
-          {timeSinceUpdate}
+          {capitalizeText(timeSinceUpdate)}
         </AppText>
       }
       onPress={() => onPress(client)}

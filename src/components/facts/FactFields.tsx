@@ -11,7 +11,7 @@ import { Chip } from '../Chip';
 import { FormTextField } from '../FormTextField';
 import { FactValueField } from './FactValueField';
 
-export const FACT_KEY_NAMES: Record<FactKey, string> = {
+const FACT_KEY_NAMES: Record<FactKey, string> = {
   budget: 'Budget',
   timing: 'Timing',
   area: 'Area',
@@ -54,7 +54,7 @@ export function FactFields({
           name="label"
           label="Label"
           placeholder={
-            keyField.value === 'preference' ? 'Like Yard' : 'Like Financing'
+            keyField.value === 'preference' ? 'e.g. Yard' : 'e.g. Financing'
           }
           autoFocus={autoFocus}
         />

@@ -1,10 +1,10 @@
 import {
   type CreateFactBody,
+  FACT_VALUE_MAX_LENGTH,
   type FactKey,
   type FactValue,
   formatMoney,
   parseFactValue,
-  FACT_VALUE_MAX_LENGTH,
   RANGE_SEPARATOR,
 } from '@curbnote/common';
 import type { ReactElement } from 'react';
@@ -16,11 +16,11 @@ import { FormTextField } from '../FormTextField';
 import { InlineBanner } from '../InlineBanner';
 
 const PLACEHOLDERS_BY_KEY: Record<FactKey, string> = {
-  budget: 'Like 850K or 3,000 a month',
-  timing: 'Like before school starts',
+  budget: 'e.g. 850K or 3,000 a month',
+  timing: 'e.g. Before school starts',
   area: 'Neighborhoods or towns',
-  preference: 'Like big enough for a pool',
-  other: 'Like pre-approved with First Bank',
+  preference: 'e.g. Big enough for a pool',
+  other: 'e.g. Pre-approved with First Bank',
 };
 
 type Props = {

@@ -81,6 +81,7 @@ export function ClientDetailScreen({
             client={client}
             now={now}
             onRequestBrief={requestBrief}
+            onAddNote={() => navigation.navigate('ClientNote', { clientId })}
           />
         }
         onRefresh={reload}

@@ -1,13 +1,19 @@
 import type { Client } from '@curbnote/common';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { CircleButton } from '../../components/CircleButton';
 import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
 import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
 import { formatClientSummary } from '../../components/clients/formatClientSummary';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useAppDispatch } from '../../hooks/useStore';
-import { deleteClient, mergeClient, renameClient } from '../../store';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  deleteClient,
+  mergeClient,
+  renameClient,
+  selectClients,
+} from '../../store';
+import { listMergeCandidateIds } from './listMergeCandidateIds';
 
 type Overlay = 'menu' | 'rename' | 'mergeChooser' | 'delete';
 
@@ -32,6 +38,11 @@ export function ClientMenu({
   onDeleted,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const clients = useAppSelector(selectClients);
+  const candidateIds = useMemo(
+    () => listMergeCandidateIds(clients, client.name),
+    [clients, client.name],
+  );
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [targetClient, setTargetClient] = useState<Client | null>(null);
   const closeOverlay = (): void => setOverlay(null);
@@ -69,6 +80,7 @@ export function ClientMenu({
       <ClientChooserSheet
         title="Merge into"
         isVisible={overlay === 'mergeChooser'}
+        candidateIds={candidateIds}
         excludedClientId={client.id}
         onSelect={setTargetClient}
         onClose={closeOverlay}

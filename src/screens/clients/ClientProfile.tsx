@@ -8,13 +8,19 @@ import { formatTimeSince } from '../../utils/dates';
 import { FactSection } from './FactSection';
 import { KeyFactsCard } from './KeyFactsCard';
 
-type Props = { client: Client; now: Date; onRequestBrief: () => void };
+type Props = {
+  client: Client;
+  now: Date;
+  onRequestBrief: () => void;
+  onAddNote: () => void;
+};
 
 /** The client's name and current facts. */
 export function ClientProfile({
   client,
   now,
   onRequestBrief,
+  onAddNote,
 }: Props): ReactElement {
   const aliases = [...new Set(client.aliases)].filter(
     alias => alias !== client.name,
@@ -35,12 +41,23 @@ export function ClientProfile({
             Updated {formatTimeSince(client.updatedAt, now)}
           </AppText>
         </View>
-        <Button
-          label="Brief me"
-          icon="chatbubble-outline"
-          shape="pill"
-          onPress={onRequestBrief}
-        />
+        <View style={styles.actions}>
+          <Button
+            label="Brief me"
+            icon="chatbubble-outline"
+            shape="pill"
+            onPress={onRequestBrief}
+            style={styles.action}
+          />
+          <Button
+            label="New note"
+            icon="create-outline"
+            variant="secondary"
+            shape="pill"
+            onPress={onAddNote}
+            style={styles.action}
+          />
+        </View>
       </View>
       <View style={styles.card}>
         <KeyFactsCard client={client} now={now} />
@@ -53,14 +70,13 @@ export function ClientProfile({
 
 const styles = StyleSheet.create({
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     gap: 12,
     paddingHorizontal: GUTTER.row,
     paddingTop: 8,
     paddingBottom: 16,
   },
-  nameColumn: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  nameColumn: { gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
   card: { paddingHorizontal: GUTTER.screen },
 });

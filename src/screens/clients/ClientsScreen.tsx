@@ -10,13 +10,12 @@ import {
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
 import { ClientRow } from '../../components/clients/ClientRow';
+import { EmptyClientList } from '../../components/clients/EmptyClientList';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
 import { InlineBanner } from '../../components/InlineBanner';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { SkeletonRows } from '../../components/SkeletonRows';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -41,7 +40,7 @@ export function ClientsScreen({
 }: TabScreenProps<'Clients'>): ReactElement {
   const dispatch = useAppDispatch();
   const clients = useAppSelector(selectClients);
-  const { isComplete, errorMessage } = useAppSelector(selectClientsLoadState);
+  const { errorMessage } = useAppSelector(selectClientsLoadState);
   const isOnline = useAppSelector(selectIsOnline);
   const now = useMinuteClock();
   const { paddingTop, paddingBottom } = useContentInsets();
@@ -70,18 +69,7 @@ export function ClientsScreen({
     setQuery('');
   }
 
-  function renderEmptyList(): ReactElement {
-    if (!isComplete) {
-      return errorMessage === null ? (
-        <SkeletonRows />
-      ) : (
-        <ErrorState
-          title="Couldn’t load your clients"
-          message={errorMessage}
-          onRetry={reloadClients}
-        />
-      );
-    }
+  function renderEmptyState(): ReactElement {
     return hasClients ? (
       <EmptyState
         icon="search-outline"
@@ -143,7 +131,9 @@ export function ClientsScreen({
             </View>
           ) : null
         }
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={
+          <EmptyClientList>{renderEmptyState()}</EmptyClientList>
+        }
       />
       <FloatingAddButton
         accessibilityLabel="Add client"

@@ -14,5 +14,5 @@ export function EmptySectionText({ text }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { paddingHorizontal: GUTTER.row, paddingBottom: 8 },
+  text: { paddingHorizontal: GUTTER.row, paddingBottom: 2 },
 });

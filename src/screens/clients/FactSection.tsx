@@ -7,13 +7,22 @@ import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
 import { GUTTER } from '../../theme';
 import { ClientSectionHeader } from './ClientSectionHeader';
+import { EmptySectionText } from './EmptySectionText';
 
 /** Bounds how far the facts push the open tasks down. */
 const COLLAPSED_FACT_COUNT = 6;
 
 const LABELS_BY_KEY = {
-  preference: { title: 'Preferences', addLabel: 'Add preference' },
-  other: { title: 'Other details', addLabel: 'Add detail' },
+  preference: {
+    title: 'Preferences',
+    addLabel: 'Add preference',
+    emptyText: 'No preferences yet.',
+  },
+  other: {
+    title: 'Other details',
+    addLabel: 'Add detail',
+    emptyText: 'No other details yet.',
+  },
 };
 
 type Props = { client: Client; factKey: keyof typeof LABELS_BY_KEY };
@@ -21,6 +30,7 @@ type Props = { client: Client; factKey: keyof typeof LABELS_BY_KEY };
 export function FactSection({ client, factKey }: Props): ReactElement {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { emptyText, ...headerLabels } = LABELS_BY_KEY[factKey];
   const facts = client.facts.filter(fact => fact.key === factKey);
   // The "Show all" row is as tall as the one fact that it would hide.
   const isCollapsed = !isExpanded && facts.length > COLLAPSED_FACT_COUNT + 1;
@@ -36,7 +46,8 @@ export function FactSection({ client, factKey }: Props): ReactElement {
 
   return (
     <>
-      <ClientSectionHeader {...LABELS_BY_KEY[factKey]} onAdd={addFact} />
+      <ClientSectionHeader {...headerLabels} onAdd={addFact} />
+      {facts.length === 0 && <EmptySectionText text={emptyText} />}
       {facts.length > 0 && (
         <View style={styles.card}>
           <DetailCard>

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
 import { getValueVariant } from '../../components/facts/getValueVariant';
-import { formatDay } from '../../utils/dates';
+import { formatTimeSince } from '../../utils/dates';
 
 const DISPLAYED_KEYS: FactKey[] = ['budget', 'timing', 'area'];
 
@@ -19,7 +19,7 @@ export function KeyFactsCard({ client, now }: Props): ReactElement {
     return (
       <DetailRow
         key={fact.key}
-        caption={`${fact.label} · ${formatDay(fact.updatedAt, now)}`}
+        caption={`${fact.label} · noted ${formatTimeSince(fact.updatedAt, now)}`}
         accessibilityLabel={`${fact.label}: ${fact.value}`}
         onPress={() => navigation.navigate('FactDetail', { factId: fact.id })}
       >

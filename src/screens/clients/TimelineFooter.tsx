@@ -2,7 +2,7 @@ import type { Note } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { InlineBanner } from '../../components/InlineBanner';
+import { LoadErrorBanner } from '../../components/LoadErrorBanner';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import type { PagedApiResult } from '../../hooks/usePagedApi';
 import { GUTTER } from '../../theme';
@@ -14,10 +14,10 @@ export function TimelineFooter({ timeline }: Props): ReactElement | null {
   const { items, errorMessage, hasMore, isLoading, isLoadingMore } = timeline;
   if (errorMessage !== null) {
     return (
-      <InlineBanner
-        tone="neutral"
-        message={`Couldn’t load notes. ${errorMessage}`}
-        action={{ label: 'Retry', onPress: timeline.reload }}
+      <LoadErrorBanner
+        subject="the notes"
+        errorMessage={errorMessage}
+        onRetry={timeline.reload}
         style={styles.banner}
       />
     );

@@ -5,7 +5,7 @@ import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { InlineBanner } from '../../components/InlineBanner';
+import { LoadErrorBanner } from '../../components/LoadErrorBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useApi } from '../../hooks/useApi';
@@ -86,11 +86,11 @@ export function FactDetailScreen({
 
   return (
     <ScrollScreen
-      title={fact.label}
+      title={client?.name ?? 'Detail'}
       onBack={navigation.goBack}
       onRefresh={reload}
     >
-      <DetailCard caption={client?.name}>
+      <DetailCard caption={fact.label}>
         {isEditing ? (
           <FactEditor
             fact={fact}
@@ -105,29 +105,31 @@ export function FactDetailScreen({
         )}
       </DetailCard>
       {errorMessage !== null && (
-        <InlineBanner
-          tone="neutral"
-          message={`Couldn’t load the source and history. ${errorMessage}`}
-          action={{ label: 'Retry', onPress: reload }}
+        <LoadErrorBanner
+          subject="the source and history"
+          errorMessage={errorMessage}
+          onRetry={reload}
         />
       )}
       {!factDetail && errorMessage === null && <SkeletonRows rowCount={1} />}
       {factDetail && factDetail.versions.length > 1 && (
         <FactHistoryCard fact={factDetail} now={now} />
       )}
-      <DetailCard>
-        <DetailRow
-          icon="trash-outline"
-          label="Delete detail"
-          color="danger"
-          hasChevron={false}
-          onPress={() => setIsDeleteDialogVisible(true)}
-        />
-      </DetailCard>
+      {!isEditing && (
+        <DetailCard>
+          <DetailRow
+            icon="trash-outline"
+            label="Delete detail"
+            color="danger"
+            hasChevron={false}
+            onPress={() => setIsDeleteDialogVisible(true)}
+          />
+        </DetailCard>
+      )}
       {isDeleteDialogVisible && (
         <ConfirmDialog
           title={`Delete “${fact.label}”?`}
-          message="It leaves this client’s record and your answers. Its history is kept, and comes back if you add it again."
+          message="It won’t show on this client or in answers. Its history is kept, in case you add it again."
           confirmLabel="Delete"
           isDestructive
           onConfirm={confirmDelete}

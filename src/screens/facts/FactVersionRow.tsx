@@ -1,6 +1,7 @@
 import type { ChangeAuthor, FactVersion } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DetailRow } from '../../components/DetailRow';
 import { formatDayAndTime } from '../../utils/dates';
@@ -40,10 +41,18 @@ export function FactVersionRow({
           “{sourceExcerpt}”
         </AppText>
       ) : null}
-      <AppText variant="caption" color="textMuted">
-        {AUTHOR_NAMES[version.changedBy]} ·{' '}
-        {formatDayAndTime(version.statedAt, now)}
-      </AppText>
+      <View style={styles.attribution}>
+        <AppText variant="caption" color="textMuted">
+          {AUTHOR_NAMES[version.changedBy]} ·
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatDayAndTime(version.statedAt, now)}
+        </AppText>
+      </View>
     </DetailRow>
   );
 }
+
+const styles = StyleSheet.create({
+  attribution: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+});

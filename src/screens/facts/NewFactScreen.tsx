@@ -63,8 +63,8 @@ export function NewFactScreen({
       }
     >
       {client && (
-        <AppText color="textSecondary" numberOfLines={2}>
-          What should Curbnote remember about {client.name}?
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          For {client.name}
         </AppText>
       )}
       <FactFields
