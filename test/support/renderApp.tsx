@@ -1,6 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
-import { advanceTime, createTestSession } from './createTestSession';
+import {
+  advanceTime,
+  connectSessionManager,
+  createTestSession,
+} from './createTestSession';
 
 /** Runs the pending promises, and the timers due within `durationMs`. */
 export function advanceAppTime(durationMs = 0) {
@@ -18,6 +22,23 @@ export async function renderApp(options = {}) {
   const testSession = createTestSession(options);
   await launchApp(testSession);
   return testSession;
+}
+
+/** Launches the app anew with only what `device` has stored. */
+export function restartApp({ device, backend }) {
+  screen.unmount();
+  const sessionManager = connectSessionManager(device, backend.adapter);
+  return launchApp({ device, sessionManager });
+}
+
+export async function setOnline(device, isOnline) {
+  await act(async () => device.networkMonitor.setOnline(isOnline));
+  await advanceAppTime();
+}
+
+export async function setForeground(device, isForeground) {
+  await act(async () => device.appLifecycle.setForeground(isForeground));
+  await advanceAppTime();
 }
 
 export async function pressElement(element) {
