@@ -31,6 +31,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .preview-notice {
   position: fixed;
   top: 8px;
