@@ -59,3 +59,8 @@ textarea {
   opacity: 0;
   cursor: pointer;
 }
+
+/* react-native-web paints an active switch's thumb teal, in an inline style. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
