@@ -1,0 +1,131 @@
+import { type ReactElement, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { usePlayback } from '../hooks/usePlayback';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsOnline } from '../store';
+import {
+  DISABLED_OPACITY,
+  type Palette,
+  RADIUS,
+  SIZE,
+  usePalette,
+  useStyles,
+} from '../theme';
+import { formatDuration } from '../utils/formatDuration';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const CIRCLE_DIAMETER = 38;
+const FAILURE_MESSAGE = 'Couldn’t play it. Tap to try again.';
+
+type Props = { recordingId: string };
+type ProgressProps = { positionMs: number; durationMs: number };
+
+function PlaybackProgress({
+  positionMs,
+  durationMs,
+}: ProgressProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const hasDuration = durationMs > 0;
+  const playedPercent = hasDuration ? (100 * positionMs) / durationMs : 0;
+  return (
+    <>
+      <View style={styles.track}>
+        <View style={[styles.playedTrack, { width: `${playedPercent}%` }]} />
+      </View>
+      <AppText variant="caption" color="textMuted" style={styles.time}>
+        {formatDuration(positionMs)}
+        {hasDuration && ` / ${formatDuration(durationMs)}`}
+      </AppText>
+    </>
+  );
+}
+
+/** A row of a DetailCard that plays a stored recording. */
+export function RecordingPlayer({ recordingId }: Props): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles(createStyles);
+  const isOnline = useAppSelector(selectIsOnline);
+  const { status, positionMs, durationMs, startPlayback, stopPlayback } =
+    usePlayback(recordingId);
+  const isActive = status === 'loading' || status === 'playing';
+  const needsConnection = !isOnline && !isActive;
+
+  useEffect(() => {
+    if (status === 'failed') {
+      AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
+    }
+  }, [status]);
+
+  return (
+    <Touchable
+      aria-label={isActive ? 'Stop playback' : undefined}
+      aria-busy={status === 'loading'}
+      disabled={needsConnection}
+      onPress={isActive ? stopPlayback : startPlayback}
+      style={styles.row}
+    >
+      <View style={[styles.circle, needsConnection && styles.disabledCircle]}>
+        {status === 'loading' ? (
+          <ActivityIndicator color={palette.onPrimary} />
+        ) : (
+          <Icon name={isActive ? 'stop' : 'play'} size={16} color="onPrimary" />
+        )}
+      </View>
+      {status === 'playing' ? (
+        <PlaybackProgress positionMs={positionMs} durationMs={durationMs} />
+      ) : (
+        <View style={styles.textColumn}>
+          <AppText color={needsConnection ? 'textMuted' : 'text'}>
+            {status === 'loading' ? 'Loading recording…' : 'Play recording'}
+          </AppText>
+          {needsConnection && (
+            <AppText variant="caption" color="textMuted">
+              Needs connection
+            </AppText>
+          )}
+          {isOnline && status === 'failed' && (
+            <AppText variant="caption" color="danger">
+              {FAILURE_MESSAGE}
+            </AppText>
+          )}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: {
+      minHeight: SIZE.row,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+    },
+    circle: {
+      width: CIRCLE_DIAMETER,
+      height: CIRCLE_DIAMETER,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.capsule,
+      backgroundColor: palette.primary,
+    },
+    disabledCircle: { opacity: DISABLED_OPACITY },
+    textColumn: { flex: 1, paddingVertical: 10 },
+    track: {
+      flex: 1,
+      height: 4,
+      overflow: 'hidden',
+      borderRadius: RADIUS.capsule,
+      backgroundColor: palette.border,
+    },
+    playedTrack: { height: '100%', backgroundColor: palette.primary },
+    time: { fontVariant: ['tabular-nums'] },
+  });
