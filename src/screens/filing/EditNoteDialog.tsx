@@ -1,0 +1,68 @@
+import { createNoteBodySchema } from '@curbnote/common';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import { Dialog } from '../../components/Dialog';
+import { FormTextField } from '../../components/FormTextField';
+import { useAppDispatch } from '../../hooks/useStore';
+import { editNote, type NoteView } from '../../store';
+
+const formSchema = createNoteBodySchema.pick({ text: true });
+
+type Props = {
+  note: NoteView;
+  /** Receives the id of the note that replaces `note`. */
+  onReplaced: (noteId: string) => void;
+  onClose: () => void;
+};
+
+export function EditNoteDialog({
+  note,
+  onReplaced,
+  onClose,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { text: note.text },
+  });
+
+  const submitText = handleSubmit(async ({ text }) => {
+    try {
+      onReplaced(await dispatch(editNote(note.id, text)));
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Dialog
+      title="Edit note"
+      message={
+        note.status === 'proposed'
+          ? 'The assistant reads it again, which replaces this result.'
+          : undefined
+      }
+      confirmLabel="Send again"
+      errorMessage={formState.errors.root?.message}
+      isLoading={formState.isSubmitting}
+      onConfirm={submitText}
+      onCancel={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label="Your note"
+        multiline
+        autoFocus
+        style={styles.input}
+      />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 120, maxHeight: 200 },
+});

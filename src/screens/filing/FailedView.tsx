@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { InlineBanner } from '../../components/InlineBanner';
+import { showErrorToast } from '../../components/toast';
+import { useAppDispatch } from '../../hooks/useStore';
+import { retryNote } from '../../store';
+import { FilingLayout } from './FilingLayout';
+import { NoteActions, type UnconfirmedNoteProps } from './NoteActions';
+import { NoteCard } from './NoteCard';
+import { SkipButton } from './SkipButton';
+import { StatusHeader } from './StatusHeader';
+
+export function FailedView(props: UnconfirmedNoteProps): ReactElement {
+  const { note } = props;
+  const dispatch = useAppDispatch();
+  return (
+    <FilingLayout
+      headerAction={<SkipButton note={note} />}
+      footer={
+        <Button
+          label="Retry"
+          icon="refresh"
+          onPress={() => dispatch(retryNote(note.id)).catch(showErrorToast)}
+        />
+      }
+    >
+      <StatusHeader
+        icon="alert-circle"
+        iconColor="danger"
+        title="Not filed yet"
+        description={`Your ${note.isAwaitingTranscript ? 'recording' : 'note'} is safe.`}
+      />
+      {note.failureMessage !== null && (
+        <InlineBanner tone="danger" message={note.failureMessage} />
+      )}
+      <NoteCard note={note} />
+      <NoteActions {...props} />
+    </FilingLayout>
+  );
+}

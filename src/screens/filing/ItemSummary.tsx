@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { type Palette, RADIUS, useStyles } from '../../theme';
+import type { ItemDescription } from './itemDescription';
+
+type Props = {
+  description: ItemDescription;
+  /** Puts the value on the warning fill. */
+  isHighlighted?: boolean;
+};
+
+/** The content of a DetailRow for a fact, a task or a task change. */
+export function ItemSummary({
+  description: { caption, title, previousValue, value },
+  isHighlighted = false,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  const isFact = title === null;
+  return (
+    <>
+      <AppText variant="caption" color="textMuted">
+        {caption}
+      </AppText>
+      {!isFact && <AppText>{title}</AppText>}
+      <View style={styles.values}>
+        {previousValue !== null && (
+          <AppText variant={isFact ? 'body' : 'callout'} color="textMuted">
+            {`${previousValue}\u00a0→\u00a0`}
+          </AppText>
+        )}
+        {isHighlighted ? (
+          <View style={styles.highlight}>
+            <AppText
+              variant={isFact ? 'bodyStrong' : 'section'}
+              color="warning"
+            >
+              {value}
+            </AppText>
+          </View>
+        ) : (
+          <AppText
+            variant={isFact ? 'body' : 'callout'}
+            color={isFact ? 'text' : 'textSecondary'}
+          >
+            {value}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    values: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: 2,
+    },
+    highlight: {
+      maxWidth: '100%',
+      marginVertical: 2,
+      paddingHorizontal: 8,
+      paddingVertical: 3,
+      borderRadius: RADIUS.input,
+      backgroundColor: palette.warningFill,
+    },
+  });

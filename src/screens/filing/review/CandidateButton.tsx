@@ -1,0 +1,49 @@
+import type { ClientReference } from '@curbnote/common';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { formatClientSummary } from '../../../components/clients/formatClientSummary';
+import { Touchable } from '../../../components/Touchable';
+import { useMinuteClock } from '../../../hooks/useMinuteClock';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectClient } from '../../../store';
+import { type Palette, RADIUS, SIZE, useStyles } from '../../../theme';
+import { formatTimeSince } from '../../../utils/dates';
+
+type Props = { candidate: ClientReference; onPress: () => void };
+
+/** A client that the note may be about, with the values that distinguish namesakes. */
+export function CandidateButton({ candidate, onPress }: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  const now = useMinuteClock();
+  const client = useAppSelector(state => selectClient(state, candidate.id));
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <AppText variant="bodyStrong">{candidate.name}</AppText>
+      {client && (
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {[
+            formatClientSummary(client),
+            `Updated ${formatTimeSince(client.updatedAt, now)}`,
+          ]
+            .filter(part => part !== '')
+            .join(' · ')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    button: {
+      minHeight: SIZE.touchTarget,
+      justifyContent: 'center',
+      marginTop: 8,
+      paddingHorizontal: 14,
+      paddingVertical: 8,
+      borderWidth: 1,
+      borderColor: palette.border,
+      borderRadius: RADIUS.tile,
+    },
+  });

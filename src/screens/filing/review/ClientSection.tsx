@@ -1,0 +1,139 @@
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../../api/errors';
+import { Chip } from '../../../components/Chip';
+import { ClientChooserSheet } from '../../../components/clients/ClientChooserSheet';
+import { ClientNameDialog } from '../../../components/clients/ClientNameDialog';
+import { InlineBanner } from '../../../components/InlineBanner';
+import { SIZE, usePalette } from '../../../theme';
+import { createExistingClient, type FilingClient } from '../draft/filingClient';
+import type { ReviewCard } from '../draft/reviewCards';
+import { CandidateButton } from './CandidateButton';
+import { ChipRow } from './ChipRow';
+import { ClientHeading } from './ClientHeading';
+
+/** With more candidates than this, only the chooser lists them. */
+const MAX_INLINE_CANDIDATE_COUNT = 4;
+
+type Props = {
+  card: ReviewCard;
+  isLoading: boolean;
+  onAssign: (client: FilingClient) => Promise<void>;
+};
+
+/** The top of a review card: its client, and the controls that change it. */
+export function ClientSection({
+  card,
+  isLoading,
+  onAssign,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const [isChooserVisible, setIsChooserVisible] = useState(false);
+  const [editedName, setEditedName] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { client, clientMatch, isChosenByAgent } = card;
+  const { candidates } = clientMatch;
+  const isExistingClient = client?.kind === 'existing';
+  const isNewClient = client?.kind === 'new';
+  const proposedName =
+    client === null && clientMatch.status === 'new' ? clientMatch.name : null;
+  const newName = isNewClient ? client.name : proposedName;
+  const showsCandidates =
+    (client === null || !isChosenByAgent) &&
+    candidates.length <= MAX_INLINE_CANDIDATE_COUNT;
+
+  function assignClient(nextClient: FilingClient): void {
+    if (!isLoading) {
+      setErrorMessage(null);
+      onAssign(nextClient).catch(error =>
+        setErrorMessage(getErrorMessage(error)),
+      );
+    }
+  }
+
+  const changeButton = isExistingClient && (
+    <Chip
+      label="Change"
+      accessibilityLabel={`Change client ${client.name}`}
+      onPress={() => setIsChooserVisible(true)}
+    />
+  );
+  const spinner = isLoading && (
+    <ActivityIndicator
+      aria-label="Changing client"
+      color={palette.text}
+      style={isExistingClient && styles.changeButtonSpinner}
+    />
+  );
+
+  return (
+    <View style={[styles.section, isExistingClient && styles.compactSection]}>
+      <ClientHeading card={card} accessory={spinner || changeButton} />
+      {showsCandidates &&
+        candidates.map(candidate => (
+          <CandidateButton
+            key={candidate.id}
+            candidate={candidate}
+            onPress={() => assignClient(createExistingClient(candidate))}
+          />
+        ))}
+      {!isExistingClient && (
+        <ChipRow>
+          {newName !== null && (
+            <Chip
+              label="Create"
+              accessibilityLabel={`Create ${newName}`}
+              icon={isNewClient ? 'checkmark' : 'add'}
+              isSelected={isNewClient}
+              onPress={() => assignClient({ kind: 'new', name: newName })}
+            />
+          )}
+          <Chip
+            label={newName === null ? 'Choose a client' : 'Choose existing'}
+            icon="search"
+            onPress={() => setIsChooserVisible(true)}
+          />
+          {newName !== null && (
+            <Chip label="Edit name" onPress={() => setEditedName(newName)} />
+          )}
+        </ChipRow>
+      )}
+      {errorMessage !== null && (
+        <InlineBanner
+          tone="danger"
+          message={`Couldn’t change the client. ${errorMessage}`}
+          style={styles.errorBanner}
+        />
+      )}
+      <ClientChooserSheet
+        title="File under"
+        isVisible={isChooserVisible}
+        candidateIds={candidates.map(({ id }) => id)}
+        suggestedName={newName ?? clientMatch.name}
+        onSelect={selected => assignClient(createExistingClient(selected))}
+        onCreate={name => assignClient({ kind: 'new', name })}
+        onSelectNone={
+          card.requiresClient ? undefined : () => assignClient({ kind: 'none' })
+        }
+        onClose={() => setIsChooserVisible(false)}
+      />
+      {editedName !== null && (
+        <ClientNameDialog
+          proposedName={editedName}
+          onSubmit={name => {
+            setErrorMessage(null);
+            return onAssign({ kind: 'new', name });
+          }}
+          onClose={() => setEditedName(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingTop: 12 },
+  compactSection: { paddingTop: 6, paddingBottom: 6 },
+  errorBanner: { marginVertical: 8 },
+  changeButtonSpinner: { height: SIZE.touchTarget },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { InlineBanner } from '../../../components/InlineBanner';
+import type { RequestState } from '../../../hooks/useApi';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectIsOnline } from '../../../store';
+import { BAR_MAX_FONT_SCALE } from '../../../theme';
+import { getConfirmLabel, getValidationMessage } from '../draft/confirmation';
+import type { ReviewCard } from '../draft/reviewCards';
+import type { Confirmation } from './useConfirmation';
+
+const ACCURACY_NOTICE = 'The assistant can be wrong. Check amounts and dates.';
+const OFFLINE_MESSAGE = 'Needs connection. Confirm when you’re back online.';
+
+type Props = {
+  cards: ReviewCard[];
+  /**
+   * Confirm waits for this request for the note, because a cached copy can
+   * offer to create a client that another note has created since.
+   */
+  request: RequestState;
+  confirmation: Confirmation;
+  isAssigningClient: boolean;
+};
+
+export function ConfirmFooter({
+  cards,
+  request,
+  confirmation,
+  isAssigningClient,
+}: Props): ReactElement {
+  const isOnline = useAppSelector(selectIsOnline);
+  const disabledReason = isOnline
+    ? getValidationMessage(cards)
+    : OFFLINE_MESSAGE;
+  const hasLoadFailed = request.errorMessage !== null;
+
+  function renderMessage(): ReactElement {
+    if (isOnline && hasLoadFailed) {
+      return (
+        <InlineBanner
+          tone="danger"
+          message="Couldn’t check this against your latest records."
+          action={{ label: 'Retry', onPress: request.reload }}
+        />
+      );
+    }
+    if (isOnline && confirmation.errorMessage !== null) {
+      return <InlineBanner tone="danger" message={confirmation.errorMessage} />;
+    }
+    return (
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color={disabledReason === null ? 'textMuted' : 'warning'}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.message}
+      >
+        {disabledReason ?? ACCURACY_NOTICE}
+      </AppText>
+    );
+  }
+
+  return (
+    <>
+      {renderMessage()}
+      <Button
+        label={getConfirmLabel(cards)}
+        isLoading={confirmation.isPending || request.isLoading}
+        isDisabled={
+          disabledReason !== null || hasLoadFailed || isAssigningClient
+        }
+        onPress={confirmation.confirmCards}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { textAlign: 'center' },
+});
