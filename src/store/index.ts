@@ -37,6 +37,7 @@ export { refreshClients } from './clients/refreshClients';
 export type { LoadState } from './collection';
 export { selectIsOnline } from './connectionSlice';
 export { selectDraftCount } from './drafts/draftsSlice';
+export { updateDraft } from './drafts/draftStorage';
 export {
   captureTypedNote,
   captureVoiceNote,

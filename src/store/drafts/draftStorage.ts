@@ -31,3 +31,12 @@ export function saveDraft(key: string, text: string): AppThunk {
     });
   };
 }
+
+/** Changes a draft from outside its text field, based on its current text. */
+export function updateDraft(
+  key: string,
+  getNextText: (text: string) => string,
+): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(saveDraft(key, getNextText(selectDraft(getState(), key))));
+}
