@@ -4,6 +4,7 @@ import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
 import { HighlightedText } from '../../components/HighlightedText';
 import { Icon } from '../../components/Icon';
+import { RecordingPlayer } from '../../components/RecordingPlayer';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import type { NoteView } from '../../store';
 import { formatDayAndTime } from '../../utils/dates';
@@ -67,6 +68,9 @@ export function NoteCard({
           hasChevron={false}
           onPress={() => setIsExpanded(!isExpanded)}
         />
+      )}
+      {note.recordingId !== null && (
+        <RecordingPlayer recordingId={note.recordingId} />
       )}
     </DetailCard>
   );
