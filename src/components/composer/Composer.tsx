@@ -9,7 +9,7 @@ import {
   usePalette,
   useStyles,
 } from '../../theme';
-import { InlineBanner } from '../InlineBanner';
+import { AppText } from '../AppText';
 import { MicButton } from '../voice/MicButton';
 import { MicUnavailableNotice } from '../voice/MicUnavailableNotice';
 import { RecordingStatus } from '../voice/RecordingStatus';
@@ -44,47 +44,68 @@ export function Composer({
     useComposerText(textOptions);
   const isTall = size === 'tall';
   const isRecording = Boolean(voiceRecorder?.mode);
+
+  const textInput = (
+    <TextInput
+      aria-label={label}
+      aria-hidden={isRecording}
+      multiline
+      editable={!isDisabled}
+      placeholder={placeholder}
+      placeholderTextColor={palette.textMuted}
+      returnKeyType={isTall ? 'default' : 'send'}
+      submitBehavior={isTall ? 'newline' : 'submit'}
+      value={text}
+      onChangeText={changeText}
+      onSubmitEditing={isTall ? undefined : sendText}
+      style={[
+        styles.input,
+        isTall ? styles.tallInput : styles.compactInput,
+        isRecording && styles.hiddenInput,
+      ]}
+    />
+  );
+  const sendButton = (
+    <SendButton
+      accessibilityLabel={sendLabel}
+      isDisabled={isDisabled || isRecording || !isValid}
+      onPress={sendText}
+    />
+  );
+  const errorText = errorMessage !== null && (
+    <AppText variant="caption" color="danger" style={styles.errorText}>
+      {errorMessage}
+    </AppText>
+  );
+
+  if (isTall) {
+    return (
+      <View style={[styles.card, styles.tallCard]}>
+        {textInput}
+        <View style={styles.row}>
+          <View style={styles.errorSlot}>{errorText}</View>
+          {sendButton}
+        </View>
+      </View>
+    );
+  }
   return (
-    <View style={styles.container}>
+    <View style={styles.compactContainer}>
       {voiceRecorder && <MicUnavailableNotice voiceRecorder={voiceRecorder} />}
-      {errorMessage !== null && (
-        <InlineBanner tone="danger" message={errorMessage} />
-      )}
-      <View
-        style={[styles.card, isTall ? styles.tallCard : styles.compactCard]}
-      >
-        {voiceRecorder && <RecordingStatus voiceRecorder={voiceRecorder} />}
-        {/* Mounted while recording: a closing keyboard would move the held button. */}
-        <TextInput
-          aria-label={label}
-          aria-hidden={isRecording}
-          multiline
-          editable={!isDisabled}
-          placeholder={placeholder}
-          placeholderTextColor={palette.textMuted}
-          returnKeyType={isTall ? 'default' : 'send'}
-          submitBehavior={isTall ? 'newline' : 'submit'}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={isTall ? undefined : sendText}
-          style={[
-            styles.input,
-            isTall ? styles.tallInput : styles.compactInput,
-            isRecording && styles.hiddenInput,
-          ]}
-        />
-        {voiceRecorder?.isAvailable && (
-          <MicButton
-            voiceRecorder={voiceRecorder}
-            size="compact"
-            isDisabled={isDisabled}
-          />
-        )}
-        <SendButton
-          accessibilityLabel={sendLabel}
-          isDisabled={isDisabled || isRecording || !isValid}
-          onPress={sendText}
-        />
+      <View style={[styles.card, styles.compactCard]}>
+        {errorText}
+        <View style={styles.row}>
+          {voiceRecorder && <RecordingStatus voiceRecorder={voiceRecorder} />}
+          {textInput}
+          {voiceRecorder?.isAvailable && (
+            <MicButton
+              voiceRecorder={voiceRecorder}
+              size="compact"
+              isDisabled={isDisabled}
+            />
+          )}
+          {sendButton}
+        </View>
       </View>
     </View>
   );
@@ -92,21 +113,23 @@ export function Composer({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    container: { gap: 8 },
+    compactContainer: { gap: 8 },
     card: {
       ...createFloatingStyle(palette),
-      alignItems: 'flex-end',
       borderRadius: RADIUS.composer,
     },
-    tallCard: { padding: 6 },
-    compactCard: { flexDirection: 'row', padding: 4 },
+    tallCard: { padding: 6, paddingTop: 14 },
+    compactCard: { padding: 4 },
+    row: { flexDirection: 'row', alignItems: 'flex-end' },
+    errorSlot: { flex: 1, alignSelf: 'center' },
+    errorText: { paddingHorizontal: 12, paddingVertical: 4 },
     input: { ...TYPOGRAPHY.body, color: palette.text },
     tallInput: {
       alignSelf: 'stretch',
-      minHeight: 100,
-      maxHeight: 188,
+      minHeight: 90,
+      maxHeight: 178,
       paddingHorizontal: 12,
-      paddingTop: 12,
+      paddingTop: 2,
       paddingBottom: 0,
       textAlignVertical: 'top',
     },
@@ -119,5 +142,6 @@ const createStyles = (palette: Palette) =>
       paddingRight: 4,
       paddingVertical: 11,
     },
-    hiddenInput: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
+    // Unmounting the input would close the keyboard and move the held MicButton.
+    hiddenInput: { position: 'absolute', width: 1, opacity: 0 },
   });

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { ZodString } from 'zod';
 import { getErrorMessage } from '../../api/errors';
 import { useDraft } from '../../hooks/useDraft';
@@ -38,6 +39,13 @@ export function useComposerText({
   // Not state, because a second tap can arrive before the next render.
   const isSendingRef = useRef(false);
   const limitMessage = getLimitMessage(schema, text);
+  const errorMessage = limitMessage ?? sendErrorMessage;
+
+  useEffect(() => {
+    if (errorMessage !== null) {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
 
   function changeText(nextText: string): void {
     setSendErrorMessage(null);
@@ -63,7 +71,7 @@ export function useComposerText({
   return {
     text,
     isValid: text.trim() !== '' && limitMessage === null,
-    errorMessage: limitMessage ?? sendErrorMessage,
+    errorMessage,
     changeText,
     sendText,
   };

@@ -60,7 +60,9 @@ function LevelHalo({ level }: { level: SharedValue<number> }): ReactElement {
       transform: [{ scale: withTiming(scale, HALO_TIMING) }],
     };
   });
-  return <Animated.View style={[styles.halo, animatedStyle]} />;
+  return (
+    <Animated.View testID="level-halo" style={[styles.halo, animatedStyle]} />
+  );
 }
 
 export function MicButton({

@@ -1,9 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { getErrorMessage } from '../../api/errors';
+import { getErrorMessage, UserFacingError } from '../../api/errors';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deleteAudioFile, type RecordedAudio } from '../../store';
 import { runBestEffort } from '../../utils/runBestEffort';
+import { showErrorToast } from '../toast';
+
+const NOT_SAVED_MESSAGE = 'That recording couldn’t be saved. Record it again.';
 
 /** Takes ownership of the audio file, unless it rejects. */
 export type AudioHandler = (audio: RecordedAudio) => Promise<void> | void;
@@ -12,7 +15,8 @@ export type AudioSubmission = {
   isSubmitting: boolean;
   /** Set while a recording is retained after a failed submission. */
   errorMessage: string | null;
-  submitAudio: (audio: RecordedAudio) => Promise<void>;
+  /** Resolves with whether the submission succeeded. */
+  submitAudio: (audio: RecordedAudio) => Promise<boolean>;
   retrySubmission: () => void;
   deleteRetainedAudio: () => void;
 };
@@ -24,6 +28,7 @@ export function useAudioSubmission(onRecorded: AudioHandler): AudioSubmission {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const retainedAudioRef = useRef<RecordedAudio | null>(null);
+  const isMountedRef = useRef(true);
   // A recording outlasts the render that started it.
   const onRecordedRef = useRef(onRecorded);
 
@@ -31,28 +36,41 @@ export function useAudioSubmission(onRecorded: AudioHandler): AudioSubmission {
     onRecordedRef.current = onRecorded;
   });
 
-  // The store does not know a retained file, so a sign-out would not erase it.
-  useEffect(
-    () => () => {
+  // The outbox does not list a retained file, so a sign-out would not erase it.
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
       const audio = retainedAudioRef.current;
       if (audio !== null) {
         runBestEffort('deleteFile', () => recorder.deleteFile(audio.fileName));
       }
-    },
-    [recorder],
-  );
+    };
+  }, [recorder]);
 
-  async function submitAudio(audio: RecordedAudio): Promise<void> {
+  function handleFailure(audio: RecordedAudio, error: unknown): void {
+    haptics.playFeedback('warning');
+    if (isMountedRef.current) {
+      retainedAudioRef.current = audio;
+      setErrorMessage(getErrorMessage(error));
+    } else {
+      dispatch(deleteAudioFile(audio.fileName));
+      showErrorToast(new UserFacingError(NOT_SAVED_MESSAGE));
+    }
+  }
+
+  async function submitAudio(audio: RecordedAudio): Promise<boolean> {
     setIsSubmitting(true);
     try {
       await onRecordedRef.current(audio);
       haptics.playFeedback('success');
+      return true;
     } catch (error) {
-      retainedAudioRef.current = audio;
-      setErrorMessage(getErrorMessage(error));
-      haptics.playFeedback('warning');
+      handleFailure(audio, error);
+      return false;
+    } finally {
+      setIsSubmitting(false);
     }
-    setIsSubmitting(false);
   }
 
   function takeRetainedAudio(): RecordedAudio | null {

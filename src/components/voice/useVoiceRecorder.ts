@@ -137,10 +137,10 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
       reportFailure(TOO_SHORT_MESSAGE);
       return;
     }
-    if (stopReason !== undefined) {
+    const isSubmitted = await submission.submitAudio(result.audio);
+    if (isSubmitted && stopReason !== undefined) {
       showToast(MESSAGES_BY_STOP_REASON[stopReason]);
     }
-    await submission.submitAudio(result.audio);
   }
 
   async function cancelRecording(): Promise<void> {

@@ -26,7 +26,7 @@ export function CaptureScreen({
     <Screen title="Capture">
       <NoteEntry
         heading={getGreeting(now)}
-        placeholder="Who did you talk to, and what came up?"
+        placeholder="Who was it, and what came up?"
         draftKey="capture"
         onCaptured={openFilingResult}
         onRefresh={() => dispatch(refreshNotes())}

@@ -16,6 +16,11 @@ export function ClientNoteScreen({
   const client = useAppSelector(state => selectClient(state, clientId));
   const [noteId, setNoteId] = useState<string | null>(null);
 
+  // On iOS 26, sliding away from the mic would otherwise start the back swipe.
+  useEffect(() => {
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+
   // An effect runs after DictationBar has stopped preventing the removal.
   useEffect(() => {
     if (noteId !== null) {

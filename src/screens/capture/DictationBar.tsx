@@ -20,6 +20,35 @@ import {
 
 type Props = { onRecorded: AudioHandler };
 
+type GestureHintProps = {
+  gesture: string;
+  result: string;
+  textAlign: 'left' | 'right';
+};
+
+/** Hidden from screen readers, which activate the button in one way only. */
+function GestureHint({
+  gesture,
+  result,
+  textAlign,
+}: GestureHintProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const textProps = {
+    maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+    style: { textAlign },
+  };
+  return (
+    <View aria-hidden style={styles.hint}>
+      <AppText {...textProps} variant="section" color="textSecondary">
+        {gesture}
+      </AppText>
+      <AppText {...textProps} variant="caption" color="textMuted">
+        {result}
+      </AppText>
+    </View>
+  );
+}
+
 /** The large MicButton. Its status is above it, where the thumb covers nothing. */
 export function DictationBar({ onRecorded }: Props): ReactElement {
   const styles = useStyles(createStyles);
@@ -27,20 +56,6 @@ export function DictationBar({ onRecorded }: Props): ReactElement {
   const isRecording = voiceRecorder.mode !== null;
   // The screen stays until the audio is queued, so a failure can offer Retry.
   usePreventRemove(isRecording, voiceRecorder.finishRecording);
-
-  function renderHint(text: string, textAlign: 'left' | 'right'): ReactElement {
-    return (
-      <AppText
-        aria-hidden
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={[styles.hint, { textAlign }]}
-      >
-        {text}
-      </AppText>
-    );
-  }
 
   return (
     <View style={styles.bar}>
@@ -55,9 +70,21 @@ export function DictationBar({ onRecorded }: Props): ReactElement {
       )}
       {voiceRecorder.isAvailable && (
         <View style={styles.micRow}>
-          {!isRecording && renderHint('Hold to talk', 'right')}
+          {!isRecording && (
+            <GestureHint
+              gesture="Hold"
+              result="while you talk"
+              textAlign="right"
+            />
+          )}
           <MicButton voiceRecorder={voiceRecorder} size="large" />
-          {!isRecording && renderHint('Tap for hands-free', 'left')}
+          {!isRecording && (
+            <GestureHint
+              gesture="Tap"
+              result="for hands-free"
+              textAlign="left"
+            />
+          )}
         </View>
       )}
     </View>

@@ -48,14 +48,17 @@ export function NoteEntry({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  async function sendText(text: string): Promise<void> {
-    const noteId = await dispatch(captureTypedNote({ text, clientId }));
+  function handleCaptured(noteId: string): void {
     Keyboard.dismiss();
     onCaptured(noteId);
   }
 
+  async function sendText(text: string): Promise<void> {
+    handleCaptured(await dispatch(captureTypedNote({ text, clientId })));
+  }
+
   async function sendAudio(audio: RecordedAudio): Promise<void> {
-    onCaptured(await dispatch(captureVoiceNote({ ...audio, clientId })));
+    handleCaptured(await dispatch(captureVoiceNote({ ...audio, clientId })));
   }
 
   return (

@@ -18,3 +18,8 @@ export async function dictateHandsFree(page) {
   await waitForRecordedAudio(page);
   await getButton(page, 'Stop and send').click();
 }
+
+/** The row of Capture or Needs review that shows `text`. */
+export function getNoteRow(page, text) {
+  return page.getByRole('button', { name: text });
+}
