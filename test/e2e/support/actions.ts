@@ -8,7 +8,7 @@ export function getVisibleText(page, text) {
 }
 
 export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
+  return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
 /** The preview's pending notifications: `{ id, text, reminderAt, target }`. */
