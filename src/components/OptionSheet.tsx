@@ -27,9 +27,9 @@ export function OptionSheet({ options, ...sheetProps }: Props): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <View style={styles.options}>
-        {options.map(option => (
+        {options.map((option, index) => (
           <DetailRow
-            key={option.label}
+            key={index}
             icon={option.icon}
             label={option.label}
             color={option.isDestructive ? 'danger' : 'text'}
