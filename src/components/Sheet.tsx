@@ -5,8 +5,9 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { GUTTER, type Palette, RADIUS, useStyles } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -59,19 +60,7 @@ export function Sheet({
     isPresentedRef.current = isVisible;
   }, [isVisible]);
 
-  useEffect(() => {
-    if (!isVisible) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useHardwareBack(isVisible ? onClose : undefined);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {
