@@ -13,3 +13,11 @@ const reactNative = require('react-native');
 Object.defineProperty(reactNative, 'SafeAreaView', {
   get: () => reactNative.View,
 });
+
+// The test renderer has no native handles, which @gorhom/bottom-sheet warns about.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    logWarning(message, ...details);
+  }
+};
