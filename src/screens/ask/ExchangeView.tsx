@@ -1,0 +1,71 @@
+import type { AskQuestionBody } from '@curbnote/common';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store';
+import { type Palette, RADIUS, useStyles } from '../../theme';
+import { AnswerView } from './AnswerView';
+import type { Exchange } from './conversation';
+import { ProgressLine } from './ProgressLine';
+
+type Props = {
+  exchange: Exchange;
+  onRetry: (question: AskQuestionBody) => void;
+};
+
+function ReplyView({
+  exchange: { question, reply },
+  onRetry,
+}: Props): ReactElement {
+  const isOnline = useAppSelector(selectIsOnline);
+  switch (reply.status) {
+    case 'pending':
+      return <ProgressLine label="Checking your notes…" />;
+    case 'answered':
+      return <AnswerView answer={reply.answer} />;
+    case 'failed':
+      return (
+        <InlineBanner
+          tone="danger"
+          message={reply.errorMessage}
+          action={
+            reply.isRetryable && isOnline
+              ? { label: 'Retry', onPress: () => onRetry(question) }
+              : undefined
+          }
+        />
+      );
+  }
+}
+
+export const ExchangeView = memo(function ExchangeViewContent({
+  exchange,
+  onRetry,
+}: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.exchange}>
+      <View testID="question" style={styles.bubble}>
+        <AppText selectable color="onPrimary">
+          {exchange.question.text}
+        </AppText>
+      </View>
+      <ReplyView exchange={exchange} onRetry={onRetry} />
+    </View>
+  );
+});
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    exchange: { gap: 16, paddingTop: 8, paddingBottom: 16 },
+    bubble: {
+      alignSelf: 'flex-end',
+      maxWidth: '85%',
+      paddingHorizontal: 14,
+      paddingVertical: 10,
+      borderRadius: RADIUS.chip,
+      backgroundColor: palette.primary,
+    },
+  });

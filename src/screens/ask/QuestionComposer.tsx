@@ -1,0 +1,39 @@
+import { type AskQuestionBody, questionTextSchema } from '@curbnote/common';
+import type { ReactElement } from 'react';
+import { Composer } from '../../components/composer/Composer';
+import { ProgressLine } from './ProgressLine';
+import { QUESTION_DRAFT_KEY } from './useConversation';
+import { useVoiceQuestion } from './useVoiceQuestion';
+
+type Props = {
+  isDisabled: boolean;
+  onAsk: (question: AskQuestionBody) => void;
+};
+
+function formatUploadProgress(fraction: number): string {
+  return fraction < 1
+    ? `Sending your question… ${Math.round(fraction * 100)}%`
+    : 'Transcribing…';
+}
+
+export function QuestionComposer({ isDisabled, onAsk }: Props): ReactElement {
+  const { voiceRecorder, uploadProgress } = useVoiceQuestion(onAsk);
+  return (
+    <>
+      {uploadProgress !== null && (
+        <ProgressLine label={formatUploadProgress(uploadProgress)} />
+      )}
+      <Composer
+        size="compact"
+        draftKey={QUESTION_DRAFT_KEY}
+        schema={questionTextSchema}
+        label="Question"
+        placeholder="Ask a question"
+        sendLabel="Send question"
+        isDisabled={isDisabled}
+        voiceRecorder={voiceRecorder}
+        onSend={text => onAsk({ text })}
+      />
+    </>
+  );
+}
