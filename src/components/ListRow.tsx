@@ -10,6 +10,8 @@ type Props = {
   subtitle?: string;
   /** One status mark, before the chevron. */
   accessory?: ReactNode;
+  /** False for a row that more content continues. */
+  hasSeparator?: boolean;
   onPress: () => void;
 };
 
@@ -18,11 +20,15 @@ export function ListRow({
   title,
   subtitle,
   accessory,
+  hasSeparator = true,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.row, hasSeparator && styles.separator]}
+    >
       <View style={styles.textColumn}>
         <AppText numberOfLines={1}>{title}</AppText>
         {subtitle ? (
@@ -46,6 +52,8 @@ const createStyles = (palette: Palette) =>
       gap: 8,
       paddingHorizontal: GUTTER.row,
       paddingVertical: 10,
+    },
+    separator: {
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderBottomColor: palette.separator,
     },

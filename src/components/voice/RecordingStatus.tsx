@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   timer: { paddingLeft: 14, paddingRight: 10, fontVariant: ['tabular-nums'] },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingRight: 4 },
 });

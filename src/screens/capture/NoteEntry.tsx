@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: 16,
+    paddingTop: 26,
   },
 });

@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { InlineBanner } from '../../components/InlineBanner';
 import { ListRow } from '../../components/ListRow';
-import { showErrorToast } from '../../components/toast';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import {
   type NoteView,
-  retryNote,
   selectIsOnline,
   selectUploadProgress,
 } from '../../store';
-import { GUTTER } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
+import { NoteFailure } from './NoteFailure';
 import {
   BADGES_BY_STATUS,
   describePendingNote,
@@ -25,7 +22,6 @@ type Props = { note: NoteView; now: Date };
 
 function NoteRowContent({ note, now }: Props): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const detail = useAppSelector(state =>
     note.status === 'pending'
       ? describePendingNote(
@@ -52,22 +48,10 @@ function NoteRowContent({ note, now }: Props): ReactElement {
         onPress={openNote}
       />
       {note.failureMessage !== null && (
-        <InlineBanner
-          tone="danger"
-          message={note.failureMessage}
-          action={{
-            label: 'Retry',
-            onPress: () => dispatch(retryNote(note.id)).catch(showErrorToast),
-          }}
-          style={styles.failure}
-        />
+        <NoteFailure noteId={note.id} message={note.failureMessage} />
       )}
     </View>
   );
 }
 
 export const NoteRow = memo(NoteRowContent);
-
-const styles = StyleSheet.create({
-  failure: { marginHorizontal: GUTTER.screen, marginBottom: 6 },
-});
