@@ -1,12 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import {
-  getErrorMessage,
-  hasErrorCode,
-  UserFacingError,
-} from '../../api/errors';
+import { Keyboard } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/TextField';
-import { showErrorToast } from '../../components/toast';
 import { useSessionManager } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 
@@ -20,20 +16,10 @@ export function DeleteAccountDialog({ onClose }: Props): ReactElement {
   const [text, setText] = useState('');
   const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
 
-  async function deleteAccount(): Promise<void> {
-    try {
-      await sessionManager.deleteAccount();
-    } catch (deletionError) {
-      // The sign-in screen has replaced this dialog, as it does after a deletion.
-      if (hasErrorCode(deletionError, 'session_expired')) {
-        showErrorToast(
-          new UserFacingError(
-            'Your account wasn’t deleted. Sign in and try again.',
-          ),
-        );
-      }
-      throw deletionError;
-    }
+  function deleteAccount(): void {
+    // On a small phone the keyboard leaves no room for an error message.
+    Keyboard.dismiss();
+    submit(sessionManager.deleteAccount);
   }
 
   function handleCancel(): void {
@@ -51,7 +37,7 @@ export function DeleteAccountDialog({ onClose }: Props): ReactElement {
       isDestructive
       isConfirmDisabled={!isConfirmed}
       isLoading={isSubmitting}
-      onConfirm={() => submit(deleteAccount)}
+      onConfirm={deleteAccount}
       onCancel={handleCancel}
     >
       <TextField

@@ -8,6 +8,11 @@ const BANNER_PROPS_BY_REASON = {
     message:
       'You were signed out. Sign in again, and any unsent notes will go through.',
   },
+  expired_before_deletion: {
+    tone: 'danger',
+    message:
+      'You were signed out, so your account wasn’t deleted. Sign in and try again.',
+  },
   deleted: {
     tone: 'success',
     message: 'Your account and everything in it have been deleted.',

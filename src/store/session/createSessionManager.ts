@@ -186,7 +186,7 @@ export function createSessionManager({
       );
     } catch (error) {
       if (hasErrorCode(error, 'session_expired')) {
-        await endSession(session, 'expired');
+        await endSession(session, 'expired_before_deletion');
       }
       throw error;
     }

@@ -35,7 +35,7 @@ export async function tearDownSession(
   await session.closeSession();
   await runBestEffort('cancelAll', () => reminders.cancelAll());
   await runBestEffort('clearCache', () => cacheDatabase.clear());
-  if (reason !== 'expired') {
+  if (reason === null || reason === 'deleted') {
     await runBestEffort('deleteAudioFiles', () =>
       deleteAudioFiles(recorder, outboxDatabase),
     );

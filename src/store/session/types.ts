@@ -3,7 +3,11 @@ import type { Unsubscribe } from '../../device/types';
 import type { AppStore } from '../types';
 import type { Session } from './openSession';
 
-export type SignOutReason = 'expired' | 'deleted';
+export type SignOutReason =
+  | 'expired'
+  /** The account still exists: the server refused the deletion's token. */
+  | 'expired_before_deletion'
+  | 'deleted';
 
 export type SessionState =
   | { status: 'loading' }

@@ -205,7 +205,14 @@ describe('account deletion', () => {
     app.backend.failureStatus = 401;
 
     await expect(app.sessionManager.deleteAccount()).rejects.toThrow();
-    expect(getSignOutReason()).toBe('expired');
+    expect(getSignOutReason()).toBe('expired_before_deletion');
+  });
+
+  it('keeps the unsent notes of a session that had expired before', async () => {
+    app.backend.failOnce('DELETE /account', 'session_expired');
+
+    await expect(app.sessionManager.deleteAccount()).rejects.toThrow();
+    expect(app.outboxEntries.size).toBeGreaterThan(0);
   });
 
   describe('after a lost response', () => {
