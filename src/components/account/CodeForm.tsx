@@ -66,9 +66,9 @@ export function CodeForm({ codeRequest, onSubmit }: Props): ReactElement {
   return (
     <View style={styles.form}>
       <AppText variant="callout" color="textMuted" style={styles.instructions}>
-        Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to{' '}
-        <AppText variant="calloutStrong">{email}</AppText>. It works for{' '}
-        {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+        Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to{'\n'}
+        <AppText variant="calloutStrong">{email}</AppText>
+        {'\n'}It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
       </AppText>
       <CodeField code={code} onChangeCode={handleChangeCode} />
       <RequestErrorBanner

@@ -32,18 +32,17 @@ export function SignOutDialog({ onClose }: Props): ReactElement {
     ? {
         title: 'Lose unsent work?',
         message: `Signing out erases ${unsentSummary} that this phone hasn’t sent yet. To keep your work, stay signed in until it’s sent.`,
-        confirmLabel: 'Erase and sign out',
         isDestructive: true,
       }
     : {
         title: 'Sign out?',
         message:
           'Your clients, notes and tasks stay in your account. Reminders stop on this phone until you sign in again.',
-        confirmLabel: 'Sign out',
       };
   return (
     <ConfirmDialog
       {...content}
+      confirmLabel="Sign out"
       onConfirm={sessionManager.signOut}
       onClose={onClose}
     />

@@ -12,7 +12,7 @@ export function PasswordScreen({
   navigation,
 }: RootScreenProps<'Password'>): ReactElement {
   const user = useAppSelector(selectUser);
-  const [isPasswordForgotten, setIsPasswordForgotten] = useState(false);
+  const [isResetting, setIsResetting] = useState(user?.hasPassword === false);
 
   function handleSaved(): void {
     showToast('Password saved');
@@ -22,7 +22,7 @@ export function PasswordScreen({
     }
   }
 
-  if (user !== null && (isPasswordForgotten || !user.hasPassword)) {
+  if (user !== null && isResetting) {
     return (
       <ScrollScreen title="Set a password" onBack={navigation.goBack}>
         <PasswordResetForm
@@ -42,7 +42,7 @@ export function PasswordScreen({
     <ScrollScreen title="Change password" onBack={navigation.goBack}>
       <ChangePasswordForm
         onSaved={handleSaved}
-        onForgotPassword={() => setIsPasswordForgotten(true)}
+        onForgotPassword={() => setIsResetting(true)}
       />
     </ScrollScreen>
   );

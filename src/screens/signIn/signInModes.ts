@@ -25,7 +25,7 @@ export const SETTINGS_BY_MODE: Record<SignInMode, ModeSettings> = {
   password: {
     title: 'Curbnote',
     description:
-      'Say what happened after a call or showing. It’s filed under the right client, with reminders.',
+      'Turn a quick note after a showing into client records and reminders.',
     submitLabel: 'Sign in',
     passwordKind: 'current',
     schema: loginBodySchema,
