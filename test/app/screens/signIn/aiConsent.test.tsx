@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { buildUser } from '../../../fixtures/builders';
+import {
+  confirmSignOut,
+  queryCaptureTab,
+} from '../../../support/accountActions';
+import { connectSessionManager } from '../../../support/createTestSession';
+import { launchApp, pressButton, renderApp } from '../../../support/renderApp';
+
+let backend;
+let device;
+
+beforeEach(async () => {
+  ({ backend, device } = await renderApp({
+    user: buildUser({ aiNoticeAckAt: null }),
+  }));
+});
+
+test.each([
+  /The assistant is AI/,
+  /misunderstand you, put a detail under the wrong client or miss a date/,
+  /Check amounts and dates/,
+  /doesn’t replace your professional judgment/,
+  /sent to an AI model provider/,
+])('the notice states %s', statement => {
+  expect(screen.getByText(statement)).toBeOnTheScreen();
+});
+
+test('the app opens only after the agent agrees', async () => {
+  expect(queryCaptureTab()).toBeNull();
+
+  await pressButton('Agree and continue');
+
+  expect(queryCaptureTab()).toBeSelected();
+});
+
+test('the notice does not return at an offline launch', async () => {
+  await pressButton('Agree and continue');
+  screen.unmount();
+  backend.isReachable = false;
+
+  await launchApp({
+    device,
+    sessionManager: connectSessionManager(device, backend.adapter),
+  });
+
+  expect(queryCaptureTab()).toBeSelected();
+});
+
+test('the notice stays when the agreement cannot be stored', async () => {
+  backend.isReachable = false;
+
+  await pressButton('Agree and continue');
+
+  expect(screen.getByText('No network')).toBeOnTheScreen();
+  expect(queryCaptureTab()).toBeNull();
+});
+
+test('the agent can sign out without agreeing', async () => {
+  await confirmSignOut();
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(backend.records.user.aiNoticeAckAt).toBeNull();
+});
