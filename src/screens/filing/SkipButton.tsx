@@ -9,8 +9,7 @@ export function SkipButton({ note }: { note: Note }): ReactElement | null {
   return (
     nextNote && (
       <CircleButton
-        icon="play-skip-forward-outline"
-        iconSize={20}
+        icon="chevron-forward"
         accessibilityLabel="Skip to the next note"
         onPress={nextNote.openNote}
       />

@@ -20,3 +20,14 @@ export async function fileNote(page, text) {
   await confirmNote(page);
   await getButton(page, 'Done').click();
 }
+
+/** Returns each stored client's budget, or null, by client name. */
+export async function fetchBudgets(api) {
+  const { data } = await api.get('/clients');
+  return Object.fromEntries(
+    data.items.map(({ name, facts }) => [
+      name,
+      facts.find(fact => fact.key === 'budget')?.value ?? null,
+    ]),
+  );
+}

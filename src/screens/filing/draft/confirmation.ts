@@ -26,6 +26,16 @@ export function getValidationMessage(cards: ReviewCard[]): string | null {
     : 'Choose a client first.';
 }
 
+/** Counts the flagged clients and items that Confirm would file. */
+export function countFlags(cards: ReviewCard[]): number {
+  return listIncludedCards(cards)
+    .flatMap(card => [
+      ...(card.isChosenByAgent ? [] : [card.clientMatch]),
+      ...listIncludedItems(card).map(item => item.change),
+    ])
+    .filter(flag => flag.needsReview).length;
+}
+
 /** Returns the label of the Confirm button, which names the clients that it creates. */
 export function getConfirmLabel(cards: ReviewCard[]): string {
   const newNames = listIncludedCards(cards).flatMap(({ client }) =>

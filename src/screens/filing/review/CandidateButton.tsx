@@ -39,7 +39,7 @@ const createStyles = (palette: Palette) =>
     button: {
       minHeight: SIZE.touchTarget,
       justifyContent: 'center',
-      marginTop: 8,
+      marginVertical: 4,
       paddingHorizontal: 14,
       paddingVertical: 8,
       borderWidth: 1,

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
+
+export function ChipRow({ children, style }: Props): ReactElement {
+  return <View style={[styles.row, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -10,6 +12,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 6,
-    paddingVertical: 6,
   },
 });

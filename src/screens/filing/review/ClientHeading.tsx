@@ -1,10 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { SIZE, usePalette } from '../../../theme';
 import type { ReviewCard } from '../draft/reviewCards';
 import { ReviewReason } from './ReviewReason';
+import { RowIconButton } from './RowIconButton';
 
-type Props = { card: ReviewCard; accessory: ReactNode };
+type Props = {
+  card: ReviewCard;
+  isLoading: boolean;
+  onChangeClient: () => void;
+  /** Set when the heading names a new client. */
+  onEditName?: () => void;
+};
 
 function getHeading(card: ReviewCard): string {
   const { client, clientMatch, isChosenByAgent } = card;
@@ -33,7 +42,13 @@ function getReviewReason(card: ReviewCard): string | null {
   return matchReason ?? (card.client === null ? 'This needs a client' : null);
 }
 
-export function ClientHeading({ card, accessory }: Props): ReactElement {
+export function ClientHeading({
+  card,
+  isLoading,
+  onChangeClient,
+  onEditName,
+}: Props): ReactElement {
+  const palette = usePalette();
   const reviewReason = getReviewReason(card);
   return (
     <View style={styles.heading}>
@@ -43,12 +58,34 @@ export function ClientHeading({ card, accessory }: Props): ReactElement {
         </AppText>
         {reviewReason !== null && <ReviewReason reason={reviewReason} />}
       </View>
-      {accessory}
+      {isLoading && (
+        <ActivityIndicator aria-label="Changing client" color={palette.text} />
+      )}
+      {card.client?.kind === 'existing' && (
+        <Chip
+          label="Change"
+          accessibilityLabel={`Change client ${card.client.name}`}
+          onPress={onChangeClient}
+        />
+      )}
+      {onEditName && (
+        <RowIconButton
+          icon="pencil"
+          iconSize={16}
+          accessibilityLabel="Edit name"
+          onPress={onEditName}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  textColumn: { flex: 1, paddingVertical: 4 },
+  heading: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  textColumn: { flex: 1, paddingVertical: 8 },
 });

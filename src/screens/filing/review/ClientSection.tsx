@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
 import { Chip } from '../../../components/Chip';
 import { ClientChooserSheet } from '../../../components/clients/ClientChooserSheet';
 import { ClientNameDialog } from '../../../components/clients/ClientNameDialog';
 import { InlineBanner } from '../../../components/InlineBanner';
-import { SIZE, usePalette } from '../../../theme';
 import { createExistingClient, type FilingClient } from '../draft/filingClient';
 import type { ReviewCard } from '../draft/reviewCards';
 import { CandidateButton } from './CandidateButton';
@@ -27,7 +26,6 @@ export function ClientSection({
   isLoading,
   onAssign,
 }: Props): ReactElement {
-  const palette = usePalette();
   const [isChooserVisible, setIsChooserVisible] = useState(false);
   const [editedName, setEditedName] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -38,9 +36,13 @@ export function ClientSection({
   const proposedName =
     client === null && clientMatch.status === 'new' ? clientMatch.name : null;
   const newName = isNewClient ? client.name : proposedName;
-  const showsCandidates =
+  const inlineCandidates =
     (client === null || !isChosenByAgent) &&
-    candidates.length <= MAX_INLINE_CANDIDATE_COUNT;
+    candidates.length <= MAX_INLINE_CANDIDATE_COUNT
+      ? candidates
+      : [];
+  const chooserLabel =
+    inlineCandidates.length > 0 ? 'Someone else' : 'Choose a client';
 
   function assignClient(nextClient: FilingClient): void {
     if (!isLoading) {
@@ -51,32 +53,21 @@ export function ClientSection({
     }
   }
 
-  const changeButton = isExistingClient && (
-    <Chip
-      label="Change"
-      accessibilityLabel={`Change client ${client.name}`}
-      onPress={() => setIsChooserVisible(true)}
-    />
-  );
-  const spinner = isLoading && (
-    <ActivityIndicator
-      aria-label="Changing client"
-      color={palette.text}
-      style={isExistingClient && styles.changeButtonSpinner}
-    />
-  );
-
   return (
-    <View style={[styles.section, isExistingClient && styles.compactSection]}>
-      <ClientHeading card={card} accessory={spinner || changeButton} />
-      {showsCandidates &&
-        candidates.map(candidate => (
-          <CandidateButton
-            key={candidate.id}
-            candidate={candidate}
-            onPress={() => assignClient(createExistingClient(candidate))}
-          />
-        ))}
+    <View style={styles.section}>
+      <ClientHeading
+        card={card}
+        isLoading={isLoading}
+        onChangeClient={() => setIsChooserVisible(true)}
+        onEditName={newName === null ? undefined : () => setEditedName(newName)}
+      />
+      {inlineCandidates.map(candidate => (
+        <CandidateButton
+          key={candidate.id}
+          candidate={candidate}
+          onPress={() => assignClient(createExistingClient(candidate))}
+        />
+      ))}
       {!isExistingClient && (
         <ChipRow>
           {newName !== null && (
@@ -89,13 +80,10 @@ export function ClientSection({
             />
           )}
           <Chip
-            label={newName === null ? 'Choose a client' : 'Choose existing'}
+            label={newName === null ? chooserLabel : 'Choose existing'}
             icon="search"
             onPress={() => setIsChooserVisible(true)}
           />
-          {newName !== null && (
-            <Chip label="Edit name" onPress={() => setEditedName(newName)} />
-          )}
         </ChipRow>
       )}
       {errorMessage !== null && (
@@ -132,8 +120,6 @@ export function ClientSection({
 }
 
 const styles = StyleSheet.create({
-  section: { paddingTop: 12 },
-  compactSection: { paddingTop: 6, paddingBottom: 6 },
+  section: { paddingVertical: 6 },
   errorBanner: { marginVertical: 8 },
-  changeButtonSpinner: { height: SIZE.touchTarget },
 });

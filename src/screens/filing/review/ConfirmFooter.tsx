@@ -7,11 +7,15 @@ import type { RequestState } from '../../../hooks/useApi';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOnline } from '../../../store';
 import { BAR_MAX_FONT_SCALE } from '../../../theme';
-import { getConfirmLabel, getValidationMessage } from '../draft/confirmation';
+import { formatCount } from '../../../utils/formatCount';
+import {
+  countFlags,
+  getConfirmLabel,
+  getValidationMessage,
+} from '../draft/confirmation';
 import type { ReviewCard } from '../draft/reviewCards';
 import type { Confirmation } from './useConfirmation';
 
-const ACCURACY_NOTICE = 'The assistant can be wrong. Check amounts and dates.';
 const OFFLINE_MESSAGE = 'Needs connection. Confirm when you’re back online.';
 
 type Props = {
@@ -25,6 +29,13 @@ type Props = {
   isAssigningClient: boolean;
 };
 
+/** Includes `flagCount`, because a flagged item can be scrolled out of view. */
+function formatAccuracyNotice(flagCount: number): string {
+  return flagCount === 0
+    ? 'AI can be wrong. Check amounts and dates.'
+    : `AI can be wrong. Check ${formatCount(flagCount, 'flagged item')}.`;
+}
+
 export function ConfirmFooter({
   cards,
   request,
@@ -35,6 +46,7 @@ export function ConfirmFooter({
   const disabledReason = isOnline
     ? getValidationMessage(cards)
     : OFFLINE_MESSAGE;
+  const flagCount = countFlags(cards);
   const hasLoadFailed = request.errorMessage !== null;
 
   function renderMessage(): ReactElement {
@@ -54,11 +66,13 @@ export function ConfirmFooter({
       <AppText
         aria-live="polite"
         variant="caption"
-        color={disabledReason === null ? 'textMuted' : 'warning'}
+        color={
+          disabledReason === null && flagCount === 0 ? 'textMuted' : 'warning'
+        }
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.message}
       >
-        {disabledReason ?? ACCURACY_NOTICE}
+        {disabledReason ?? formatAccuracyNotice(flagCount)}
       </AppText>
     );
   }

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Chip } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
 import { FactFields } from '../../../components/facts/FactFields';
+import { FactValueField } from '../../../components/facts/FactValueField';
 import { useFactForm } from '../../../components/facts/useFactForm';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectCurrency } from '../../../store';
 import { applyFactInput } from '../draft/itemEdits';
 import type { FactItem } from '../draft/reviewItem';
+import { ChipRow } from './ChipRow';
 
 type Props = {
   /** Without one, the dialog adds a fact. */
@@ -17,17 +20,31 @@ type Props = {
 export function FactDialog({ item, onSave, onCancel }: Props): ReactElement {
   const currency = useAppSelector(selectCurrency);
   const { control, handleSubmit } = useFactForm(item?.change);
+  // An edit starts with the value alone, which fits above the keyboard.
+  const [showsAllFields, setShowsAllFields] = useState(item === undefined);
   const submitFact = handleSubmit(input =>
     onSave(applyFactInput(input, currency, item)),
   );
   return (
     <Dialog
-      title={item ? 'Edit detail' : 'Add a detail'}
+      title={item ? item.change.label : 'Add a detail'}
       confirmLabel={item ? 'Save' : 'Add'}
       onConfirm={submitFact}
       onCancel={onCancel}
     >
-      <FactFields control={control} autoFocus onSubmit={submitFact} />
+      {showsAllFields ? (
+        <FactFields control={control} onSubmit={submitFact} />
+      ) : (
+        <>
+          <FactValueField control={control} autoFocus onSubmit={submitFact} />
+          <ChipRow>
+            <Chip
+              label="File as something else"
+              onPress={() => setShowsAllFields(true)}
+            />
+          </ChipRow>
+        </>
+      )}
     </Dialog>
   );
 }

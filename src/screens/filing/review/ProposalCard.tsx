@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { DetailCard } from '../../../components/DetailCard';
 import { DetailRow } from '../../../components/DetailRow';
@@ -77,7 +78,7 @@ export function ProposalCard({
             color="textMuted"
           />
         )}
-        <ChipRow>
+        <ChipRow style={styles.actions}>
           <Chip
             label="Detail"
             accessibilityLabel={`Add a detail for ${cardName}`}
@@ -109,3 +110,7 @@ export function ProposalCard({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingVertical: 6 },
+});

@@ -5,8 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { DetailRow } from '../../../components/DetailRow';
 import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { SIZE } from '../../../theme';
 import type { ReviewItem } from '../draft/reviewItem';
 import {
   type CaptionsByStatus,
@@ -18,6 +16,7 @@ import {
 } from '../itemDescription';
 import { ItemSummary } from '../ItemSummary';
 import { ReviewReason } from './ReviewReason';
+import { RowIconButton } from './RowIconButton';
 
 const TASK_CHANGE_CAPTIONS: CaptionsByStatus = {
   open: 'Move task',
@@ -110,13 +109,11 @@ export function ReviewItemRow({
           ))}
         </DetailRow>
       </View>
-      <Touchable
-        aria-label={`Remove ${itemName}`}
+      <RowIconButton
+        icon="close"
+        accessibilityLabel={`Remove ${itemName}`}
         onPress={onRemove}
-        style={styles.removeButton}
-      >
-        <Icon name="close" color="textMuted" />
-      </Touchable>
+      />
     </View>
   );
 }
@@ -124,12 +121,5 @@ export function ReviewItemRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   editButton: { flex: 1 },
-  removeButton: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    marginRight: -12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   removedText: { textDecorationLine: 'line-through' },
 });

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { subMinutes } from 'date-fns';
+import { TEST_NOW, TEST_TIME_ZONE } from '../fakes/fakeClock';
+import { getButton } from './support/actions';
+import { confirmNote, fetchBudgets } from './support/filing';
+import { expect, test } from './support/fixtures';
+
+/** Stores `texts` as proposed notes, oldest first, and opens the first. */
+async function openReviewQueue(page, api, texts) {
+  for (const [index, text] of texts.entries()) {
+    await api.post('/notes', {
+      id: randomUUID(),
+      text,
+      inputMode: 'typed',
+      capturedAt: subMinutes(TEST_NOW, texts.length - index).toISOString(),
+      timezone: TEST_TIME_ZONE,
+    });
+  }
+  await page.reload();
+  await getButton(page, `${texts.length} notes need review`).click();
+  await getButton(page, `Review ${texts.length} notes`).click();
+}
+
+async function confirmNotes(page, noteCount) {
+  await confirmNote(page);
+  for (let waitingCount = noteCount - 1; waitingCount > 0; waitingCount--) {
+    await getButton(page, `Next note · ${waitingCount} left`).click();
+    await confirmNote(page);
+  }
+}
+
+test('six open-house notes are confirmed without going back', async ({
+  page,
+  api,
+}) => {
+  const budgets = {
+    Amy: '1.4M',
+    Tom: '850K',
+    Priya: '900K',
+    Marcus: '1.1M',
+    Sofia: '700K',
+    Hannah: '650K',
+  };
+  const texts = Object.entries(budgets).map(
+    ([name, budget]) => `${name}'s budget is ${budget}`,
+  );
+  await openReviewQueue(page, api, texts);
+
+  await confirmNotes(page, texts.length);
+
+  expect(await fetchBudgets(api)).toEqual(budgets);
+});
+
+test('consecutive notes about a new client create her once', async ({
+  page,
+  api,
+}) => {
+  const texts = [
+    "Amy's budget is 1.2 million",
+    'Amy wants a pool',
+    "Amy's budget went up to 1.4 million",
+  ];
+  await openReviewQueue(page, api, texts);
+
+  await confirmNotes(page, texts.length);
+
+  expect((await api.get('/clients')).data.items).toHaveLength(1);
+  expect(await fetchBudgets(api)).toEqual({ Amy: '1.4M' });
+});
