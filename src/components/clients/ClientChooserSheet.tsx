@@ -3,7 +3,12 @@ import {
   BottomSheetFlatList,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useCallback, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +23,7 @@ import { InlineBanner } from '../InlineBanner';
 import { SearchField } from '../SearchField';
 import { SectionHeader } from '../SectionHeader';
 import { Sheet } from '../Sheet';
-import { ClientRow } from './ClientRow';
+import { CLIENT_LIST_WINDOW_SIZE, ClientRow } from './ClientRow';
 import { EmptyClientList } from './EmptyClientList';
 import { type ClientChoice, listClientChoices } from './listClientChoices';
 
@@ -72,6 +77,7 @@ function ClientChooser({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   const isSearching = query.trim() !== '';
   const newClientName = isSearching ? query : suggestedName;
 
@@ -112,11 +118,12 @@ function ClientChooser({
       />
       <BottomSheetFlatList
         data={listClientChoices(clients, {
-          query,
+          query: deferredQuery,
           candidateIds,
           excludedClientId,
         })}
         keyExtractor={(choice: ClientChoice) => choice.client.id}
+        windowSize={CLIENT_LIST_WINDOW_SIZE}
         renderItem={renderChoice}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{

@@ -5,6 +5,9 @@ import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { formatClientSummary } from './formatClientSummary';
 
+/** In screen heights. Small, since a new query can replace every mounted row. */
+export const CLIENT_LIST_WINDOW_SIZE = 5;
+
 type Props = {
   client: Client;
   /** Formatted by the list, so a clock tick re-renders only the rows whose text changes. */

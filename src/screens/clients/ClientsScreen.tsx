@@ -3,13 +3,17 @@ import { useScrollToTop } from '@react-navigation/native';
 import {
   type ReactElement,
   useCallback,
+  useDeferredValue,
   useMemo,
   useRef,
   useState,
 } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
-import { ClientRow } from '../../components/clients/ClientRow';
+import {
+  CLIENT_LIST_WINDOW_SIZE,
+  ClientRow,
+} from '../../components/clients/ClientRow';
 import { EmptyClientList } from '../../components/clients/EmptyClientList';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
@@ -32,9 +36,6 @@ import {
 import { CONTENT_COLUMN, GUTTER, SIZE } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
 
-/** In screen heights. A search keystroke replaces every mounted row. */
-const LIST_WINDOW_SIZE = 5;
-
 export function ClientsScreen({
   navigation,
 }: TabScreenProps<'Clients'>): ReactElement {
@@ -46,9 +47,11 @@ export function ClientsScreen({
   const { paddingTop, paddingBottom } = useContentInsets();
   const [query, setQuery] = useState('');
   const [isNameDialogVisible, setIsNameDialogVisible] = useState(false);
+  // Mounting the matching rows must not delay the next keystroke.
+  const deferredQuery = useDeferredValue(query);
   const matchingClients = useMemo(
-    () => searchClients(clients, query),
-    [clients, query],
+    () => searchClients(clients, deferredQuery),
+    [clients, deferredQuery],
   );
   const hasClients = clients.length > 0;
   const reloadClients = (): Promise<void> => dispatch(refreshClients());
@@ -62,6 +65,17 @@ export function ClientsScreen({
       navigation.navigate('ClientDetail', { clientId: client.id });
     },
     [navigation],
+  );
+
+  const renderClient = useCallback(
+    ({ item: client }: { item: Client }): ReactElement => (
+      <ClientRow
+        client={client}
+        timeSinceUpdate={formatTimeSince(client.updatedAt, now)}
+        onPress={openClient}
+      />
+    ),
+    [now, openClient],
   );
 
   async function addClient(name: string): Promise<void> {
@@ -94,14 +108,9 @@ export function ClientsScreen({
       <FlatList
         ref={listRef}
         data={matchingClients}
-        renderItem={({ item: client }) => (
-          <ClientRow
-            client={client}
-            timeSinceUpdate={formatTimeSince(client.updatedAt, now)}
-            onPress={openClient}
-          />
-        )}
-        windowSize={LIST_WINDOW_SIZE}
+        renderItem={renderClient}
+        strictMode
+        windowSize={CLIENT_LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
