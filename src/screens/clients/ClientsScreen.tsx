@@ -67,16 +67,15 @@ export function ClientsScreen({
     [navigation],
   );
 
-  const renderClient = useCallback(
-    ({ item: client }: { item: Client }): ReactElement => (
+  function renderClient({ item: client }: { item: Client }): ReactElement {
+    return (
       <ClientRow
         client={client}
         timeSinceUpdate={formatTimeSince(client.updatedAt, now)}
         onPress={openClient}
       />
-    ),
-    [now, openClient],
-  );
+    );
+  }
 
   async function addClient(name: string): Promise<void> {
     openClient(await dispatch(createClient(name)));
@@ -109,7 +108,6 @@ export function ClientsScreen({
         ref={listRef}
         data={matchingClients}
         renderItem={renderClient}
-        strictMode
         windowSize={CLIENT_LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
