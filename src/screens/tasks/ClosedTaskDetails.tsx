@@ -1,5 +1,5 @@
 import type { Task } from '@curbnote/common';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { InlineBanner } from '../../components/InlineBanner';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useSubmission } from '../../hooks/useSubmission';
 import { updateTask } from '../../store';
 import { formatDayAndTime } from '../../utils/dates';
 import { TaskLinksCard } from './TaskLinksCard';
@@ -18,18 +19,10 @@ type Props = { task: Task };
 export function ClosedTaskDetails({ task }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const now = useMinuteClock();
-  const [isReopening, setIsReopening] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { isSubmitting, error, submit } = useSubmission();
 
-  async function reopenTask(): Promise<void> {
-    setIsReopening(true);
-    setErrorMessage(null);
-    try {
-      await dispatch(updateTask(task.id, { status: 'open' }));
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-      setIsReopening(false);
-    }
+  function reopenTask(): Promise<void> {
+    return submit(() => dispatch(updateTask(task.id, { status: 'open' })));
   }
 
   return (
@@ -58,14 +51,14 @@ export function ClosedTaskDetails({ task }: Props): ReactElement {
         />
       </DetailCard>
       <TaskLinksCard task={task} />
-      {errorMessage !== null && (
-        <InlineBanner tone="danger" message={errorMessage} />
+      {error !== null && (
+        <InlineBanner tone="danger" message={getErrorMessage(error)} />
       )}
       <Button
         label="Reopen task"
         icon="arrow-undo-outline"
         variant="secondary"
-        isLoading={isReopening}
+        isLoading={isSubmitting}
         onPress={reopenTask}
       />
     </>

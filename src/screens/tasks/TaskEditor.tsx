@@ -13,6 +13,7 @@ import { SnoozeSheet } from '../../components/tasks/SnoozeSheet';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useSubmission } from '../../hooks/useSubmission';
 import { deleteTask } from '../../store';
 import { ReminderWarning } from './ReminderWarning';
 import { TaskLinksCard } from './TaskLinksCard';
@@ -28,7 +29,7 @@ export function TaskEditor({ task, onClose }: Props): ReactElement {
   const { completeWithUndo } = useTaskActions();
   const form = useTaskForm(task);
   const { errors, dirtyFields, isDirty, isSubmitting } = form.formState;
-  const [isCompleting, setIsCompleting] = useState(false);
+  const completion = useSubmission();
   const [isSnoozeSheetVisible, setIsSnoozeSheetVisible] = useState(false);
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const isSaving = isSubmitting || form.isSaved;
@@ -41,12 +42,9 @@ export function TaskEditor({ task, onClose }: Props): ReactElement {
   }, [form.isSaved, onClose]);
 
   async function handleComplete(): Promise<void> {
-    setIsCompleting(true);
     if (await completeWithUndo(task)) {
       haptics.playFeedback('success');
       onClose();
-    } else {
-      setIsCompleting(false);
     }
   }
 
@@ -90,8 +88,7 @@ export function TaskEditor({ task, onClose }: Props): ReactElement {
       <Button
         label="Complete"
         icon="checkmark"
-        isLoading={isCompleting}
-        onPress={handleComplete}
+        onPress={() => completion.submit(handleComplete)}
         style={styles.button}
       />
     </View>

@@ -5,7 +5,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
-import { InlineBanner } from '../../components/InlineBanner';
+import { LoadErrorBanner } from '../../components/LoadErrorBanner';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -88,6 +88,8 @@ export function TasksScreen({
         )}
         renderSectionHeader={renderGroupHeader}
         stickySectionHeadersEnabled={false}
+        // Fills the screen: each group's header and footer count as cells too.
+        initialNumToRender={16}
         // Each row holds gesture handlers, so mount fewer screens than the default 21.
         windowSize={7}
         refreshControl={refreshControl}
@@ -99,10 +101,10 @@ export function TasksScreen({
           <>
             <ReminderPermissionBanner style={styles.banner} />
             {hasList && isOnline && errorMessage !== null && (
-              <InlineBanner
-                tone="neutral"
-                message={`Couldn’t refresh your tasks. ${errorMessage}`}
-                action={{ label: 'Retry', onPress: reloadTasks }}
+              <LoadErrorBanner
+                subject="your latest tasks"
+                errorMessage={errorMessage}
+                onRetry={reloadTasks}
                 style={styles.banner}
               />
             )}
