@@ -53,7 +53,7 @@ export function usePasswordReset(
 
   async function submitCode(code: string): Promise<void> {
     // `dispatch` belongs to the session that this call closes.
-    const store = await sessionManager.reauthenticate({ email, code });
+    const store = await sessionManager.reauthenticateSession({ email, code });
     await submission.submit(async () => {
       try {
         await store.dispatch(setPassword(getValues()));

@@ -132,7 +132,7 @@ export function createSessionManager({
     });
   }
 
-  async function reauthenticate(
+  async function reauthenticateSession(
     previousSession: Session | null,
     emailCode: EmailCode,
   ): Promise<AppStore> {
@@ -209,8 +209,8 @@ export function createSessionManager({
         timezone => publicApi.verifyCode({ email, code, timezone }),
         isPasswordForgotten,
       ),
-    reauthenticate: emailCode =>
-      runTransition(session => reauthenticate(session, emailCode)),
+    reauthenticateSession: emailCode =>
+      runTransition(session => reauthenticateSession(session, emailCode)),
     signOut: () => runTransition(signOut),
     deleteAccount: () => runTransition(deleteAccount),
   };

@@ -34,7 +34,7 @@ export type SessionManager = {
    * password without the current one. The outbox, drafts and cache carry over,
    * and the screens stay mounted. Resolves with the new session's store.
    */
-  reauthenticate: (emailCode: EmailCode) => Promise<AppStore>;
+  reauthenticateSession: (emailCode: EmailCode) => Promise<AppStore>;
   /** Erases the user's data from the phone, unsent notes included. Works offline. */
   signOut: () => Promise<void>;
   /** When it rejects, nothing has been erased from the phone. */

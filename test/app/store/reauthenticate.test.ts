@@ -18,8 +18,8 @@ beforeEach(async () => {
   }));
 });
 
-async function reauthenticate() {
-  await app.sessionManager.reauthenticate({
+async function reauthenticateSession() {
+  await app.sessionManager.reauthenticateSession({
     email: app.backend.records.user.email,
     code: '123456',
   });
@@ -27,7 +27,7 @@ async function reauthenticate() {
 }
 
 test('the new token is stored in the keychain', async () => {
-  await reauthenticate();
+  await reauthenticateSession();
 
   expect(app.device.tokenStore.credentials.token).toBe(CODE_TOKEN);
 });
@@ -38,7 +38,7 @@ test('queued typed and voice notes are sent with the new token', async () => {
   await app.dispatch(captureVoiceNote(app.createAudioFile()));
   app.backend.isReachable = true;
 
-  await reauthenticate();
+  await reauthenticateSession();
 
   const tokens = app.backend
     .getRequests('POST /notes')
@@ -49,14 +49,14 @@ test('queued typed and voice notes are sent with the new token', async () => {
 test('a draft carries over', async () => {
   await app.dispatch(saveDraft('capture', 'Call A'));
 
-  await reauthenticate();
+  await reauthenticateSession();
 
   expect(app.select(selectDraft, 'capture')).toBe('Call A');
 });
 
 test('a 401 for the revoked token does not end the new session', async () => {
   const releaseResponse = app.backend.deferResponseOnce(VERIFY_ROUTE);
-  const reauthentication = reauthenticate();
+  const reauthentication = reauthenticateSession();
   app.backend.failOnce('GET /account', 'session_expired');
   await app.enterForeground();
 
@@ -68,7 +68,7 @@ test('a 401 for the revoked token does not end the new session', async () => {
 
 test('a wrong code leaves the session open', async () => {
   app.backend.failOnce(VERIFY_ROUTE, 'wrong_credentials');
-  await expect(reauthenticate()).rejects.toMatchObject({
+  await expect(reauthenticateSession()).rejects.toMatchObject({
     code: 'wrong_credentials',
   });
 
@@ -80,7 +80,9 @@ test('a wrong code leaves the session open', async () => {
 test('a different user id ends the session of the deleted account', async () => {
   app.backend.records.user = buildUser();
 
-  await expect(reauthenticate()).rejects.toThrow('This account was deleted.');
+  await expect(reauthenticateSession()).rejects.toThrow(
+    'This account was deleted.',
+  );
 
   expect(app.sessionManager.getState()).toEqual({
     status: 'signed_out',
