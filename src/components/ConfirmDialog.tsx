@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { getErrorMessage } from '../api/errors';
+import { useSubmission } from '../hooks/useSubmission';
 import { Dialog } from './Dialog';
 
 type Props = {
@@ -18,23 +19,15 @@ export function ConfirmDialog({
   onClose,
   ...dialogProps
 }: Props): ReactElement {
-  const [isLoading, setIsLoading] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { isSubmitting, error, submit } = useSubmission();
 
-  async function handleConfirm(): Promise<void> {
-    setIsLoading(true);
-    setErrorMessage(null);
-    try {
-      await onConfirm();
-      onClose();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-      setIsLoading(false);
-    }
+  async function confirmAndClose(): Promise<void> {
+    await onConfirm();
+    onClose();
   }
 
   function handleCancel(): void {
-    if (!isLoading) {
+    if (!isSubmitting) {
       onClose();
     }
   }
@@ -42,9 +35,9 @@ export function ConfirmDialog({
   return (
     <Dialog
       {...dialogProps}
-      errorMessage={errorMessage}
-      isLoading={isLoading}
-      onConfirm={handleConfirm}
+      errorMessage={error === null ? null : getErrorMessage(error)}
+      isLoading={isSubmitting}
+      onConfirm={() => submit(confirmAndClose)}
       onCancel={handleCancel}
     />
   );

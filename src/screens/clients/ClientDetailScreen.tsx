@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SkeletonRows } from '../../components/SkeletonRows';
 import { useClient } from '../../hooks/useClient';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -19,36 +17,19 @@ export function ClientDetailScreen({
   route,
 }: RootScreenProps<'ClientDetail'>): ReactElement {
   const { clientId } = route.params;
-  const { client, errorMessage, isNotFound, reload } = useClient(clientId);
+  const { client, ...request } = useClient(clientId);
   const now = useMinuteClock();
   const [isNameCovered, setIsNameCovered] = useState(false);
-
-  function renderMissingClient(): ReactElement {
-    if (isNotFound) {
-      return (
-        <EmptyState
-          icon="person-outline"
-          title="This client is gone"
-          description="They were deleted, or merged into another client."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      );
-    }
-    return errorMessage === null ? (
-      <SkeletonRows />
-    ) : (
-      <ErrorState
-        title="Couldn’t load this client"
-        message={errorMessage}
-        onRetry={reload}
-      />
-    );
-  }
 
   if (client === undefined) {
     return (
       <ScrollScreen title="Client" onBack={navigation.goBack}>
-        {renderMissingClient()}
+        <RecordPlaceholder
+          request={request}
+          recordName="client"
+          notFoundIcon="person-outline"
+          notFoundDescription="They were deleted, or merged into another client."
+        />
       </ScrollScreen>
     );
   }
@@ -84,7 +65,7 @@ export function ClientDetailScreen({
             onAddNote={() => navigation.navigate('ClientNote', { clientId })}
           />
         }
-        onRefresh={reload}
+        onRefresh={request.reload}
         onScroll={({ nativeEvent }) =>
           setIsNameCovered(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
         }

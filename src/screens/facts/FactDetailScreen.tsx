@@ -3,9 +3,8 @@ import type { Api } from '../../api/createApi';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { LoadErrorBanner } from '../../components/LoadErrorBanner';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useApi } from '../../hooks/useApi';
@@ -28,13 +27,10 @@ export function FactDetailScreen({
   const [isEditing, setIsEditing] = useState(false);
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const client = useAppSelector(state => selectClientOfFact(state, factId));
-  const {
-    data: factDetail,
-    errorMessage,
-    isNotFound,
-    reload,
-    setData,
-  } = useApi(useCallback((api: Api) => api.getFact(factId), [factId]));
+  const request = useApi(
+    useCallback((api: Api) => api.getFact(factId), [factId]),
+  );
+  const { data: factDetail, errorMessage, reload, setData } = request;
   // The store holds the current value, so it shows at once and offline.
   const fact = factDetail ?? client?.facts.find(({ id }) => id === factId);
   const currentVersion = factDetail?.versions.find(
@@ -50,36 +46,19 @@ export function FactDetailScreen({
     navigation.goBack();
   }
 
-  function renderMissingFact(): ReactElement {
-    if (isNotFound) {
-      return (
-        <EmptyState
-          icon="document-outline"
-          title="This detail is gone"
-          description="It was deleted, undone or merged into another client."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      );
-    }
-    return errorMessage ? (
-      <ErrorState
-        title="Couldn’t load this detail"
-        message={errorMessage}
-        onRetry={reload}
-      />
-    ) : (
-      <SkeletonRows rowCount={3} />
-    );
-  }
-
-  if (isNotFound || fact === undefined) {
+  if (request.isNotFound || fact === undefined) {
     return (
       <ScrollScreen
         title="Detail"
         onBack={navigation.goBack}
         onRefresh={reload}
       >
-        {renderMissingFact()}
+        <RecordPlaceholder
+          request={request}
+          recordName="detail"
+          notFoundIcon="document-outline"
+          notFoundDescription="It was deleted, undone or merged into another client."
+        />
       </ScrollScreen>
     );
   }

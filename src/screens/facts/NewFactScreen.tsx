@@ -1,20 +1,17 @@
 import { getFactIdentity } from '@curbnote/common';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { FactFields } from '../../components/facts/FactFields';
 import { useFactForm } from '../../components/facts/useFactForm';
+import { FormScreen } from '../../components/FormScreen';
 import { InlineBanner } from '../../components/InlineBanner';
-import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createFact, selectClient } from '../../store';
 
 export function NewFactScreen({
-  navigation,
   route,
 }: RootScreenProps<'NewFact'>): ReactElement {
   const { clientId, factKey } = route.params;
@@ -23,7 +20,7 @@ export function NewFactScreen({
   const { control, handleSubmit, setError, formState } = useFactForm({
     key: factKey,
   });
-  const { errors, isSubmitting, isSubmitSuccessful } = formState;
+  const { isSubmitting, isSubmitSuccessful } = formState;
   const [key, label, value] = useWatch({
     control,
     name: ['key', 'label', 'value'],
@@ -42,25 +39,12 @@ export function NewFactScreen({
     }
   });
 
-  // An effect, because DiscardChangesGuard must re-render before the screen closes.
-  useEffect(() => {
-    if (isSubmitSuccessful) {
-      navigation.goBack();
-    }
-  }, [isSubmitSuccessful, navigation]);
-
   return (
-    <ScrollScreen
+    <FormScreen
       title="New detail"
-      onBack={navigation.goBack}
-      footer={
-        <>
-          {errors.root?.message ? (
-            <InlineBanner tone="danger" message={errors.root.message} />
-          ) : null}
-          <Button label="Save" isLoading={isSaving} onPress={saveFact} />
-        </>
-      }
+      formState={formState}
+      hasInput={hasInput}
+      onSave={saveFact}
     >
       {client && (
         <AppText variant="bodyStrong" numberOfLines={2}>
@@ -78,9 +62,6 @@ export function NewFactScreen({
           message={`This replaces “${replacedFact.value}”, which stays in the history.`}
         />
       )}
-      <DiscardChangesGuard
-        hasUnsavedChanges={hasInput && !isSubmitSuccessful}
-      />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
