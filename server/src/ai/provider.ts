@@ -41,6 +41,8 @@ export type Provider = Pick<
   ) => Promise<Reply>;
 };
 
+export type ChatProvider = Pick<Provider, 'model' | 'requestStructuredReply'>;
+
 /** Converts `replySchema` to JSON Schema, so call it once, at module level. */
 export function createStructuredPrompt<Reply>(
   name: string,

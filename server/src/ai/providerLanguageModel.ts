@@ -1,9 +1,11 @@
 import { EXTRACTION_PROMPT, formatExtractionInput } from './extractionPrompt';
 import type { LanguageModel } from './LanguageModel';
-import type { Provider } from './provider';
+import type { ChatProvider } from './provider';
 import { createProviderQuestionAnswerer } from './questions/providerQuestionAnswerer';
 
-export function createProviderLanguageModel(provider: Provider): LanguageModel {
+export function createProviderLanguageModel(
+  provider: ChatProvider,
+): LanguageModel {
   return {
     modelVersion: provider.model,
     extractNote: request =>

@@ -1,4 +1,4 @@
-import { createStructuredPrompt, type Provider } from '../provider';
+import { createStructuredPrompt, type ChatProvider } from '../provider';
 import {
   answerReplySchema,
   type QuestionAnswerer,
@@ -22,7 +22,7 @@ const ANSWER_PROMPT = createStructuredPrompt(
 
 /** Requests are sent as JSON, so a user's text cannot leave its string. */
 export function createProviderQuestionAnswerer(
-  provider: Provider,
+  provider: ChatProvider,
 ): QuestionAnswerer {
   return {
     planSearch: request =>
