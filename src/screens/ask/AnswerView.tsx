@@ -2,7 +2,6 @@ import type { Answer } from '@curbnote/common';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { InlineBanner } from '../../components/InlineBanner';
 import { GUTTER } from '../../theme';
 import { CitationChip } from './CitationChip';
 
@@ -33,7 +32,13 @@ export function AnswerView({ answer }: Props): ReactElement {
         </View>
       ))}
       {omissionNotice ? (
-        <InlineBanner tone="neutral" message={omissionNotice} />
+        <AppText
+          variant="calloutStrong"
+          color="textSecondary"
+          style={styles.text}
+        >
+          {omissionNotice}
+        </AppText>
       ) : null}
     </View>
   );
@@ -42,5 +47,5 @@ export function AnswerView({ answer }: Props): ReactElement {
 const styles = StyleSheet.create({
   claims: { gap: 10 },
   text: { paddingHorizontal: GUTTER.row - GUTTER.screen },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 2 },
 });

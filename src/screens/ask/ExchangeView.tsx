@@ -8,7 +8,7 @@ import { selectIsOnline } from '../../store';
 import { type Palette, RADIUS, useStyles } from '../../theme';
 import { AnswerView } from './AnswerView';
 import type { Exchange } from './conversation';
-import { ProgressLine } from './ProgressLine';
+import { PendingReply } from './PendingReply';
 
 type Props = {
   exchange: Exchange;
@@ -22,7 +22,7 @@ function ReplyView({
   const isOnline = useAppSelector(selectIsOnline);
   switch (reply.status) {
     case 'pending':
-      return <ProgressLine label="Checking your notes…" />;
+      return <PendingReply />;
     case 'answered':
       return <AnswerView answer={reply.answer} />;
     case 'failed':

@@ -1,7 +1,7 @@
 import { type AskQuestionBody, questionTextSchema } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { Composer } from '../../components/composer/Composer';
-import { ProgressLine } from './ProgressLine';
+import { InlineBanner } from '../../components/InlineBanner';
 import { QUESTION_DRAFT_KEY } from './useConversation';
 import { useVoiceQuestion } from './useVoiceQuestion';
 
@@ -21,7 +21,11 @@ export function QuestionComposer({ isDisabled, onAsk }: Props): ReactElement {
   return (
     <>
       {uploadProgress !== null && (
-        <ProgressLine label={formatUploadProgress(uploadProgress)} />
+        <InlineBanner
+          tone="neutral"
+          icon="mic-outline"
+          message={formatUploadProgress(uploadProgress)}
+        />
       )}
       <Composer
         size="compact"

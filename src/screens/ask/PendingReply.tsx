@@ -3,15 +3,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { usePalette } from '../../theme';
 
-type Props = { label: string };
+const LABEL = 'Checking your notes…';
 
-export function ProgressLine({ label }: Props): ReactElement {
+export function PendingReply(): ReactElement {
   const palette = usePalette();
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.line}>
+    <View accessible role="progressbar" aria-label={LABEL} style={styles.line}>
       <ActivityIndicator aria-hidden color={palette.textMuted} />
       <AppText variant="callout" color="textMuted" style={styles.label}>
-        {label}
+        {LABEL}
       </AppText>
     </View>
   );
