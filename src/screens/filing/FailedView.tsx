@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { InlineBanner } from '../../components/InlineBanner';
 import { showErrorToast } from '../../components/toast';
 import { useAppDispatch } from '../../hooks/useStore';
 import { retryNote } from '../../store';
@@ -28,11 +27,8 @@ export function FailedView(props: UnconfirmedNoteProps): ReactElement {
         icon="alert-circle"
         iconColor="danger"
         title="Not filed yet"
-        description={`Your ${note.isAwaitingTranscript ? 'recording' : 'note'} is safe.`}
+        description={`${note.failureMessage}\nYour ${note.isAwaitingTranscript ? 'recording' : 'note'} is safe.`}
       />
-      {note.failureMessage !== null && (
-        <InlineBanner tone="danger" message={note.failureMessage} />
-      )}
       <NoteCard note={note} />
       <NoteActions {...props} />
     </FilingLayout>

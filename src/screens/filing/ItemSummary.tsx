@@ -12,14 +12,20 @@ type Props = {
 
 /** The content of a DetailRow for a fact, a task or a task change. */
 export function ItemSummary({
-  description: { caption, title, previousValue, value },
+  description: {
+    caption,
+    captionColor = 'textMuted',
+    title,
+    previousValue,
+    value,
+  },
   isHighlighted = false,
 }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const isFact = title === null;
   return (
     <>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color={captionColor}>
         {caption}
       </AppText>
       {!isFact && <AppText>{title}</AppText>}

@@ -9,8 +9,8 @@ import { useMinuteClock } from '../../hooks/useMinuteClock';
 import type { NoteView } from '../../store';
 import { formatDayAndTime } from '../../utils/dates';
 
-const COLLAPSIBLE_MIN_LENGTH = 400;
-const COLLAPSED_LENGTH = 200;
+const COLLAPSIBLE_MIN_LENGTH = 300;
+const COLLAPSED_LENGTH = 140;
 
 type Props = {
   note: NoteView;

@@ -63,8 +63,10 @@ export function PendingView({ onReload, ...noteProps }: Props): ReactElement {
     return () => clearInterval(timer);
   }, [note.isQueued, onReload]);
 
+  // Confirm is about to replace the footer, and would receive a tap meant for Done.
+  const footer = isDelayed ? <DoneFooter note={note} /> : undefined;
   return (
-    <FilingLayout footer={<DoneFooter note={note} />}>
+    <FilingLayout footer={footer}>
       {isDelayed ? (
         <StatusHeader
           icon="cloud-offline-outline"

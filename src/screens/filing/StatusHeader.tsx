@@ -29,8 +29,8 @@ export function StatusHeader({
   const palette = usePalette();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    AccessibilityInfo.announceForAccessibility(`${title} ${description}`);
+  }, [title, description]);
 
   return (
     <View style={styles.header}>

@@ -4,11 +4,14 @@ import type {
   TaskChange,
   TaskStatus,
 } from '@curbnote/common';
+import type { ColorName } from '../../theme';
 import { formatDayAndTime } from '../../utils/dates';
 
 /** The text of a fact, task or task change, proposed or filed. */
 export type ItemDescription = {
   caption: string;
+  /** Distinguishes a task that is closed from one that is created. */
+  captionColor?: ColorName;
   title: string | null;
   previousValue: string | null;
   value: string;
@@ -17,6 +20,11 @@ export type ItemDescription = {
 };
 
 export type CaptionsByStatus = Record<TaskStatus, string>;
+
+const CAPTION_COLORS: Partial<Record<TaskStatus, ColorName>> = {
+  done: 'success',
+  deleted: 'danger',
+};
 
 export function formatDueTime(dueAt: string | null, now: Date): string {
   return dueAt === null ? 'No date' : formatDayAndTime(dueAt, now);
@@ -55,6 +63,7 @@ export function describeTaskChange(
   const isMove = change.status === 'open';
   return {
     caption: captions[change.status],
+    captionColor: CAPTION_COLORS[change.status],
     title: change.title,
     previousValue: isMove ? previousDueTime : null,
     value: isMove ? formatDueTime(change.dueAt, now) : previousDueTime,

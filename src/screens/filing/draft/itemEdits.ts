@@ -21,7 +21,7 @@ export function applyFactInput(
   original?: FactItem,
 ): FactItem {
   const { key, label, value } = input;
-  const { change } = original ?? {};
+  const change = original?.change;
   const hasSameValue = change?.value === value;
   if (
     original &&
@@ -32,14 +32,10 @@ export function applyFactInput(
     return original;
   }
   const parsedValue = parseFactValue(value, { key, label, currency });
+  const originalReason = hasSameValue ? change.reviewReason : null;
   return createFactItem({
     ...parsedValue,
-    ...createReviewFlag(
-      parsedValue.reviewReason ??
-        (hasSameValue && change.changedBy === 'assistant'
-          ? change.reviewReason
-          : null),
-    ),
+    ...createReviewFlag(parsedValue.reviewReason ?? originalReason),
     key,
     label,
     changedBy: 'user',

@@ -11,18 +11,29 @@ import {
   type ReviewItem,
 } from './reviewItem';
 
-const SUBJECT_MAX_LENGTH = 50;
+const PREFIX_MAX_LENGTH = 50;
 const CLAUSE_BOUNDARY = /[.!?;,]\s|\n/;
 const TRAILING_LINKING_WORDS =
   /(?:\b(?:is|are|was|were|of|at|on|by|for|to|about|around)\b|[\s:=–—-])+$/i;
 
-/** Returns the words that precede `span` in its clause: "Roof quote" in "roof quote was $12,000". */
+/** Returns the text that precedes `span` in its clause, or '' where that is too long for a label. */
+function getClausePrefix(noteText: string, span: TextSpan): string {
+  const clauses = noteText.slice(0, span.start).split(CLAUSE_BOUNDARY);
+  const prefix = clauses[clauses.length - 1].trimStart();
+  return prefix.length > PREFIX_MAX_LENGTH ? '' : prefix;
+}
+
+/** Returns the words of `span` with their context: "roof quote was $12,000". */
+export function quoteSpan(noteText: string, span: TextSpan): string {
+  return getClausePrefix(noteText, span) + noteText.slice(span.start, span.end);
+}
+
+/** Returns "Roof quote" for the amount in "roof quote was $12,000". */
 function findSubject(noteText: string, span: TextSpan): string | null {
-  const clause = noteText.slice(0, span.start).split(CLAUSE_BOUNDARY).at(-1);
-  if (clause === undefined || clause.length > SUBJECT_MAX_LENGTH) {
-    return null;
-  }
-  const subject = clause.replace(TRAILING_LINKING_WORDS, '').trim();
+  const subject = getClausePrefix(noteText, span).replace(
+    TRAILING_LINKING_WORDS,
+    '',
+  );
   return subject === '' ? null : subject[0].toUpperCase() + subject.slice(1);
 }
 

@@ -8,11 +8,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOnline } from '../../../store';
 import { BAR_MAX_FONT_SCALE } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
-import {
-  countFlags,
-  getConfirmLabel,
-  getValidationMessage,
-} from '../draft/confirmation';
+import { getConfirmLabel, getValidationMessage } from '../draft/confirmation';
 import type { ReviewCard } from '../draft/reviewCards';
 import type { Confirmation } from './useConfirmation';
 
@@ -20,6 +16,7 @@ const OFFLINE_MESSAGE = 'Needs connection. Confirm when you’re back online.';
 
 type Props = {
   cards: ReviewCard[];
+  flagCount: number;
   /**
    * Confirm waits for this request for the note, because a cached copy can
    * offer to create a client that another note has created since.
@@ -38,6 +35,7 @@ function formatAccuracyNotice(flagCount: number): string {
 
 export function ConfirmFooter({
   cards,
+  flagCount,
   request,
   confirmation,
   isAssigningClient,
@@ -46,7 +44,6 @@ export function ConfirmFooter({
   const disabledReason = isOnline
     ? getValidationMessage(cards)
     : OFFLINE_MESSAGE;
-  const flagCount = countFlags(cards);
   const hasLoadFailed = request.errorMessage !== null;
 
   function renderMessage(): ReactElement {

@@ -1,4 +1,4 @@
-import type { MissedItem, Note } from '@curbnote/common';
+import type { MissedItem } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
 import { Chip } from '../../../components/Chip';
 import { DetailCard } from '../../../components/DetailCard';
@@ -6,10 +6,7 @@ import { DetailRow } from '../../../components/DetailRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import type { CardAction } from '../draft/filingDraft';
-import {
-  convertMissedItem,
-  listRemainingMissedItems,
-} from '../draft/missedItems';
+import { convertMissedItem, quoteSpan } from '../draft/missedItems';
 import { getCardName, type ReviewCard } from '../draft/reviewCards';
 import { formatDueTime } from '../itemDescription';
 import { ItemSummary } from '../ItemSummary';
@@ -19,7 +16,7 @@ type RowProps = { item: MissedItem; noteText: string; onAdd: () => void };
 
 function MissedItemRow({ item, noteText, onAdd }: RowProps): ReactElement {
   const now = useMinuteClock();
-  const quote = `“${noteText.slice(item.sourceSpan.start, item.sourceSpan.end)}”`;
+  const quote = `“${quoteSpan(noteText, item.sourceSpan)}”`;
   const value =
     item.kind === 'amount' ? item.value : formatDueTime(item.dueAt, now);
   return (
@@ -51,7 +48,8 @@ function MissedItemRow({ item, noteText, onAdd }: RowProps): ReactElement {
 }
 
 type Props = {
-  note: Note;
+  missedItems: MissedItem[];
+  noteText: string;
   /** The cards that are not left out. */
   cards: ReviewCard[];
   onUpdateCard: (cardId: string, action: CardAction) => void;
@@ -59,15 +57,15 @@ type Props = {
 
 /** The amounts and times in a note that no item covers. */
 export function MissedItemsCard({
-  note,
+  missedItems,
+  noteText,
   cards,
   onUpdateCard,
 }: Props): ReactElement {
   const [selectedItem, setSelectedItem] = useState<MissedItem | null>(null);
-  const missedItems = listRemainingMissedItems(note.possiblyMissed, cards);
 
   function addItemToCard(missedItem: MissedItem, card: ReviewCard): void {
-    const item = convertMissedItem(missedItem, note.text, card);
+    const item = convertMissedItem(missedItem, noteText, card);
     onUpdateCard(card.id, { type: 'item_saved', item });
   }
 
@@ -87,7 +85,7 @@ export function MissedItemsCard({
             <MissedItemRow
               key={`${item.kind}:${item.sourceSpan.start}`}
               item={item}
-              noteText={note.text}
+              noteText={noteText}
               onAdd={() => addItem(item)}
             />
           ))}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
 import type { RequestState } from '../../../hooks/useApi';
+import { countFlags } from '../draft/confirmation';
+import { listRemainingMissedItems } from '../draft/missedItems';
 import { listIncludedCards, listIncludedSpans } from '../draft/reviewCards';
 import { FilingLayout } from '../FilingLayout';
 import { NoteActions, type UnconfirmedNoteProps } from '../NoteActions';
@@ -21,6 +23,11 @@ export function ReviewView({ request, ...noteProps }: Props): ReactElement {
   const { note } = noteProps;
   const draft = useFilingDraft(note.proposals);
   const { cards, loadingCardIds } = draft;
+  const includedCards = listIncludedCards(cards);
+  const missedItems = listRemainingMissedItems(
+    note.possiblyMissed,
+    includedCards,
+  );
   const confirmation = useConfirmation(note.id, cards, () =>
     Promise.all([request.reload(), draft.refreshCards()]),
   );
@@ -30,6 +37,7 @@ export function ReviewView({ request, ...noteProps }: Props): ReactElement {
       footer={
         <ConfirmFooter
           cards={cards}
+          flagCount={countFlags(cards) + missedItems.length}
           request={request}
           confirmation={confirmation}
           isAssigningClient={loadingCardIds.length > 0}
@@ -50,8 +58,9 @@ export function ReviewView({ request, ...noteProps }: Props): ReactElement {
           />
         ))}
         <MissedItemsCard
-          note={note}
-          cards={listIncludedCards(cards)}
+          missedItems={missedItems}
+          noteText={note.text}
+          cards={includedCards}
           onUpdateCard={draft.updateCard}
         />
         <AddClientButton onAdd={draft.addCard} />
