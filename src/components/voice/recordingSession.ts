@@ -14,7 +14,7 @@ type RecordingListener = {
   onProgress: (progress: RecordingProgress) => void;
   onStartError: () => void;
   /** The recording cannot continue, and the listener must stop it. */
-  onStopRequired: (reason: StopReason) => void;
+  onStopRequired: (reason: StopReason) => Promise<void>;
 };
 
 /** `audio` is null when nothing was captured. */
@@ -25,7 +25,7 @@ export type RecordingResult = {
 
 export type RecordingSession = {
   /** For an interruption that only the caller can detect. */
-  reportInterruption: () => void;
+  reportInterruption: () => Promise<void>;
   /** Never rejects. The listener receives no event after this call. */
   stopSession: () => Promise<RecordingResult>;
 };
@@ -46,8 +46,8 @@ export function startRecordingSession(
     }
   });
 
-  function reportInterruption(): void {
-    listener.onStopRequired('interruption');
+  function reportInterruption(): Promise<void> {
+    return listener.onStopRequired('interruption');
   }
 
   function clearStallTimer(): void {

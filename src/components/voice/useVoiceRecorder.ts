@@ -1,9 +1,10 @@
 import { RECORDING_MAX_DURATION_SEC } from '@curbnote/common';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { UserFacingError } from '../../api/errors';
 import { useDevice } from '../../device/DeviceContext';
+import { useSessionState } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deleteAudioFile } from '../../store';
 import { showErrorToast, showToast } from '../toast';
@@ -56,27 +57,37 @@ export type VoiceRecorder = {
 export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
   const device = useDevice();
   const dispatch = useAppDispatch();
+  const sessionState = useSessionState();
   const { permissionStatus, requestPermission } = useMicrophonePermission();
   const submission = useAudioSubmission(onRecorded);
   const [mode, setMode] = useState<RecordingMode | null>(null);
   const [isStopping, setIsStopping] = useState(false);
   const [elapsedSec, setElapsedSec] = useState(0);
   const level = useSharedValue(0);
-  const sessionRef = useRef<RecordingSession | null>(null);
+  const recordingRef = useRef<RecordingSession | null>(null);
 
   useFocusEffect(
-    useCallback(() => () => sessionRef.current?.reportInterruption(), []),
+    useCallback(() => () => recordingRef.current?.reportInterruption(), []),
   );
 
-  function clearSession(): void {
-    sessionRef.current = null;
+  // When a sign-in expires, its outbox closes before the screen unmounts.
+  useEffect(() => {
+    if (sessionState.status === 'signed_in') {
+      return sessionState.session.subscribeToClose(async () =>
+        recordingRef.current?.reportInterruption(),
+      );
+    }
+  }, [sessionState]);
+
+  function clearRecording(): void {
+    recordingRef.current = null;
     setMode(null);
     setElapsedSec(0);
     level.set(0);
   }
 
   function startRecording(initialMode: RecordingMode): void {
-    if (sessionRef.current !== null) {
+    if (recordingRef.current !== null) {
       return;
     }
     if (permissionStatus !== 'granted') {
@@ -87,13 +98,13 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
     // Before the start, because iOS suppresses haptics while it records.
     device.haptics.playFeedback('impact');
     setMode(initialMode);
-    sessionRef.current = startRecordingSession(device, {
+    recordingRef.current = startRecordingSession(device, {
       onProgress: progress => {
         level.set(progress.level);
         setElapsedSec(Math.floor(progress.elapsedMs / 1000));
       },
       onStartError: () => {
-        clearSession();
+        clearRecording();
         reportFailure(START_ERROR_MESSAGE);
       },
       onStopRequired: finishRecording,
@@ -106,17 +117,17 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
   }
 
   function changeMode(nextMode: RecordingMode): void {
-    if (sessionRef.current !== null) {
+    if (recordingRef.current !== null) {
       setMode(nextMode);
     }
   }
 
   async function stopRecording(
-    session: RecordingSession,
+    recording: RecordingSession,
   ): Promise<RecordingResult> {
-    clearSession();
+    clearRecording();
     setIsStopping(true);
-    const result = await session.stopSession();
+    const result = await recording.stopSession();
     setIsStopping(false);
     return result;
   }
@@ -128,10 +139,10 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
   }
 
   async function finishRecording(stopReason?: StopReason): Promise<void> {
-    if (sessionRef.current === null) {
+    if (recordingRef.current === null) {
       return;
     }
-    const result = await stopRecording(sessionRef.current);
+    const result = await stopRecording(recordingRef.current);
     if (result.audio === null || result.durationMs < MIN_DURATION_MS) {
       deleteRecording(result);
       reportFailure(TOO_SHORT_MESSAGE);
@@ -144,8 +155,8 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
   }
 
   async function cancelRecording(): Promise<void> {
-    if (sessionRef.current !== null) {
-      deleteRecording(await stopRecording(sessionRef.current));
+    if (recordingRef.current !== null) {
+      deleteRecording(await stopRecording(recordingRef.current));
       device.haptics.playFeedback('warning');
     }
   }

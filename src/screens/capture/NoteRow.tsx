@@ -45,6 +45,7 @@ function NoteRowContent({ note, now }: Props): ReactElement {
         title={getNoteTitle(note)}
         subtitle={detail === null ? age : `${detail} · ${age}`}
         accessory={<Badge {...BADGES_BY_STATUS[note.status]} />}
+        hasSeparator={note.failureMessage === null}
         onPress={openNote}
       />
       {note.failureMessage !== null && (

@@ -3,6 +3,7 @@ import { createApi, type Api } from '../../api/createApi';
 import type { HttpClientOptions } from '../../api/httpClient';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { Credentials } from '../../device/TokenStore';
+import type { Unsubscribe } from '../../device/types';
 import { readCache } from '../cache/cache';
 import { createCollectionState } from '../collection';
 import { selectIsOnline } from '../connectionSlice';
@@ -15,6 +16,8 @@ import type { AppStore, RootState, SessionServices } from '../types';
 import { openUserDatabases, type UserDatabases } from '../userDatabases';
 import { startSync } from './startSync';
 
+type CloseListener = () => Promise<void>;
+
 /** One sign-in. Nothing is shared between two, so a late response cannot reach the next account. */
 export type Session = {
   credentials: Credentials;
@@ -23,6 +26,8 @@ export type Session = {
   databases: UserDatabases;
   /** Aborts the requests. Once it resolves, the session writes and schedules nothing. */
   closeSession: () => Promise<void>;
+  /** `closeSession` awaits `listener`, which can still write to the outbox. */
+  subscribeToClose: (listener: CloseListener) => Unsubscribe;
 };
 
 type SessionOptions = {
@@ -90,12 +95,20 @@ export async function openSession({
   const services = { ...databases, api, device, jobs: createJobRunner() };
   const store = createStore(storedState, services);
   const stopSync = startSync(store, services);
+  const closeListeners = new Set<CloseListener>();
 
-  function closeSession(): Promise<void> {
-    stopSync();
-    abortController.abort();
-    return services.jobs.stopJobs();
+  function subscribeToClose(listener: CloseListener): Unsubscribe {
+    closeListeners.add(listener);
+    return () => closeListeners.delete(listener);
   }
 
-  return { credentials, store, api, databases, closeSession };
+  async function closeSession(): Promise<void> {
+    // Before the abort: while jobs run, an aborted note would be marked failed.
+    await Promise.allSettled([...closeListeners].map(listener => listener()));
+    stopSync();
+    abortController.abort();
+    await services.jobs.stopJobs();
+  }
+
+  return { credentials, store, api, databases, closeSession, subscribeToClose };
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../support/captureHelpers';
 import { silenceWarnings } from '../../../support/headlessApp';
 import {
+  advanceAppTime,
   openTab,
   pressButton,
   renderApp,
@@ -102,6 +103,21 @@ test('Back asks before it discards a recording that could not be queued', async 
   await pressButton('Back');
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a queueing failure after the screen has closed is reported', async () => {
+  silenceWarnings();
+  const { device } = await openClientNote();
+  device.storage.failsWrites = true;
+  device.recorder.startDelayMs = 2000;
+  await dictateHandsFree(device);
+
+  await pressButton('Back');
+  await advanceAppTime(1000);
+
+  expect(
+    screen.getByText(/^That recording couldn’t be saved/),
+  ).toBeOnTheScreen();
 });
 
 test('a note for a client deleted meanwhile is sent without the id', async () => {

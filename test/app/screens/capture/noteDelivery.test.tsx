@@ -5,15 +5,32 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  setForeground,
   setOnline,
 } from '../../../support/renderApp';
-import { dictateHandsFree } from '../../../support/voiceHelpers';
+import {
+  dictateHandsFree,
+  recordAudio,
+  tapMic,
+} from '../../../support/voiceHelpers';
 
 const NOTE_TEXT = 'Marcus wants a big garage';
 
 async function submitAndReturn() {
   await submitNote(NOTE_TEXT);
   await pressButton('Back');
+}
+
+async function signInAfterExpiry({ backend, sessionManager }) {
+  expect(sessionManager.getState().status).toBe('signed_out');
+  backend.failureStatus = null;
+  await act(() =>
+    sessionManager.signInWithPassword({
+      email: backend.records.user.email,
+      password: 'test password',
+    }),
+  );
+  await advanceAppTime();
 }
 
 test('a note is pending until a slow server answers', async () => {
@@ -72,19 +89,23 @@ test('a 4xx shows the server’s message with the note', async () => {
 });
 
 test('a note refused with a 401 is sent after the next sign-in', async () => {
-  const { backend, sessionManager } = await renderApp();
-  backend.failureStatus = 401;
+  const testSession = await renderApp();
+  testSession.backend.failureStatus = 401;
   await submitNote(NOTE_TEXT);
-  expect(sessionManager.getState().status).toBe('signed_out');
-  backend.failureStatus = null;
 
-  await act(() =>
-    sessionManager.signInWithPassword({
-      email: backend.records.user.email,
-      password: 'test password',
-    }),
-  );
-  await advanceAppTime();
+  await signInAfterExpiry(testSession);
+
+  expect(getNoteRow(NOTE_TEXT)).toHaveTextContent(/To review/);
+});
+
+test('a recording that a 401 interrupts is sent after the next sign-in', async () => {
+  const testSession = await renderApp({ transcript: NOTE_TEXT });
+  await tapMic();
+  await recordAudio(testSession.device);
+  testSession.backend.failureStatus = 401;
+  await setForeground(testSession.device, true);
+
+  await signInAfterExpiry(testSession);
 
   expect(getNoteRow(NOTE_TEXT)).toHaveTextContent(/To review/);
 });
