@@ -69,7 +69,8 @@ export function NoteCard({
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-      {note.recordingId !== null && (
+      {/* The card remounts when the proposal arrives, which would stop the playback. */}
+      {note.recordingId !== null && note.status !== 'pending' && (
         <RecordingPlayer recordingId={note.recordingId} />
       )}
     </DetailCard>
