@@ -4,6 +4,8 @@ import { findChromium } from './test/e2e/support/findChromium';
 import { TEST_TIME_ZONE } from './test/fakes/fakeClock';
 
 loadEnvironmentFile();
+// The workers run the server, which dates the demo account in its own time zone.
+process.env.TZ = TEST_TIME_ZONE;
 
 export default defineConfig({
   testDir: './test/e2e',
