@@ -1,4 +1,5 @@
-import { buildWav, createRecording } from '../../support/recordingHelpers';
+import { buildWav } from '../../support/buildWav';
+import { createRecording } from '../../support/recordingHelpers';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const context = setUpTestServer();

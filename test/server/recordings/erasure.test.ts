@@ -9,8 +9,8 @@ import {
 import { deleteAbandonedRecordings } from '../../../server/src/recordings/deleteAbandonedRecordings';
 import { deleteUnreferencedRecordings } from '../../../server/src/recordings/deleteUnreferencedRecordings';
 import { erasePendingFiles } from '../../../server/src/recordings/pendingErasures';
+import { buildWav } from '../../support/buildWav';
 import {
-  buildWav,
   createRecording,
   listStoredFiles,
   uploadRecording,

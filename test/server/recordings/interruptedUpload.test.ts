@@ -3,10 +3,9 @@ import { existsSync } from 'node:fs';
 import { request as createRequest } from 'node:http';
 import path from 'node:path';
 import { RECORDING_MAX_BYTES } from '@curbnote/common';
+import { buildWav, buildWavOfSize } from '../../support/buildWav';
 import {
   buildRecordingForm,
-  buildWav,
-  buildWavOfSize,
   listStoredFiles,
 } from '../../support/recordingHelpers';
 import { setUpTestServer } from '../../support/setUpTestServer';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../../server/src/http/ApiError';
+import { buildWav } from '../../support/buildWav';
 import {
-  buildWav,
   createRecording,
   listStoredFiles,
   SAMPLE_TRANSCRIPT,

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RECORDING_MAX_BYTES } from '@curbnote/common';
+import { buildWav, buildWavOfSize } from '../../support/buildWav';
 import {
-  buildWav,
-  buildWavOfSize,
   listStoredFiles,
   readAudioFixture,
   SAMPLE_TRANSCRIPT,
