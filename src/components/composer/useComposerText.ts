@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { ZodString } from 'zod';
 import { getErrorMessage } from '../../api/errors';
 import { useDraft } from '../../hooks/useDraft';
+import { useSubmission } from '../../hooks/useSubmission';
 
 export type ComposerTextOptions = {
   draftKey: string;
@@ -35,9 +36,8 @@ export function useComposerText({
   onSend,
 }: ComposerTextOptions): ComposerText {
   const [text, setText] = useDraft(draftKey);
-  const [sendErrorMessage, setSendErrorMessage] = useState<string | null>(null);
-  // Not state, because a second tap can arrive before the next render.
-  const isSendingRef = useRef(false);
+  const { error, submit, clearError } = useSubmission();
+  const sendErrorMessage = error === null ? null : getErrorMessage(error);
   const limitMessage = getLimitMessage(schema, text);
   const errorMessage = limitMessage ?? sendErrorMessage;
 
@@ -48,24 +48,18 @@ export function useComposerText({
   }, [errorMessage]);
 
   function changeText(nextText: string): void {
-    setSendErrorMessage(null);
+    clearError();
     setText(nextText);
   }
 
   async function sendText(): Promise<void> {
     const result = schema.safeParse(text);
-    if (!result.success || isSendingRef.current) {
-      return;
+    if (result.success) {
+      await submit(async () => {
+        await onSend(result.data);
+        setText('');
+      });
     }
-    isSendingRef.current = true;
-    setSendErrorMessage(null);
-    try {
-      await onSend(result.data);
-      setText('');
-    } catch (error) {
-      setSendErrorMessage(getErrorMessage(error));
-    }
-    isSendingRef.current = false;
   }
 
   return {
