@@ -1,16 +1,13 @@
 import { type CreateTaskBody, createTaskBodySchema } from '@curbnote/common';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
-import { Button } from '../../components/Button';
 import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
 import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
-import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
-import { InlineBanner } from '../../components/InlineBanner';
-import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createTask, selectClient } from '../../store';
@@ -20,7 +17,6 @@ import { ReminderWarning } from './ReminderWarning';
 const newTaskFormSchema = createTaskBodySchema.required();
 
 export function NewTaskScreen({
-  navigation,
   route,
 }: RootScreenProps<'NewTask'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -35,7 +31,6 @@ export function NewTaskScreen({
       clientId: route.params?.clientId ?? null,
     },
   });
-  const { errors, isSubmitting, isSubmitSuccessful } = formState;
   const title = useWatch({ control, name: 'title' });
   const { field: dueAtField } = useController({ control, name: 'dueAt' });
   const { field: clientIdField } = useController({ control, name: 'clientId' });
@@ -51,29 +46,12 @@ export function NewTaskScreen({
     }
   });
 
-  // An effect, because DiscardChangesGuard must re-render before the screen closes.
-  useEffect(() => {
-    if (isSubmitSuccessful) {
-      navigation.goBack();
-    }
-  }, [isSubmitSuccessful, navigation]);
-
   return (
-    <ScrollScreen
+    <FormScreen
       title="New task"
-      onBack={navigation.goBack}
-      footer={
-        <>
-          {errors.root?.message ? (
-            <InlineBanner tone="danger" message={errors.root.message} />
-          ) : null}
-          <Button
-            label="Save"
-            isLoading={isSubmitting || isSubmitSuccessful}
-            onPress={saveTask}
-          />
-        </>
-      }
+      formState={formState}
+      hasInput={title.trim() !== ''}
+      onSave={saveTask}
     >
       <FormTextField
         control={control}
@@ -89,7 +67,7 @@ export function NewTaskScreen({
         <DateTimeRow
           label="Due"
           value={dueAtField.value}
-          errorMessage={errors.dueAt?.message}
+          errorMessage={formState.errors.dueAt?.message}
           onChange={dueAtField.onChange}
           onClear={() => dueAtField.onChange(null)}
         />
@@ -109,9 +87,6 @@ export function NewTaskScreen({
         onSelectNone={() => clientIdField.onChange(null)}
         onClose={() => setIsChooserVisible(false)}
       />
-      <DiscardChangesGuard
-        hasUnsavedChanges={title.trim() !== '' && !isSubmitSuccessful}
-      />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
