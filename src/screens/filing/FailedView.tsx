@@ -27,7 +27,7 @@ export function FailedView(props: UnconfirmedNoteProps): ReactElement {
         icon="alert-circle"
         iconColor="danger"
         title="Not filed yet"
-        description={`${note.failureMessage}\nYour ${note.isAwaitingTranscript ? 'recording' : 'note'} is safe.`}
+        description={`${note.failureMessage} Your ${note.isAwaitingTranscript ? 'recording' : 'note'} is safe.`}
       />
       <NoteCard note={note} />
       <NoteActions {...props} />

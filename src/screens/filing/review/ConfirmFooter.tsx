@@ -12,6 +12,7 @@ import { getConfirmLabel, getValidationMessage } from '../draft/confirmation';
 import type { ReviewCard } from '../draft/reviewCards';
 import type { Confirmation } from './useConfirmation';
 
+const LOAD_FAILURE_MESSAGE = 'Couldn’t check this against your latest records.';
 const OFFLINE_MESSAGE = 'Needs connection. Confirm when you’re back online.';
 
 type Props = {
@@ -45,44 +46,40 @@ export function ConfirmFooter({
     ? getValidationMessage(cards)
     : OFFLINE_MESSAGE;
   const hasLoadFailed = request.errorMessage !== null;
-
-  function renderMessage(): ReactElement {
-    if (isOnline && hasLoadFailed) {
-      return (
-        <InlineBanner
-          tone="danger"
-          message="Couldn’t check this against your latest records."
-          action={{ label: 'Retry', onPress: request.reload }}
-        />
-      );
-    }
-    if (isOnline && confirmation.errorMessage !== null) {
-      return <InlineBanner tone="danger" message={confirmation.errorMessage} />;
-    }
-    return (
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color={
-          disabledReason === null && flagCount === 0 ? 'textMuted' : 'warning'
-        }
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.message}
-      >
-        {disabledReason ?? formatAccuracyNotice(flagCount)}
-      </AppText>
-    );
-  }
+  const errorMessage = hasLoadFailed
+    ? LOAD_FAILURE_MESSAGE
+    : confirmation.errorMessage;
+  const showsError = isOnline && errorMessage !== null;
+  const isBlocked = disabledReason !== null;
 
   return (
     <>
-      {renderMessage()}
+      {showsError && (
+        <InlineBanner
+          tone="danger"
+          message={errorMessage}
+          action={
+            hasLoadFailed
+              ? { label: 'Retry', onPress: request.reload }
+              : undefined
+          }
+        />
+      )}
+      {(isBlocked || !showsError) && (
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color={isBlocked || flagCount > 0 ? 'warning' : 'textMuted'}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {disabledReason ?? formatAccuracyNotice(flagCount)}
+        </AppText>
+      )}
       <Button
         label={getConfirmLabel(cards)}
         isLoading={confirmation.isPending || request.isLoading}
-        isDisabled={
-          disabledReason !== null || hasLoadFailed || isAssigningClient
-        }
+        isDisabled={isBlocked || hasLoadFailed || isAssigningClient}
         onPress={confirmation.confirmCards}
       />
     </>

@@ -1,7 +1,11 @@
-import { useState } from 'react';
-import { getErrorMessage, hasErrorCode } from '../../../api/errors';
+import {
+  getErrorMessage,
+  hasErrorCode,
+  UserFacingError,
+} from '../../../api/errors';
 import { useDevice } from '../../../device/DeviceContext';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { confirmNote } from '../../../store';
 import { buildConfirmedProposals } from '../draft/confirmation';
 import type { ReviewCard } from '../draft/reviewCards';
@@ -24,27 +28,25 @@ export function useConfirmation(
 ): Confirmation {
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const submission = useSubmission();
 
-  /** Resolves with the message to show. */
-  async function recoverFromError(error: unknown): Promise<string> {
-    return hasErrorCode(error, 'stale_proposal', 'not_found', 'wrong_status')
-      ? refetchCards().then(() => CONFLICT_MESSAGE, getErrorMessage)
-      : getErrorMessage(error);
-  }
-
-  async function confirmCards(): Promise<void> {
-    setIsPending(true);
-    setErrorMessage(null);
+  async function sendCards(): Promise<void> {
     try {
       await dispatch(confirmNote(noteId, buildConfirmedProposals(cards)));
       haptics.playFeedback('success');
     } catch (error) {
-      setErrorMessage(await recoverFromError(error));
+      if (hasErrorCode(error, 'stale_proposal', 'not_found', 'wrong_status')) {
+        await refetchCards();
+        throw new UserFacingError(CONFLICT_MESSAGE);
+      }
+      throw error;
     }
-    setIsPending(false);
   }
 
-  return { isPending, errorMessage, confirmCards };
+  return {
+    isPending: submission.isSubmitting,
+    errorMessage:
+      submission.error === null ? null : getErrorMessage(submission.error),
+    confirmCards: () => submission.submit(sendCards),
+  };
 }

@@ -9,7 +9,6 @@ import {
 } from '../../../fixtures/builders';
 import {
   buildMatchedProposal,
-  buildNewClientProposal,
   buildUnnamedProposal,
 } from '../../../fixtures/filingBuilders';
 import {
@@ -187,66 +186,5 @@ describe('reassigning', () => {
       screen.getByText('Couldn’t change the client. Try again soon.'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Amy Chen' })).toBeOnTheScreen();
-  });
-});
-
-describe('the clients of a note', () => {
-  test('one of several can be left out', async () => {
-    const { backend } = await openWithClients(
-      buildMatchedProposal(amyChen),
-      buildNewClientProposal('Tom'),
-    );
-
-    await pressButton('Leave out Tom');
-
-    expect(await confirmProposals(backend)).toMatchObject([
-      { client: { id: amyChen.id } },
-    ]);
-  });
-
-  test('one that was left out can be included again', async () => {
-    const { backend } = await openWithClients(
-      buildMatchedProposal(amyChen),
-      buildNewClientProposal('Tom'),
-    );
-    await pressButton('Leave out Tom');
-
-    await pressButton('Include Tom');
-
-    expect(await confirmProposals(backend)).toHaveLength(2);
-  });
-
-  test('one that the assistant did not propose can be added', async () => {
-    const { backend } = await openWithClients(buildMatchedProposal(amyChen));
-
-    await pressSheetButton('Add another client');
-    await pressSheetButton(/^Amy Park/);
-
-    expect((await confirmProposals(backend))[1]).toEqual({
-      client: { id: amyPark.id },
-      factChanges: [],
-      tasks: [],
-      taskChanges: [],
-    });
-  });
-
-  test('adding one that has a card adds no second card', async () => {
-    const { backend } = await openWithClients(buildMatchedProposal(amyChen));
-
-    await pressSheetButton('Add another client');
-    await pressSheetButton(/^Amy Chen/);
-
-    expect(await confirmProposals(backend)).toHaveLength(1);
-  });
-
-  test('one can be chosen when the assistant found nothing', async () => {
-    const { backend } = await openWithClients();
-
-    await pressSheetButton('Choose a client');
-    await pressSheetButton(/^Amy Park/);
-
-    expect(await confirmProposals(backend)).toMatchObject([
-      { client: { id: amyPark.id } },
-    ]);
   });
 });

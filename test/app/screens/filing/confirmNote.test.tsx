@@ -197,7 +197,7 @@ describe('stale_proposal', () => {
 
     await confirmStaleProposal(backend);
 
-    expect(screen.getByText('This needs a client')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a client first.')).toBeOnTheScreen();
     expect(getConfirmButton()).toBeDisabled();
   });
 });
