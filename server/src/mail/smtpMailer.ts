@@ -9,13 +9,15 @@ const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
 export type SmtpSettings = { url: string; from: string };
 
 /**
- * A remote host must offer TLS with a valid certificate. A loopback relay skips
- * STARTTLS: the traffic stays on the machine, and its certificate is usually
+ * A remote host must offer TLS with a valid certificate. For a loopback relay,
+ * whose traffic stays on the machine, TLS is optional and the certificate may be
  * self-signed.
  */
 export function buildTransportOptions(url: string): SMTPTransportOptions {
   const isLoopback = LOOPBACK_HOST_PATTERN.test(new URL(url).hostname);
-  return isLoopback ? { url, ignoreTLS: true } : { url, requireTLS: true };
+  return isLoopback
+    ? { url, tls: { rejectUnauthorized: false } }
+    : { url, requireTLS: true };
 }
 
 function buildMessageText(code: string): string {

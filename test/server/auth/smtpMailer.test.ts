@@ -44,6 +44,28 @@ test("authenticates with the URL's percent-encoded credentials", async () => {
   });
 });
 
+test.each([
+  ['without TLS', 'smtp', { disabledCommands: ['STARTTLS'] }],
+  ['that requires STARTTLS', 'smtp', { allowInsecureAuth: false }],
+  ['with implicit TLS', 'smtps', { secure: true }],
+])(
+  'delivers to a loopback server %s',
+  async (_description, protocol, serverOptions) => {
+    smtpServer = await startMockSmtpServer({
+      ...serverOptions,
+      onAuth: (_auth, _session, callback) => callback(null, { user: 'mailer' }),
+    });
+    const { host } = new URL(smtpServer.settings.url);
+
+    await sendCode({
+      ...smtpServer.settings,
+      url: `${protocol}://mailer:password@${host}`,
+    });
+
+    expect(smtpServer.messages).toHaveLength(1);
+  },
+);
+
 test('rejects when the server refuses the recipient', async () => {
   smtpServer = await startMockSmtpServer({
     onRcptTo: (_address, _session, callback) => callback(new Error('unknown')),
