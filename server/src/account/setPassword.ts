@@ -23,17 +23,8 @@ function isRecentCodeSignIn(session: SessionRow, now: Date): boolean {
 async function assertCurrentPassword(
   failureLimiter: RateLimiter,
   user: UserRow,
-  currentPassword: string | undefined,
+  currentPassword: string,
 ): Promise<void> {
-  if (user.passwordHash === null) {
-    throw new ApiError(
-      'wrong_credentials',
-      'To set a password, first confirm your email with a new code.',
-    );
-  }
-  if (!currentPassword) {
-    throw new ApiError('wrong_credentials', 'Enter your current password.');
-  }
   await failureLimiter.consumePoint(user.id);
   if (!(await verifySecret(currentPassword, user.passwordHash))) {
     throw new ApiError(
@@ -44,20 +35,30 @@ async function assertCurrentPassword(
   await failureLimiter.refundPoint(user.id);
 }
 
-/** Stores `newPassword` and revokes every session but `session`. */
+/**
+ * Stores `newPassword` and revokes every session but `session`. A recent code
+ * sign-in may omit `currentPassword`, but a wrong one is always rejected.
+ */
 export async function setPassword(
   { database, clock, rateLimiters }: AuthDependencies,
   user: UserRow,
   session: SessionRow,
   { newPassword, currentPassword }: SetPasswordBody,
 ): Promise<void> {
-  if (!isRecentCodeSignIn(session, clock.getNow())) {
-    await assertCurrentPassword(
-      rateLimiters.passwordFailures,
-      user,
-      currentPassword,
+  const { passwordFailures } = rateLimiters;
+  const hasPassword = user.passwordHash !== null;
+  if (hasPassword && currentPassword) {
+    await assertCurrentPassword(passwordFailures, user, currentPassword);
+  } else if (!isRecentCodeSignIn(session, clock.getNow())) {
+    throw new ApiError(
+      'wrong_credentials',
+      hasPassword
+        ? 'Enter your current password.'
+        : 'To set a password, first confirm your email with a new code.',
     );
   }
+  // Failed guesses of a forgotten password must not block the new one.
+  await passwordFailures.resetPoints(user.email);
   const passwordHash = await hashSecret(newPassword);
   await runUserTransaction(database, user.id, async transaction => {
     // A code sign-in or another password change may have committed meanwhile.

@@ -22,6 +22,7 @@ export type RateLimiter = {
   consumePoint: (subject: string) => Promise<void>;
   /** Reverses one `consumePoint`. */
   refundPoint: (subject: string) => Promise<void>;
+  resetPoints: (subject: string) => Promise<void>;
 };
 
 export type RateLimiters = {
@@ -88,6 +89,9 @@ export function createRateLimiters(
       },
       refundPoint: async subject => {
         await limiter.reward(computeSha256(subject));
+      },
+      resetPoints: async subject => {
+        await limiter.delete(computeSha256(subject));
       },
     };
   }

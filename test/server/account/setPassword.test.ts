@@ -94,6 +94,22 @@ describe('after a code sign-in', () => {
     expect((await postLogin(context, email, NEW_PASSWORD)).status).toBe(200);
   });
 
+  test('a wrong current password is rejected', async () => {
+    await putPassword(undefined, 'forgotten password');
+
+    const response = await putPassword('a guess');
+
+    expect(response.body.message).toBe('That is not your current password.');
+  });
+
+  test('the new password works after too many guesses of the forgotten one', async () => {
+    await collectStatuses(11, () => postLogin(context, email, 'a guess'));
+
+    await putPassword(undefined);
+
+    expect((await postLogin(context, email, NEW_PASSWORD)).status).toBe(200);
+  });
+
   test('the current password is required after ten minutes', async () => {
     await putPassword(undefined, 'forgotten password');
     context.clock.advanceTime(RESET_WINDOW_MS + 1);
