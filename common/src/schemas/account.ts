@@ -9,11 +9,19 @@ import { currencySchema, instantSchema, timeZoneSchema } from './primitives';
 
 const EMAIL_MESSAGE = 'Enter a valid email address.';
 
+/** A pasted address can hold invisible format characters (category Cf). */
+function normalizeEmail(email: string): string {
+  return email
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’]/g, "'")
+    .trim()
+    .toLowerCase();
+}
+
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .trim()
-  .toLowerCase()
-  .overwrite(email => email.replace(/[‘’]/g, "'"))
+  .overwrite(normalizeEmail)
   .max(EMAIL_MAX_LENGTH, { error: EMAIL_MESSAGE, abort: true })
   .check(z.email(EMAIL_MESSAGE));
 

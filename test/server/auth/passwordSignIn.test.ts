@@ -48,11 +48,19 @@ describe('POST /auth/signup', () => {
     expect(user.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   });
 
-  test('normalizes the letter case, spaces and curly apostrophe of an email', async () => {
-    const response = await postSignUp(context, ' Pat.O’Brien@Example.COM ');
+  test.each([
+    ['capitals and spaces', ' Pat@Example.COM ', 'pat@example.com'],
+    ['a curly apostrophe', 'o’brien@example.com', "o'brien@example.com"],
+    ['invisible characters', '\u202ajo@example.com\u202c', 'jo@example.com'],
+    ['full-width characters', 'wei＠example．com', 'wei@example.com'],
+  ])(
+    'normalizes an email with %s',
+    async (_description, typedEmail, expectedEmail) => {
+      const response = await postSignUp(context, typedEmail);
 
-    expect(response.body.user.email).toBe("pat.o'brien@example.com");
-  });
+      expect(response.body.user.email).toBe(expectedEmail);
+    },
+  );
 
   test('rejects an email that has an account', async () => {
     await postSignUp(context, email);
