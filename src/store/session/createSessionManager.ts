@@ -11,6 +11,7 @@ import {
   selectPasswordOffer,
   userReceived,
 } from '../account/accountSlice';
+import { selectIsOnline } from '../connectionSlice';
 import { createRevision } from '../revision';
 import type { AppStore } from '../types';
 import { throwStorageError } from '../userDatabases';
@@ -178,6 +179,10 @@ export function createSessionManager({
   async function deleteAccount(session: Session | null): Promise<void> {
     if (session === null) {
       return;
+    }
+    // Recording an unsent request would make a later expiry pass for a deletion.
+    if (!selectIsOnline(session.store.getState())) {
+      throw new ApiError('no_network', 'No network');
     }
     try {
       await requestAccountDeletion(

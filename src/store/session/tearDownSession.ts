@@ -28,12 +28,14 @@ async function deleteAudioFiles(
  */
 export async function tearDownSession(
   session: Session,
-  { recorder, reminders, tokenStore }: DeviceServices,
+  { audioPlayer, recorder, reminders, tokenStore }: DeviceServices,
   reason: SignOutReason | null,
 ): Promise<void> {
   const { cacheDatabase, outboxDatabase } = session.databases;
   await session.closeSession();
   await runBestEffort('cancelAll', () => reminders.cancelAll());
+  // Also deletes the download of a playback that a crash interrupted.
+  await runBestEffort('stopPlayback', () => audioPlayer.stopPlayback());
   await runBestEffort('clearCache', () => cacheDatabase.clear());
   if (reason === null || reason === 'deleted') {
     await runBestEffort('deleteAudioFiles', () =>

@@ -191,6 +191,24 @@ describe('account deletion', () => {
     expect(getPhoneContents()).toEqual(EMPTY_PHONE);
   });
 
+  it('stops the player, which deletes its downloaded audio', async () => {
+    await app.sessionManager.deleteAccount();
+
+    expect(app.device.audioPlayer.stopPlayback).toHaveBeenCalled();
+  });
+
+  it('is not inferred from an expiry that follows an offline attempt', async () => {
+    await app.setOnline(false);
+    await expect(app.sessionManager.deleteAccount()).rejects.toThrow(
+      'No network',
+    );
+    app.backend.failureStatus = 401;
+
+    await app.setOnline(true);
+
+    expect(getSignOutReason()).toBe('expired');
+  });
+
   it('leaves everything when the server fails', async () => {
     const expectedContents = getPhoneContents();
     app.backend.failureStatus = 500;
