@@ -6,6 +6,8 @@ import {
 } from '../support/questionHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
+const WILL_NOTE_TEXT = 'Will Ortiz moves from Reno to rent near his daughter';
+
 const context = setUpTestServer();
 let user;
 
@@ -17,7 +19,11 @@ async function createRecords() {
   });
   await fileNote(context, user, AMY_NOTE);
   await fileClientNote(context, user, 'Amy', 'Amy loved the house on Elm');
-  await createClientWithFacts(user, 'Will Ortiz', { Budget: '3,500 a month' });
+  await createClientWithFacts(user, 'Will Ortiz', {
+    Budget: '3,500 a month',
+    Area: 'Midtown',
+  });
+  await fileClientNote(context, user, 'Will Ortiz', WILL_NOTE_TEXT);
   const { id: clientId } = await createClientWithFacts(
     user,
     'Tom and Lisa Henderson',
@@ -41,6 +47,7 @@ async function getAnswer(text) {
 
 const AMY_BUDGET = 'Amy Chen — Budget: 1.4M';
 const AMY_TASK = 'Amy Chen — Call Amy, due Fri, Jan 15 at 10:00 AM';
+const WILL_NOTE = `Will Ortiz — You noted “${WILL_NOTE_TEXT}”`;
 
 test.each([
   ["What's Amy's budget?", AMY_BUDGET],
@@ -56,6 +63,19 @@ test.each([
   ["What's due this week?", AMY_TASK],
   ["What's on Friday?", AMY_TASK],
   ['When should I call Amy?', AMY_TASK],
+  ['When am I calling Amy?', AMY_TASK],
+  ["What's next for Amy?", AMY_TASK],
+  ['Who do I need to call?', AMY_TASK],
+  ['How much can Amy pay?', AMY_BUDGET],
+  ['Who has the highest budget?', AMY_BUDGET],
+  [
+    'Which place did Amy like?',
+    'Amy Chen — You noted “Amy loved the house on Elm”',
+  ],
+  ['Who is renting?', WILL_NOTE],
+  ['Where is Will Ortiz moving from?', WILL_NOTE],
+  ['Why is Will Ortiz moving to Midtown?', WILL_NOTE],
+  ['What did Will Ortiz say last time?', WILL_NOTE],
   ['Who wants a pool?', 'Amy Chen — Pool: Wants a pool'],
   ['Who has a budget over 1M?', AMY_BUDGET],
   ['anyone under 900k', 'Tom and Lisa Henderson — Budget: 850K'],
@@ -74,6 +94,7 @@ test.each([
   'Where is Zoe looking?',
   'Who wants a sauna?',
   "What's due tomorrow?",
+  'How many clients do I have?',
   '???',
 ])('has nothing on "%s"', async text => {
   expect((await getAnswer(text)).outcome).toBe('not_found');

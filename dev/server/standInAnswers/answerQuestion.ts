@@ -33,8 +33,11 @@ function describeEntry(entry: Entry): string {
     : entry.title;
 }
 
-/** Returns the entries that hold the most keywords, and at least one. */
+/** Returns the entries that hold the most `keywords`, or all without `keywords`. */
 function selectBestEntries(entries: Entry[], keywords: string[]): Entry[] {
+  if (keywords.length === 0) {
+    return entries;
+  }
   const scores = entries.map(entry => {
     const stems = listStems(describeEntry(entry));
     return keywords.filter(keyword => stems.includes(keyword)).length;
@@ -50,7 +53,11 @@ function selectEntries(
 ): Entry[] {
   const openTasks = client.tasks.filter(task => task.status !== 'done');
   if (question.topic === 'tasks') {
-    return openTasks;
+    return selectBestEntries(openTasks, keywords);
+  }
+  const [bestNote] = selectBestEntries(client.notes, keywords);
+  if (question.topic === 'notes' && bestNote) {
+    return [bestNote];
   }
   const facts = client.facts.filter(
     fact => fact.status === 'current' || question.topic === 'history',
@@ -84,13 +91,15 @@ export async function answerQuestion({
   const excludedIds: string[] = [];
   for (const client of clients) {
     const nameStems = listStems([client.name, client.formerNames].join(' '));
-    const keywords = parsedQuestion.keywords.filter(
+    const keywords = listStems(parsedQuestion.keywords.join(' ')).filter(
       keyword => !nameStems.includes(keyword),
     );
     const entries = selectEntries(client, parsedQuestion, keywords);
     if (entries.length === 0) {
       excludedIds.push(client.id);
     }
+    const unusedTasks = client.tasks.filter(task => !entries.includes(task));
+    excludedIds.push(...unusedTasks.map(task => task.id));
     entries.forEach((entry, index) => {
       const prefix = client.name && index === 0 ? `${client.name} — ` : '';
       claims.push({
@@ -99,5 +108,9 @@ export async function answerQuestion({
       });
     });
   }
-  return { isOutOfScope: false, claims, excludedIds };
+  return {
+    isOutOfScope: false,
+    claims: parsedQuestion.hasSingleAnswer ? claims.slice(0, 1) : claims,
+    excludedIds,
+  };
 }

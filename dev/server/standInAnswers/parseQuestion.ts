@@ -4,9 +4,10 @@ import { MODEL_TIME_FORMAT } from '../../../server/src/ai/questions/QuestionAnsw
 
 export type ParsedQuestion = {
   text: string;
-  topic: 'out_of_scope' | 'tasks' | 'history' | 'details';
+  topic: 'out_of_scope' | 'tasks' | 'history' | 'notes' | 'details';
   isCrossClient: boolean;
-  /** Stems of the distinctive words, and of the fact labels that they imply. */
+  hasSingleAnswer: boolean;
+  /** The distinctive words, and the words of records that they imply. */
   keywords: string[];
 };
 
@@ -19,35 +20,42 @@ const OUT_OF_SCOPE_PATTERNS = [
 const CROSS_CLIENT =
   /\b(?:whos?|whose|any(?:one|body)|every(?:one|body)|clients|buyers)\b/;
 const TASKS =
-  /\b(?:owe|promised?|due|overdue|tasks?|to-? ?dos?|reminders?|scheduled?|follow[- ]?ups?|coming up|what'?s on|i (?:have|need to))\b/;
+  /\b(?:owe|promised?|due|overdue|tasks?|to-? ?dos?|reminders?|scheduled?|follow[- ]?ups?|coming up|what'?s (?:on|next)|(?<!clients do )i (?:have|need to))\b/;
+const TASK_VERBS = ['call', 'email', 'meet', 'send', 'text'];
 const HISTORY =
   /\b(?:before|previous(?:ly)?|earlier|original(?:ly)?|used to|history|changed?|old)\b/;
+const NOTES = /\b(?:why|say|said|where\b.*\bfrom)\b/;
 
-const PATTERN_BY_LABEL = {
+const PATTERN_BY_IMPLIED_WORD = {
   budget:
-    /\b(?:afford|spend|price range|(?:over|under|above|below|between|least) \$?\d\S*)\b/,
+    /\b(?:afford|spend|pay|price range|(?:over|under|above|below|between|least) \$?\d\S*)\b/,
   area: /\b(?:where|neighbou?rhoods?|location)\b/,
   timing: /\b(?:timeline|when\b.*\b(?:move|moving|buy|close|sell|by))\b/,
   phone: /\b(?:number|cell)\b/,
+  loved: /\b(?:house|home|place) did\b.*\blike\b/,
 };
 
 const STOP_WORDS = new Set(
   `a about again all an and any anybody anyone anything are at be before brief by can catch
   change changed client clients current detail details did do does earlier everything find for
-  from get give had has have he her him his history how i in info is it know latest like
+  get give had has have he her him his history how i in info is it know last latest like
   look looking many me much my need needs now of old on or original previous recap remind s
-  said say she show summarize summary tell that the their them they this to um up want wants
+  said say she show summarize summary tell that the their them they this time to um up want wants
   was we were what whats when where which who whos whose why will with you`.split(
     /\s+/,
   ),
 );
 
-/** Returns the words of `text` without a plural or possessive "s". */
-export function listStems(text: string): string[] {
+function listKeywords(text: string): string[] {
   const words = normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words
-    .filter(word => !STOP_WORDS.has(word))
-    .map(word => word.replace(/(?<=..[^s])s$/, ''));
+  return words.filter(word => !STOP_WORDS.has(word));
+}
+
+/** Returns the keywords of `text`, with "move", "moves" and "moving" as "mov". */
+export function listStems(text: string): string[] {
+  return listKeywords(text).map(word =>
+    word.replace(/(?<=...)(?:ing|ed|es?|(?<!s)s)$/, ''),
+  );
 }
 
 export function parseModelTime(time: string): DateTime {
@@ -70,19 +78,28 @@ function getTopic(
   if (TASKS.test(text)) {
     return 'tasks';
   }
-  return HISTORY.test(text) ? 'history' : 'details';
+  if (HISTORY.test(text)) {
+    return 'history';
+  }
+  return NOTES.test(text) ? 'notes' : 'details';
 }
 
 export function parseQuestion(question: string): ParsedQuestion {
   const text = normalizeText(question);
   const isCrossClient = CROSS_CLIENT.test(text);
-  const labels = Object.entries(PATTERN_BY_LABEL)
+  const impliedWords = Object.entries(PATTERN_BY_IMPLIED_WORD)
     .filter(([, pattern]) => pattern.test(text))
-    .map(([label]) => label);
+    .map(([word]) => word);
+  const topic = getTopic(text, isCrossClient);
+  const keywords = [...listKeywords(text), ...impliedWords];
   return {
     text,
-    topic: getTopic(text, isCrossClient),
+    topic,
     isCrossClient,
-    keywords: [...listStems(text), ...labels],
+    hasSingleAnswer: /est budget\b/.test(text),
+    keywords:
+      topic === 'tasks'
+        ? keywords.filter(word => TASK_VERBS.includes(word))
+        : keywords,
   };
 }

@@ -86,9 +86,8 @@ function parseBudgetRange(text: string): BudgetRange | null {
 export async function planSearch(
   request: SearchPlanRequest,
 ): Promise<SearchPlanReply> {
-  const { text, topic, isCrossClient, keywords } = parseQuestion(
-    request.question,
-  );
+  const { text, topic, isCrossClient, hasSingleAnswer, keywords } =
+    parseQuestion(request.question);
   const words = normalizeName(text);
   const names =
     request.question.match(NAME) ??
@@ -99,11 +98,11 @@ export async function planSearch(
   return {
     isOutOfScope: topic === 'out_of_scope',
     clientNames: isCrossClient ? [] : names,
-    terms: budgetRange || topic === 'tasks' ? [] : keywords,
+    terms: budgetRange ? [] : keywords,
     budgetRange,
     dueRange:
       topic === 'tasks' ? parseDueRange(text, request.currentTime) : null,
     noteRange: null,
-    hasSingleAnswer: false,
+    hasSingleAnswer,
   };
 }
