@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ClientNames, CreateNoteBody, Note } from '@curbnote/common';
+import type { CreateNoteBody, Note } from '@curbnote/common';
 import { and, eq, lte, or, sql } from 'drizzle-orm';
 import type { ExtractedMention } from '../ai/NoteExtractor';
 import type { UserRow } from '../auth/requireSession';
@@ -121,10 +121,10 @@ async function storeProposals(
 async function extractProposals(
   { database, languageModel }: ServerDependencies,
   note: NoteRow,
-  clientNames: ClientNames[],
   deletedClientId: string | null,
 ): Promise<ProposalRow[]> {
   const { userId } = note;
+  const clientNames = await listClientNames(database, userId);
   const clientIds = selectContextClientIds(note, clientNames);
   const [clients, openTasks] = await Promise.all([
     listClientsByIds(database, userId, clientIds),
@@ -157,6 +157,38 @@ async function extractProposals(
 }
 
 /**
+ * Extracts a claimed note. Returns undefined when the result came too late. Any
+ * error releases the claim, so that a retry need not wait for the lease.
+ */
+async function proposeNote(
+  dependencies: ServerDependencies,
+  user: UserRow,
+  note: NoteRow,
+  body: CreateNoteBody,
+): Promise<Note | undefined> {
+  const { database } = dependencies;
+  const deletedClientId = note.clientId ? null : (body.clientId ?? null);
+  try {
+    const rows = await extractProposals(dependencies, note, deletedClientId);
+    // The records are read again, because they can change during the model call.
+    const [isStored, reviews] = await Promise.all([
+      runUserTransaction(database, user.id, transaction =>
+        storeProposals(transaction, note, rows),
+      ),
+      loadReviews(database, user, [note], rows),
+    ]);
+    return isStored
+      ? serializeNote({ ...note, status: 'proposed' }, reviews.get(note.id))
+      : undefined;
+  } catch (error) {
+    await runUserTransaction(database, user.id, transaction =>
+      finishExtraction(transaction, note, 'failed'),
+    );
+    throw error;
+  }
+}
+
+/**
  * Stores and extracts a note. Sending an id again returns the stored note,
  * which is `pending` while another request extracts it.
  */
@@ -166,43 +198,13 @@ export async function submitNote(
   body: CreateNoteBody,
 ): Promise<Note> {
   const { database, clock } = dependencies;
-  const loadStoredNote = async (): Promise<Note> =>
-    loadNote(database, user, await getNoteRow(database, user.id, body.id));
-
-  const [note, clientNames] = await Promise.all([
-    runUserTransaction(database, user.id, transaction =>
-      claimExtraction(transaction, user.id, body, clock.getNow()),
-    ),
-    listClientNames(database, user.id),
-  ]);
-  if (!note) {
-    return loadStoredNote();
-  }
-
-  const deletedClientId = note.clientId ? null : (body.clientId ?? null);
-  let rows: ProposalRow[];
-  try {
-    rows = await extractProposals(
-      dependencies,
-      note,
-      clientNames,
-      deletedClientId,
-    );
-  } catch (error) {
-    await runUserTransaction(database, user.id, transaction =>
-      finishExtraction(transaction, note, 'failed'),
-    );
-    throw error;
-  }
-
-  // The records are read again, because they can change during the model call.
-  const [isStored, reviews] = await Promise.all([
-    runUserTransaction(database, user.id, transaction =>
-      storeProposals(transaction, note, rows),
-    ),
-    loadReviews(database, user, [note], rows),
-  ]);
-  return isStored
-    ? serializeNote({ ...note, status: 'proposed' }, reviews.get(note.id))
-    : loadStoredNote();
+  const note = await runUserTransaction(database, user.id, transaction =>
+    claimExtraction(transaction, user.id, body, clock.getNow()),
+  );
+  const proposedNote =
+    note && (await proposeNote(dependencies, user, note, body));
+  return (
+    proposedNote ??
+    loadNote(database, user, await getNoteRow(database, user.id, body.id))
+  );
 }
