@@ -13,6 +13,7 @@ export type RecordingStore = {
   discardUpload: (uploadId: string) => Promise<void>;
   /** Discards the uploads that were last written before `cutoff`. */
   discardStaleUploads: (cutoff: Date) => Promise<void>;
+  hasFile: (storagePath: string) => Promise<boolean>;
   openFile: (storagePath: string) => Promise<Blob>;
   /** Removes a file or a directory. A missing one is no error. */
   erasePath: (storagePath: string) => Promise<void>;

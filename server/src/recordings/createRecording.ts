@@ -21,25 +21,28 @@ type StagedRecording = AudioDetails & {
 };
 
 /**
- * Moves the file under the user's lock, so that it cannot appear after the
- * account's directory is erased. A repeated id keeps its first file.
+ * Commits the row first, because no deletion could find a file without one. The
+ * file moves under the user's lock, so that it cannot appear after the row is
+ * deleted. A repeated id keeps its first file.
  */
-function storeRecording(
+async function storeRecording(
   { database, recordingStore, clock }: ServerDependencies,
   { uploadId, extension, ...columns }: StagedRecording,
 ): Promise<RecordingRow> {
   const { userId, id } = columns;
-  return runUserTransaction(database, userId, async transaction => {
-    const insertedRow = await insertRecording(transaction, {
+  await runUserTransaction(database, userId, transaction =>
+    insertRecording(transaction, {
       ...columns,
       storagePath: `${userId}/${uploadId}.${extension}`,
       createdAt: clock.getNow(),
-    });
-    if (!insertedRow) {
-      return getRecording(transaction, userId, id);
+    }),
+  );
+  return runUserTransaction(database, userId, async transaction => {
+    const row = await getRecording(transaction, userId, id);
+    if (!(await recordingStore.hasFile(row.storagePath))) {
+      await recordingStore.commitUpload(uploadId, row.storagePath);
     }
-    await recordingStore.commitUpload(uploadId, insertedRow.storagePath);
-    return insertedRow;
+    return row;
   });
 }
 

@@ -58,6 +58,10 @@ export function createFileRecordingStore(
     discardUpload: uploadId =>
       rm(path.join(stagingDirectory, uploadId), { force: true }),
     discardStaleUploads: cutoff => removeStaleFiles(stagingDirectory, cutoff),
+    hasFile: async storagePath => {
+      const filePath = path.join(rootDirectory, storagePath);
+      return (await stat(filePath).catch(ignoreMissingPath)) !== undefined;
+    },
     openFile: async storagePath =>
       openAsBlob(path.join(rootDirectory, storagePath)),
     erasePath: storagePath =>

@@ -25,17 +25,12 @@ export async function getRecording(
   return row;
 }
 
-/** Returns undefined where the user already has a recording with that id. */
+/** Does nothing where the user already has a recording with that id. */
 export async function insertRecording(
   transaction: Transaction,
   values: typeof recordings.$inferInsert,
-): Promise<RecordingRow | undefined> {
-  const [row] = await transaction
-    .insert(recordings)
-    .values(values)
-    .onConflictDoNothing()
-    .returning();
-  return row;
+): Promise<void> {
+  await transaction.insert(recordings).values(values).onConflictDoNothing();
 }
 
 /** Returns the stored transcript: the first one, where two instances race. */

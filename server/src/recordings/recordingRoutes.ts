@@ -5,6 +5,7 @@ import {
   recordingSchema,
 } from '@curbnote/common';
 import multipart from '@fastify/multipart';
+import { createNotFoundError } from '../http/ApiError';
 import type { RoutePlugin } from '../http/types';
 import { createRecording } from './createRecording';
 import { inspectAudio } from './inspectAudio';
@@ -55,11 +56,15 @@ export const recordingRoutes: RoutePlugin = async (server, dependencies) => {
       },
     },
     async (request, reply) => {
-      const { storagePath, mediaType } = await getRecording(
+      const { storagePath, mediaType, transcript } = await getRecording(
         database,
         request.user.id,
         request.params.id,
       );
+      // An interrupted upload has a row, and no file until it is retried.
+      if (transcript === null && !(await recordingStore.hasFile(storagePath))) {
+        throw createNotFoundError('recording');
+      }
       const audio = await recordingStore.openFile(storagePath);
       return sendAudio(reply, audio, mediaType);
     },
