@@ -1,16 +1,19 @@
-import { and, isNull, lt } from 'drizzle-orm';
+import { and, lt } from 'drizzle-orm';
 import { runUserTransaction } from '../database/runUserTransaction';
 import { recordings } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
-import { deleteUnreferencedRecordings } from './deleteUnreferencedRecordings';
+import {
+  deleteUnreferencedRecordings,
+  matchUnreferencedRecordings,
+} from './deleteUnreferencedRecordings';
 
 const STAGED_UPLOAD_RETENTION_MS = 10 * 60 * 1000;
-const UNTRANSCRIBED_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const UNREFERENCED_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 /**
- * Discards the uploads that a crash interrupted, and deletes recordings whose
- * transcription was never retried; a later Retry uploads the audio again. A
- * transcribed recording stays, because a note in an outbox may refer to it.
+ * Discards the uploads that a crash interrupted, and deletes the recordings
+ * that never got a note or question. After that, a Retry uploads the audio
+ * again, and a transcript still in an outbox is sent without its recording.
  */
 export async function deleteAbandonedRecordings({
   database,
@@ -29,8 +32,8 @@ export async function deleteAbandonedRecordings({
     .from(recordings)
     .where(
       and(
-        isNull(recordings.transcript),
-        lt(recordings.createdAt, new Date(nowMs - UNTRANSCRIBED_RETENTION_MS)),
+        matchUnreferencedRecordings(),
+        lt(recordings.createdAt, new Date(nowMs - UNREFERENCED_RETENTION_MS)),
       ),
     );
   for (const { userId, id } of abandonedRows) {

@@ -4,9 +4,7 @@ import type { Transaction } from '../database/connection';
 import { notes, questions, recordings } from '../database/schema';
 import { scheduleErasures } from './pendingErasures';
 
-function buildUnreferencedCondition(
-  table: typeof notes | typeof questions,
-): SQL {
+function matchUnreferencedByTable(table: typeof notes | typeof questions): SQL {
   return notExists(
     new QueryBuilder()
       .select({ id: table.id })
@@ -17,6 +15,14 @@ function buildUnreferencedCondition(
           eq(table.recordingId, recordings.id),
         ),
       ),
+  );
+}
+
+/** Matches the recordings that no note or question refers to. */
+export function matchUnreferencedRecordings(): SQL | undefined {
+  return and(
+    matchUnreferencedByTable(notes),
+    matchUnreferencedByTable(questions),
   );
 }
 
@@ -38,8 +44,7 @@ export async function deleteUnreferencedRecordings(
       and(
         eq(recordings.userId, userId),
         inArray(recordings.id, recordingIds),
-        buildUnreferencedCondition(notes),
-        buildUnreferencedCondition(questions),
+        matchUnreferencedRecordings(),
       ),
     )
     .returning({ storagePath: recordings.storagePath });

@@ -1,3 +1,5 @@
+import type { Note } from '@curbnote/common';
+import type { Api } from '../../api/createApi';
 import { hasErrorCode } from '../../api/errors';
 import { noteActions } from '../notes/notesSlice';
 import { refreshNotes } from '../notes/refreshNotes';
@@ -8,9 +10,9 @@ import type { OutboxItem, QueuedDiscard, QueuedNote } from './outboxItem';
 import { isCurrentItem, removeOutboxItem } from './outboxWrites';
 import { sendRecording } from './sendRecording';
 
-function sendNote(item: QueuedNote): AppThunk {
-  return async (dispatch, getState, { api }) => {
-    const note = await api.createNote({
+async function createNote(api: Api, item: QueuedNote): Promise<Note> {
+  try {
+    return await api.createNote({
       id: item.id,
       text: item.text,
       inputMode: item.inputMode,
@@ -19,6 +21,18 @@ function sendNote(item: QueuedNote): AppThunk {
       recordingId: item.recordingId,
       clientId: item.clientId,
     });
+  } catch (error) {
+    // The server deletes a recording whose note stays in the outbox too long.
+    if (item.recordingId !== null && hasErrorCode(error, 'not_found')) {
+      return createNote(api, { ...item, recordingId: null });
+    }
+    throw error;
+  }
+}
+
+function sendNote(item: QueuedNote): AppThunk {
+  return async (dispatch, getState, { api }) => {
+    const note = await createNote(api, item);
     // A pending note stays queued: sending it again polls for the result, and
     // restarts an extraction that the server abandoned.
     if (note.status !== 'pending' && isCurrentItem(getState(), item)) {

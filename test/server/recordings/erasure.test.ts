@@ -10,6 +10,7 @@ import { deleteAbandonedRecordings } from '../../../server/src/recordings/delete
 import { deleteUnreferencedRecordings } from '../../../server/src/recordings/deleteUnreferencedRecordings';
 import { erasePendingFiles } from '../../../server/src/recordings/pendingErasures';
 import { buildWav } from '../../support/buildWav';
+import { proposeNote } from '../../support/noteHelpers';
 import {
   createRecording,
   listStoredFiles,
@@ -112,8 +113,23 @@ test.each([
   },
 );
 
-test('cleanup keeps a transcribed recording whose note has not arrived', async () => {
-  await createRecording(context, user);
+test.each([
+  [6, 1],
+  [8, 0],
+])(
+  'after %d days, cleanup leaves %d transcribed recordings without a note',
+  async (dayCount, expectedCount) => {
+    await createRecording(context, user);
+
+    await runCleanupAfter(dayCount * DAY_MS);
+
+    expect(listStoredFiles(context)).toHaveLength(expectedCount);
+  },
+);
+
+test('cleanup keeps the recording of a note', async () => {
+  const { id } = await createRecording(context, user);
+  await proposeNote(context, user, { inputMode: 'voice', recordingId: id });
 
   await runCleanupAfter(30 * DAY_MS);
 
