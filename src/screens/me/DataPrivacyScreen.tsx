@@ -1,12 +1,12 @@
 import { PRIVACY_STATEMENTS, type PrivacyStatement } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
+import { DeleteAccountDialog } from '../../components/account/DeleteAccountDialog';
 import { StatementCard } from '../../components/account/StatementCard';
 import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
 import type { IconName } from '../../components/Icon';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { RootScreenProps } from '../../navigation/routes';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 const ICONS_BY_STATEMENT_ID: Record<PrivacyStatement['id'], IconName> = {
   collection: 'folder-outline',

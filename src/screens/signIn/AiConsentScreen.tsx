@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AiNoticeCard } from '../../components/account/AiNoticeCard';
+import { DeleteAccountDialog } from '../../components/account/DeleteAccountDialog';
 import { RequestErrorBanner } from '../../components/account/RequestErrorBanner';
 import { SignOutDialog } from '../../components/account/SignOutDialog';
 import { Button } from '../../components/Button';
@@ -9,10 +10,14 @@ import { useSubmission } from '../../hooks/useSubmission';
 import { acknowledgeAiNotice } from '../../store';
 import { SignInLayout } from './SignInLayout';
 
+type DialogName = 'signOut' | 'deleteAccount';
+
+/** An agent who declines cannot reach Me, so sign-out and deletion are here too. */
 export function AiConsentScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { isSubmitting, error, submit } = useSubmission();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
 
   function acknowledgeNotice(): void {
     submit(() => dispatch(acknowledgeAiNotice()));
@@ -28,15 +33,31 @@ export function AiConsentScreen(): ReactElement {
           isLoading={isSubmitting}
           onPress={acknowledgeNotice}
         />
-        <Button
-          label="Sign out"
-          variant="text"
-          onPress={() => setIsSignOutVisible(true)}
-        />
+        <View style={styles.secondaryActions}>
+          <Button
+            label="Sign out"
+            variant="text"
+            onPress={() => setOpenDialog('signOut')}
+          />
+          <Button
+            label="Delete account"
+            variant="text"
+            onPress={() => setOpenDialog('deleteAccount')}
+          />
+        </View>
       </View>
-      {isSignOutVisible && (
-        <SignOutDialog onClose={() => setIsSignOutVisible(false)} />
+      {openDialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
+      {openDialog === 'deleteAccount' && (
+        <DeleteAccountDialog onClose={closeDialog} />
       )}
     </SignInLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+});

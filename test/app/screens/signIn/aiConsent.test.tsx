@@ -5,7 +5,12 @@ import {
   queryCaptureTab,
 } from '../../../support/accountActions';
 import { connectSessionManager } from '../../../support/createTestSession';
-import { launchApp, pressButton, renderApp } from '../../../support/renderApp';
+import {
+  launchApp,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../support/renderApp';
 
 let backend;
 let device;
@@ -61,4 +66,12 @@ test('the agent can sign out without agreeing', async () => {
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(backend.records.user.aiNoticeAckAt).toBeNull();
+});
+
+test('the agent can delete the account without agreeing', async () => {
+  await pressButton('Delete account');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete');
+
+  expect(screen.getByText(/have been deleted/)).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
-import { Dialog } from '../../components/Dialog';
-import { TextField } from '../../components/TextField';
 import { useSessionManager } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
+import { Dialog } from '../Dialog';
+import { TextField } from '../TextField';
 
 const CONFIRMATION_WORD = 'DELETE';
 
