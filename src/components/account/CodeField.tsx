@@ -43,6 +43,8 @@ export function CodeField({ code, onChangeCode }: Props): ReactElement {
       textProps={{ maxFontSizeMultiplier: BAR_MAX_FONT_SCALE }}
       textInputProps={{
         'aria-label': `${SIGN_IN_CODE_LENGTH}-digit code`,
+        // The library's Android hint is for SMS. iOS reads its `textContentType`.
+        autoComplete: 'email-otp',
         value: code,
         onChangeText: handleChangeText,
         maxLength: undefined,

@@ -40,6 +40,13 @@ test('an SMTP failure is reported on the email form', async () => {
 describe('the code field', () => {
   beforeEach(() => requestCode());
 
+  it('asks both platforms to autofill an emailed code', () => {
+    expect(screen.getByLabelText(CODE_LABEL).props).toMatchObject({
+      autoComplete: 'email-otp',
+      textContentType: 'oneTimeCode',
+    });
+  });
+
   it('signs in at the sixth digit', async () => {
     await typeText(CODE_LABEL, '01234');
     await typeText(CODE_LABEL, '012345');
