@@ -24,12 +24,7 @@ export function ProfileCard({ user }: Props): ReactElement {
             {user.email.charAt(0).toUpperCase()}
           </AppText>
         </View>
-        <AppText
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          variant="bodyStrong"
-          style={styles.text}
-        >
+        <AppText variant="bodyStrong" style={styles.text}>
           {user.email}
         </AppText>
         <AppText variant="caption" color="textMuted" style={styles.text}>
