@@ -21,7 +21,6 @@ export function createRecordingsApi({
   return {
     uploadRecording: (recordingId, file, onProgress) => {
       const form = new FormData();
-      // The server streams the file, so `id` must precede it.
       form.append('id', recordingId);
       form.append('file', file as Blob);
       return sendRequest('POST', '/recordings', {

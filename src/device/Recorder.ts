@@ -16,6 +16,8 @@ export type FilePart = { uri: string; name: string; type: string } | Blob;
 export type Recorder = {
   getPermissionStatus: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
+  /** The file that `startRecording` creates for `recordingId`. */
+  getFileName: (recordingId: string) => string;
   startRecording: (
     recordingId: string,
     onProgress: (progress: RecordingProgress) => void,

@@ -15,7 +15,9 @@ export {
 } from './account/accountThunks';
 export {
   deleteAudioFile,
-  transcribeQuestion,
+  discardRecording,
+  markFileTemporary,
+  transcribeRecording,
   type RecordedAudio,
 } from './audioFiles';
 export {
@@ -43,6 +45,7 @@ export {
   captureVoiceNote,
   discardNote,
   editNote,
+  reserveVoiceNote,
   retryNote,
 } from './notes/captureThunks';
 export { confirmNote, revertNote } from './notes/filingThunks';

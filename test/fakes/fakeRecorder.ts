@@ -22,6 +22,7 @@ export function createFakeRecorder() {
       }
       return recorder.permissionStatus;
     }),
+    getFileName: recordingId => `${recordingId}.m4a`,
     startRecording: jest.fn(async (recordingId, onProgress) => {
       if (recorder.permissionStatus !== 'granted' || recording !== null) {
         throw new Error('The microphone is not available.');
@@ -30,18 +31,15 @@ export function createFakeRecorder() {
         recorder.startDelayMs > 0
           ? new Promise(resolve => setTimeout(resolve, recorder.startDelayMs))
           : null;
-      recording = { recordingId, onProgress, started, hasAudio: false };
+      const fileName = recorder.getFileName(recordingId);
+      recorder.fileNames.add(fileName);
+      recording = { fileName, onProgress, started, hasAudio: false };
       await started;
     }),
     stopRecording: jest.fn(async () => {
       await recording?.started;
-      const fileName = recording?.hasAudio
-        ? `${recording.recordingId}.m4a`
-        : null;
+      const fileName = recording?.hasAudio ? recording.fileName : null;
       recording = null;
-      if (fileName !== null) {
-        recorder.fileNames.add(fileName);
-      }
       return fileName;
     }),
     getFilePart: jest.fn(async fileName => {

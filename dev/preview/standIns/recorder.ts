@@ -11,6 +11,10 @@ type StopCapture = () => Promise<string | null>;
 
 let activeCapture: Promise<StopCapture> | null = null;
 
+function getFileName(recordingId: string): string {
+  return `${recordingId}.webm`;
+}
+
 function measureLevel(analyser: AnalyserNode): number {
   const samples = new Float32Array(analyser.fftSize);
   analyser.getFloatTimeDomainData(samples);
@@ -71,13 +75,14 @@ export const recorder: Recorder = {
       return 'denied';
     }
   },
+  getFileName,
   async startRecording(recordingId, onProgress) {
     if (!HAS_AI_PROVIDER) {
       showPreviewNotice(
         'No AI provider is set, so every recording gets the same sample transcript.',
       );
     }
-    activeCapture = startCapture(`${recordingId}.webm`, onProgress);
+    activeCapture = startCapture(getFileName(recordingId), onProgress);
     await activeCapture;
   },
   async stopRecording() {

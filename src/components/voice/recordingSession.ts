@@ -17,17 +17,15 @@ type RecordingListener = {
   onStopRequired: (reason: StopReason) => Promise<void>;
 };
 
-/** `audio` is null when nothing was captured. */
-export type RecordingResult = {
-  audio: RecordedAudio | null;
-  durationMs: number;
-};
-
 export type RecordingSession = {
+  audio: RecordedAudio;
   /** For an interruption that only the caller can detect. */
   reportInterruption: () => Promise<void>;
-  /** Never rejects. The listener receives no event after this call. */
-  stopSession: () => Promise<RecordingResult>;
+  /**
+   * Resolves with the captured duration in milliseconds, and never rejects. The
+   * listener receives no event after this call.
+   */
+  stopSession: () => Promise<number>;
 };
 
 /** Starts the microphone, and monitors the duration limit and interruptions. */
@@ -89,15 +87,15 @@ export function startRecordingSession(
     }
   }
 
-  async function stopSession(): Promise<RecordingResult> {
+  async function stopSession(): Promise<number> {
     stopMonitoring();
     const fileName = await recorder.stopRecording().catch(() => null);
-    const audio = fileName === null ? null : { recordingId, fileName };
-    return { audio, durationMs };
+    return fileName === null ? 0 : durationMs;
   }
 
   recorder
     .startRecording(recordingId, handleProgress)
     .then(restartStallTimer, handleStartError);
-  return { reportInterruption, stopSession };
+  const audio = { recordingId, fileName: recorder.getFileName(recordingId) };
+  return { audio, reportInterruption, stopSession };
 }

@@ -6,10 +6,9 @@ import { UserFacingError } from '../../api/errors';
 import { useDevice } from '../../device/DeviceContext';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
-import { deleteAudioFile } from '../../store';
+import { discardRecording } from '../../store';
 import { showErrorToast, showToast } from '../toast';
 import {
-  type RecordingResult,
   type RecordingSession,
   startRecordingSession,
   type StopReason,
@@ -35,6 +34,13 @@ const MESSAGES_BY_STOP_REASON: Record<StopReason, string> = {
 /** In `cancelling`, the finger is down and has slid away from the button. */
 export type RecordingMode = 'holding' | 'cancelling' | 'hands_free';
 
+export type RecordingHandlers = {
+  /** Stores a reference to the file. If it rejects, the recording is cancelled. */
+  onStart: AudioHandler;
+  /** Takes ownership of the file. If it rejects, the recording awaits a retry. */
+  onRecorded: AudioHandler;
+};
+
 export type VoiceRecorder = {
   /** False while the permission is denied or a recording awaits a retry. */
   isAvailable: boolean;
@@ -54,7 +60,10 @@ export type VoiceRecorder = {
 };
 
 /** The state of a MicButton. Leaving the screen finishes an active recording. */
-export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
+export function useVoiceRecorder({
+  onStart,
+  onRecorded,
+}: RecordingHandlers): VoiceRecorder {
   const device = useDevice();
   const dispatch = useAppDispatch();
   const sessionState = useSessionState();
@@ -98,16 +107,24 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
     // Before the start, because iOS suppresses haptics while it records.
     device.haptics.playFeedback('impact');
     setMode(initialMode);
-    recordingRef.current = startRecordingSession(device, {
+    const recording = startRecordingSession(device, {
       onProgress: progress => {
         level.set(progress.level);
         setElapsedSec(Math.floor(progress.elapsedMs / 1000));
       },
       onStartError: () => {
         clearRecording();
+        dispatch(discardRecording(recording.audio));
         reportFailure(START_ERROR_MESSAGE);
       },
       onStopRequired: finishRecording,
+    });
+    recordingRef.current = recording;
+    onStart(recording.audio).catch(error => {
+      if (recordingRef.current === recording) {
+        cancelRecording();
+        showErrorToast(error);
+      }
     });
   }
 
@@ -122,42 +139,37 @@ export function useVoiceRecorder(onRecorded: AudioHandler): VoiceRecorder {
     }
   }
 
-  async function stopRecording(
-    recording: RecordingSession,
-  ): Promise<RecordingResult> {
+  async function stopRecording(recording: RecordingSession): Promise<number> {
     clearRecording();
     setIsStopping(true);
-    const result = await recording.stopSession();
+    const durationMs = await recording.stopSession();
     setIsStopping(false);
-    return result;
-  }
-
-  function deleteRecording({ audio }: RecordingResult): void {
-    if (audio !== null) {
-      dispatch(deleteAudioFile(audio.fileName));
-    }
+    return durationMs;
   }
 
   async function finishRecording(stopReason?: StopReason): Promise<void> {
-    if (recordingRef.current === null) {
+    const recording = recordingRef.current;
+    if (recording === null) {
       return;
     }
-    const result = await stopRecording(recordingRef.current);
-    if (result.audio === null || result.durationMs < MIN_DURATION_MS) {
-      deleteRecording(result);
+    const durationMs = await stopRecording(recording);
+    if (durationMs < MIN_DURATION_MS) {
       reportFailure(TOO_SHORT_MESSAGE);
+      await dispatch(discardRecording(recording.audio));
       return;
     }
-    const isSubmitted = await submission.submitAudio(result.audio);
+    const isSubmitted = await submission.submitAudio(recording.audio);
     if (isSubmitted && stopReason !== undefined) {
       showToast(MESSAGES_BY_STOP_REASON[stopReason]);
     }
   }
 
   async function cancelRecording(): Promise<void> {
-    if (recordingRef.current !== null) {
-      deleteRecording(await stopRecording(recordingRef.current));
+    const recording = recordingRef.current;
+    if (recording !== null) {
+      await stopRecording(recording);
       device.haptics.playFeedback('warning');
+      await dispatch(discardRecording(recording.audio));
     }
   }
 

@@ -32,6 +32,10 @@ function convertDecibelsToLevel(decibels: number = SILENCE_DB): number {
   return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DB));
 }
 
+function getFileName(recordingId: string): string {
+  return `${recordingId}.${AUDIO_EXTENSION}`;
+}
+
 function deleteFile(fileName: string): Promise<void> {
   return deletePathIfPresent(getRecordingPath(fileName));
 }
@@ -88,9 +92,10 @@ export function createRecorder(flags: InstallationFlags): Recorder {
   return {
     getPermissionStatus: () => getMicrophonePermission(flags),
     requestPermission: () => requestMicrophonePermission(flags),
+    getFileName,
     startRecording: (recordingId, onProgress) =>
       runInOrder(() =>
-        startNativeRecorder(`${recordingId}.${AUDIO_EXTENSION}`, onProgress),
+        startNativeRecorder(getFileName(recordingId), onProgress),
       ),
     stopRecording: () => runInOrder(stopNativeRecorder),
     getFilePart: getRecordingFilePart,

@@ -9,8 +9,9 @@ import {
 import { useAppDispatch } from '../../hooks/useStore';
 import {
   deleteAudioFile,
+  markFileTemporary,
   type RecordedAudio,
-  transcribeQuestion,
+  transcribeRecording,
   updateDraft,
 } from '../../store';
 import { QUESTION_DRAFT_KEY } from './useConversation';
@@ -44,7 +45,7 @@ export function useVoiceQuestion(
     setUploadProgress(0);
     try {
       const transcript = await dispatch(
-        transcribeQuestion(audio, setUploadProgress),
+        transcribeRecording(audio, setUploadProgress),
       );
       submitTranscript(transcript, audio.recordingId);
     } catch (error) {
@@ -52,12 +53,16 @@ export function useVoiceQuestion(
         // The recorder retains the audio and offers Retry.
         throw error;
       }
-      dispatch(deleteAudioFile(audio.fileName));
       showErrorToast(error);
     } finally {
       setUploadProgress(null);
     }
+    await dispatch(deleteAudioFile(audio.fileName));
   }
 
-  return { voiceRecorder: useVoiceRecorder(submitAudio), uploadProgress };
+  const voiceRecorder = useVoiceRecorder({
+    onStart: audio => dispatch(markFileTemporary(audio.fileName)),
+    onRecorded: submitAudio,
+  });
+  return { voiceRecorder, uploadProgress };
 }

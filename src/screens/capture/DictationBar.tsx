@@ -2,12 +2,13 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { MicButton } from '../../components/voice/MicButton';
 import { MicUnavailableNotice } from '../../components/voice/MicUnavailableNotice';
 import { RecordingStatus } from '../../components/voice/RecordingStatus';
-import type { AudioHandler } from '../../components/voice/useAudioSubmission';
-import { useVoiceRecorder } from '../../components/voice/useVoiceRecorder';
+import {
+  type RecordingHandlers,
+  useVoiceRecorder,
+} from '../../components/voice/useVoiceRecorder';
 import {
   BAR_MAX_FONT_SCALE,
   CONTENT_COLUMN,
@@ -17,8 +18,6 @@ import {
   RADIUS,
   useStyles,
 } from '../../theme';
-
-type Props = { onRecorded: AudioHandler };
 
 type GestureHintProps = {
   gesture: string;
@@ -50,18 +49,15 @@ function GestureHint({
 }
 
 /** The large MicButton. Its status is above it, where the thumb covers nothing. */
-export function DictationBar({ onRecorded }: Props): ReactElement {
+export function DictationBar(handlers: RecordingHandlers): ReactElement {
   const styles = useStyles(createStyles);
-  const voiceRecorder = useVoiceRecorder(onRecorded);
+  const voiceRecorder = useVoiceRecorder(handlers);
   const isRecording = voiceRecorder.mode !== null;
-  // The screen stays until the audio is queued, so a failure can offer Retry.
+  // Back sends the recording, and its Filing Result then replaces the screen.
   usePreventRemove(isRecording, voiceRecorder.finishRecording);
 
   return (
     <View style={styles.bar}>
-      <DiscardChangesGuard
-        hasUnsavedChanges={voiceRecorder.submission.errorMessage !== null}
-      />
       <MicUnavailableNotice voiceRecorder={voiceRecorder} />
       {isRecording && (
         <View style={styles.statusCard}>

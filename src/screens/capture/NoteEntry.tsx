@@ -12,6 +12,7 @@ import {
   captureTypedNote,
   captureVoiceNote,
   type RecordedAudio,
+  reserveVoiceNote,
 } from '../../store';
 import { CONTENT_COLUMN, GUTTER, SIZE } from '../../theme';
 import { DictationBar } from './DictationBar';
@@ -99,7 +100,10 @@ export function NoteEntry({
         style={[styles.footer, { paddingBottom }]}
       >
         <CanvasGradient opaqueEdge="bottom" />
-        <DictationBar onRecorded={sendAudio} />
+        <DictationBar
+          onStart={audio => dispatch(reserveVoiceNote({ ...audio, clientId }))}
+          onRecorded={sendAudio}
+        />
       </View>
     </>
   );

@@ -4,27 +4,29 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { showErrorToast } from '../../components/toast';
 import { useAppDispatch } from '../../hooks/useStore';
-import { retryNote } from '../../store';
+import { type NoteView, retryNote } from '../../store';
 import { GUTTER, type Palette, useStyles } from '../../theme';
 
-type Props = { noteId: string; message: string };
+type Props = { note: NoteView };
 
 /** Continues the NoteRow of a failed note. */
-export function NoteFailure({ noteId, message }: Props): ReactElement {
+export function NoteFailure({ note }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="danger" style={styles.message}>
-        {message}
+        {note.failureMessage}
       </AppText>
-      <Button
-        label="Retry"
-        icon="refresh"
-        variant="secondary"
-        shape="pill"
-        onPress={() => dispatch(retryNote(noteId)).catch(showErrorToast)}
-      />
+      {!note.isAudioUnreadable && (
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="secondary"
+          shape="pill"
+          onPress={() => dispatch(retryNote(note.id)).catch(showErrorToast)}
+        />
+      )}
     </View>
   );
 }

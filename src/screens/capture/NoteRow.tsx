@@ -48,9 +48,7 @@ function NoteRowContent({ note, now }: Props): ReactElement {
         hasSeparator={note.failureMessage === null}
         onPress={openNote}
       />
-      {note.failureMessage !== null && (
-        <NoteFailure noteId={note.id} message={note.failureMessage} />
-      )}
+      {note.failureMessage !== null && <NoteFailure note={note} />}
     </View>
   );
 }

@@ -3,9 +3,18 @@ import { v4 as createUuid } from 'uuid';
 import { ApiError } from '../../api/errors';
 import type { DeviceServices } from '../../device/DeviceServices';
 import { deleteAudioFile, type RecordedAudio } from '../audioFiles';
+import { drainOutbox } from '../outbox/drainOutbox';
 import { enqueueItems } from '../outbox/enqueueItems';
-import { isCapture, type QueuedCapture } from '../outbox/outboxItem';
-import { selectOutboxItem } from '../outbox/outboxSelectors';
+import {
+  isCapture,
+  type QueuedCapture,
+  type QueuedRecording,
+} from '../outbox/outboxItem';
+import {
+  selectNextSequence,
+  selectOutboxItem,
+} from '../outbox/outboxSelectors';
+import { reserveOutboxItem, updateOutboxItems } from '../outbox/outboxWrites';
 import type { AppThunk, RootState } from '../types';
 import { isUnconfirmed, selectNote } from './noteSelectors';
 
@@ -13,19 +22,35 @@ import { isUnconfirmed, selectNote } from './noteSelectors';
 
 type CaptureFields = Pick<
   QueuedCapture,
-  'id' | 'capturedAt' | 'timezone' | 'clientId' | 'failure'
+  'capturedAt' | 'timezone' | 'clientId' | 'failure'
 >;
+
+type VoiceNoteInput = RecordedAudio & { clientId?: string };
 
 function createCaptureFields(
   device: DeviceServices,
   clientId: string | undefined,
 ): CaptureFields {
   return {
-    id: createUuid(),
     capturedAt: new Date().toISOString(),
     timezone: device.systemSettings.getTimeZone(),
     clientId: clientId ?? null,
     failure: null,
+  };
+}
+
+function createRecordingItem(
+  state: RootState,
+  device: DeviceServices,
+  { recordingId, fileName, clientId }: VoiceNoteInput,
+): QueuedRecording {
+  return {
+    ...createCaptureFields(device, clientId),
+    kind: 'recording',
+    id: recordingId,
+    sequence: selectNextSequence(state),
+    recordingId,
+    fileName,
   };
 }
 
@@ -76,12 +101,13 @@ export function captureTypedNote(input: {
 }): AppThunk<string> {
   return async (dispatch, _getState, { device }) => {
     const text = parseNoteText(input.text);
-    const fields = createCaptureFields(device, input.clientId);
+    const id = createUuid();
     await dispatch(
       enqueueItems(sequence => [
         {
-          ...fields,
+          ...createCaptureFields(device, input.clientId),
           kind: 'note',
+          id,
           sequence,
           text,
           inputMode: 'typed',
@@ -89,24 +115,30 @@ export function captureTypedNote(input: {
         },
       ]),
     );
-    return fields.id;
+    return id;
   };
 }
 
-/** Resolves with the id of the note, or of the first one for a long transcript. */
-export function captureVoiceNote({
-  recordingId,
-  fileName,
-  clientId,
-}: RecordedAudio & { clientId?: string }): AppThunk<string> {
+/**
+ * Call when a recording starts. If the app dies before `captureVoiceNote` or
+ * `discardRecording`, the next launch sends the audio that reached the file.
+ */
+export function reserveVoiceNote(input: VoiceNoteInput): AppThunk {
+  return (dispatch, getState, { device }) =>
+    dispatch(reserveOutboxItem(createRecordingItem(getState(), device, input)));
+}
+
+/**
+ * Sends the note that `reserveVoiceNote` stored. Resolves with its id, which is
+ * that of the first note for a long transcript.
+ */
+export function captureVoiceNote(input: VoiceNoteInput): AppThunk<string> {
   return async (dispatch, _getState, { device }) => {
-    const fields = createCaptureFields(device, clientId);
     await dispatch(
-      enqueueItems(sequence => [
-        { ...fields, kind: 'recording', sequence, recordingId, fileName },
-      ]),
+      updateOutboxItems(state => [createRecordingItem(state, device, input)]),
     );
-    return fields.id;
+    dispatch(drainOutbox());
+    return input.recordingId;
   };
 }
 

@@ -15,6 +15,8 @@ export type NoteView = Note & {
   isQueued: boolean;
   /** True for a voice note that is not transcribed yet. Its `text` is empty. */
   isAwaitingTranscript: boolean;
+  /** True for a failed voice note whose audio file is missing or damaged. */
+  isAudioUnreadable: boolean;
   /** Set when the status is `failed`. */
   failureMessage: string | null;
 };
@@ -34,6 +36,8 @@ const createQueuedView = weakMapMemoize((item: QueuedCapture): NoteView => ({
   filings: [],
   isQueued: true,
   isAwaitingTranscript: item.kind === 'recording',
+  isAudioUnreadable:
+    item.kind === 'recording' && item.failure?.code === 'invalid_input',
   failureMessage: item.failure?.message ?? null,
 }));
 
@@ -41,6 +45,7 @@ const createServerView = weakMapMemoize((note: Note): NoteView => ({
   ...note,
   isQueued: false,
   isAwaitingTranscript: false,
+  isAudioUnreadable: false,
   failureMessage: note.status === 'failed' ? SERVER_FAILURE_MESSAGE : null,
 }));
 

@@ -1,12 +1,8 @@
 import type { AppThunk, RootState } from '../types';
 import { drainOutbox } from './drainOutbox';
 import type { OutboxItem } from './outboxItem';
-import { selectOutboxItems } from './outboxSelectors';
+import { selectNextSequence } from './outboxSelectors';
 import { storeOutboxItems } from './outboxWrites';
-
-function getNextSequence(state: RootState): number {
-  return (selectOutboxItems(state).at(-1)?.sequence ?? 0) + 1;
-}
 
 /** Resolves once the items are on disk. Sending continues in the background. */
 export function enqueueItems(
@@ -14,7 +10,7 @@ export function enqueueItems(
 ): AppThunk {
   return async dispatch => {
     await dispatch(
-      storeOutboxItems(state => createItems(getNextSequence(state), state)),
+      storeOutboxItems(state => createItems(selectNextSequence(state), state)),
     );
     dispatch(drainOutbox());
   };

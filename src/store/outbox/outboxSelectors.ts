@@ -15,6 +15,10 @@ export const selectOutboxItems = createSelector(
     ),
 );
 
+export function selectNextSequence(state: RootState): number {
+  return (selectOutboxItems(state).at(-1)?.sequence ?? 0) + 1;
+}
+
 export function selectOutboxItem(
   state: RootState,
   id: string,

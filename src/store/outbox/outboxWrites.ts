@@ -30,6 +30,38 @@ export function storeOutboxItems(
     });
 }
 
+/** For items that the database has an earlier version of, so a failed write loses nothing. */
+export function updateOutboxItems(
+  createItems: (state: RootState) => OutboxItem[],
+): AppThunk {
+  return (dispatch, getState, { jobs, outboxDatabase }) =>
+    jobs.runSerially(JOB_KEY, async () => {
+      const items = createItems(getState());
+      if (items.length > 0) {
+        await runBestEffort('updateOutboxItems', () =>
+          writeStoredItems(outboxDatabase, items),
+        );
+        dispatch(outboxActions.itemsStored(items));
+      }
+    });
+}
+
+/** Writes an item to the database alone, so only the next launch would send it. */
+export function reserveOutboxItem(item: OutboxItem): AppThunk {
+  return (_dispatch, _getState, { jobs, outboxDatabase }) =>
+    jobs.runSerially(JOB_KEY, () =>
+      writeStoredItems(outboxDatabase, [item]).catch(throwStorageError),
+    );
+}
+
+/** Undoes `reserveOutboxItem`. Never rejects. */
+export function removeReservedItem(id: string): AppThunk {
+  return (_dispatch, _getState, { jobs, outboxDatabase }) =>
+    runBestEffort('removeReservedItem', () =>
+      jobs.runSerially(JOB_KEY, () => removeStoredItem(outboxDatabase, id)),
+    );
+}
+
 /** If the write fails, the next launch sends `item` again, which is idempotent. */
 export function removeOutboxItem(item: OutboxItem): AppThunk {
   return (dispatch, getState, { jobs, outboxDatabase }) =>
@@ -52,14 +84,7 @@ export function markCaptureFailed(
     code: error instanceof ApiError ? error.code : null,
     message: getErrorMessage(error),
   };
-  return (dispatch, getState, { jobs, outboxDatabase }) =>
-    jobs.runSerially(JOB_KEY, async () => {
-      if (isCurrentItem(getState(), item)) {
-        const items = [{ ...item, failure }];
-        await runBestEffort('markCaptureFailed', () =>
-          writeStoredItems(outboxDatabase, items),
-        );
-        dispatch(outboxActions.itemsStored(items));
-      }
-    });
+  return updateOutboxItems(state =>
+    isCurrentItem(state, item) ? [{ ...item, failure }] : [],
+  );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   BUDGET_QUESTION,
   getQuestionField,
@@ -46,6 +46,36 @@ test('a failed transcription keeps the audio for Retry', async () => {
   expect(listSentQuestions(backend)).toEqual([
     { text: BUDGET_QUESTION, recordingId: firstUpload.body.id },
   ]);
+});
+
+test('the audio file is deleted once it is transcribed', async () => {
+  const { device } = await renderAskScreen();
+
+  await dictateHandsFree(device);
+
+  expect(device.recorder.fileNames.size).toBe(0);
+});
+
+test('deleting the audio of a failed transcription restores the mic', async () => {
+  const { backend, device } = await renderAskScreen();
+  backend.failOnce('POST /recordings', 'provider_error');
+  await dictateHandsFree(device);
+
+  await pressButton('Delete recording');
+  await pressButton('Delete');
+
+  expect(device.recorder.fileNames.size).toBe(0);
+  expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+});
+
+test('signing out erases the audio of a failed transcription', async () => {
+  const { backend, device, sessionManager } = await renderAskScreen();
+  backend.failOnce('POST /recordings', 'provider_error');
+  await dictateHandsFree(device);
+
+  await act(() => sessionManager.signOut());
+
+  expect(device.recorder.fileNames.size).toBe(0);
 });
 
 test('a recording without speech is deleted with the reason, and the mic stays available', async () => {
