@@ -1,5 +1,5 @@
 import { normalizeText } from '@curbnote/common';
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 const NUMBER_OR_WORD = /\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}]*/gu;
 
@@ -8,9 +8,18 @@ function splitSearchWords(text: string): string[] {
   return normalizeText(text).match(NUMBER_OR_WORD) ?? [];
 }
 
+/** Returns the words of `text` as `convertToSearchVector` expects them. */
+export function normalizeSearchText(text: string): string {
+  return splitSearchWords(text).join(' ');
+}
+
+export function convertToSearchVector(searchText: string | SQLWrapper): SQL {
+  return sql`to_tsvector('english', ${searchText})`;
+}
+
 /** The full-text vector of `text`, without letter case or accents. */
 export function buildSearchVector(text: string): SQL {
-  return sql`to_tsvector('english', ${splitSearchWords(text).join(' ')})`;
+  return convertToSearchVector(normalizeSearchText(text));
 }
 
 /** Matches a vector that has every word of at least one of `terms`. */
