@@ -1,0 +1,17 @@
+const { projects } = require('../../jest.config');
+
+const { transform } = projects.find(
+  project => project.displayName === 'server',
+);
+
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/faults/*.test.ts'],
+  globalSetup: '<rootDir>/test/faults/support/reserveDatabaseName.ts',
+  transform,
+  // The scenarios take turns on one database.
+  maxWorkers: 1,
+  // Above SCENARIO_TIMEOUT_MS, so that a scenario stops its own work first.
+  testTimeout: 500_000,
+  verbose: true,
+};
