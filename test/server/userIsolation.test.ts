@@ -6,7 +6,8 @@ import {
   proposeNote,
 } from '../support/noteHelpers';
 import { createClient, readUserRows } from '../support/recordHelpers';
-import { buildWav, createRecording } from '../support/recordingHelpers';
+import { buildWav } from '../support/buildWav';
+import { createRecording } from '../support/recordingHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const AMY_TASK_DUE_AT = '2027-01-15T18:00:00.000Z';
@@ -141,6 +142,8 @@ const REQUESTS = {
 
 /** These ids are not looked up, so they give no 404. Each has a test below. */
 const INPUTS_WITHOUT_LOOKUP = [
+  'POST /clients body.id',
+  'POST /tasks body.id',
   'POST /notes body.id',
   'POST /notes/:id/confirm body.proposals.factChanges.previousVersionId',
 ];
@@ -148,7 +151,7 @@ const INPUTS_WITHOUT_LOOKUP = [
 test('every id that a route takes is covered here', async () => {
   const coveredInputs = [...Object.keys(REQUESTS), ...INPUTS_WITHOUT_LOOKUP];
 
-  expect(coveredInputs.sort()).toEqual((await listIdInputs(context)).sort());
+  expect(coveredInputs.sort()).toEqual((await listIdInputs()).sort());
 });
 
 test.each(Object.entries(REQUESTS))(
@@ -179,6 +182,24 @@ test("a new note with the id of another user's note is a separate note", async (
   expect(body).toMatchObject({ text: 'Order signs', status: 'proposed' });
   expect(await readUserRows(context, owner)).toEqual(previousRows);
 });
+
+test.each([
+  ['client', '/clients', { name: 'Dana' }],
+  ['task', '/tasks', { title: 'Order signs' }],
+])(
+  "a new %s with the id of another user's is a separate record",
+  async (recordName, url, fields) => {
+    const previousRows = await readUserRows(context, owner);
+
+    const { body } = await caller.post(url, {
+      id: ownerIds[recordName],
+      ...fields,
+    });
+
+    expect(body).toMatchObject(fields);
+    expect(await readUserRows(context, owner)).toEqual(previousRows);
+  },
+);
 
 test("an upload with the id of another user's recording does not replace it", async () => {
   const audioUrl = `/recordings/${ownerIds.recording}/audio`;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildServer } from '../../server/src/buildServer';
+import { listRoutes } from '../../scripts/openapi/listRoutes';
 
 function findUuidPaths(jsonSchema, path) {
   if (jsonSchema.format === 'uuid') {
@@ -16,7 +16,7 @@ function findUuidPaths(jsonSchema, path) {
   ];
 }
 
-function findIdPaths({ url, schema = {} }) {
+function findIdPaths({ url, schema }) {
   const parameterPaths = [...url.matchAll(/:(\w+)/g)].map(
     ([, name]) => `params.${name}`,
   );
@@ -32,17 +32,9 @@ function findIdPaths({ url, schema = {} }) {
  * Returns every path parameter and UUID field that the server's routes take,
  * such as "POST /tasks body.clientId".
  */
-export async function listIdInputs(dependencies) {
-  const routes = [];
-  const server = buildServer(dependencies);
-  server.addHook('onRoute', route => {
-    routes.push(route);
-  });
-  await server.ready();
-  await server.close();
-  return routes
-    .filter(route => route.method !== 'HEAD')
-    .flatMap(route =>
-      findIdPaths(route).map(path => `${route.method} ${route.url} ${path}`),
-    );
+export async function listIdInputs() {
+  const routes = await listRoutes();
+  return routes.flatMap(route =>
+    findIdPaths(route).map(path => `${route.name} ${path}`),
+  );
 }
