@@ -1,5 +1,6 @@
 import {
   createAmountValue,
+  type FactKey,
   type FactValue,
   normalizeText,
   RANGE_SEPARATOR,
@@ -39,14 +40,24 @@ function subtractItems(value: string, excludedValue: string): string[] {
   });
 }
 
-function appendItems(stated: CheckedValue, current: FactValue): CheckedValue {
-  const items = [
-    ...splitList(current.value),
-    ...subtractItems(stated.value, current.value),
+/** Only an area is a list of names. Other values are statements, kept whole. */
+function appendValue(
+  key: FactKey,
+  stated: CheckedValue,
+  current: FactValue,
+): CheckedValue {
+  const currentItems = splitList(current.value);
+  const newItems = subtractItems(stated.value, current.value);
+  const statements = [
+    ...(currentItems.length > 0 ? [current.value] : []),
+    ...(newItems.length > 0 ? [stated.value] : []),
   ];
   return {
     ...(stated.amountCents === null ? current : stated),
-    value: items.join(', '),
+    value:
+      key === 'area'
+        ? [...currentItems, ...newItems].join(', ')
+        : statements.join('; '),
     reviewReason: stated.reviewReason,
   };
 }
@@ -126,5 +137,5 @@ export function applyFactOperation(
   if (fact.operation === 'remove_item') {
     return removeItems(stated, current?.value ?? '');
   }
-  return current ? appendItems(stated, current) : stated;
+  return current ? appendValue(fact.key, stated, current) : stated;
 }

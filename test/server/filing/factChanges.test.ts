@@ -96,7 +96,7 @@ test('two statements about timing are both kept', () => {
   ]);
 
   expect(changes).toMatchObject([
-    { value: 'Buy by May, Lease ends in June', needsReview: true },
+    { value: 'Buy by May; Lease ends in June', needsReview: true },
   ]);
 });
 
