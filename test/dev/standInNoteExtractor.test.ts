@@ -36,6 +36,9 @@ test.each([
   ["Amy's mom wants a condo", ['Amy Chen'], "Amy's mom"],
   ['Nora called, looking in Oak Park', ['Amy Park'], 'Nora'],
   ['Nora wants to move in June', ['June Ito'], 'Nora'],
+  ['The seller countered. Nora needs time.', [], 'Nora'],
+  ["Nora doesn't need a pool", [], 'Nora'],
+  ['See Nora at 4', ['Nora Ito'], 'Nora'],
 ])('finds the one client in "%s"', async (text, clientNames, name) => {
   expect(await extractMentions(text, clientNames)).toMatchObject([{ name }]);
 });
@@ -59,7 +62,7 @@ test('marks a client that the note calls new', async () => {
 
 test.each([
   ['budget is eight fifty', { key: 'budget', amountText: 'eight fifty' }],
-  ['has between 1 and 2M', { amountText: 'between 1 and 2M' }],
+  ['can spend between 1 and 2M', { amountText: 'between 1 and 2M' }],
   ['prefers Maplewood', { key: 'area', value: 'Maplewood' }],
   ['budget went up by 50k', { operation: 'increase', amountText: '50k' }],
   ['budget went from 1.2 to 1.4M', { amountText: '1.4M' }],
@@ -68,8 +71,19 @@ test.each([
   ['is also open to Maplewood', { key: 'area', operation: 'append' }],
   ['dropped Oakdale', { key: 'area', operation: 'remove_item' }],
   ['needs to move by August', { key: 'timing', value: 'Move by August' }],
-  ['no longer needs a pool', { label: 'Pool', value: 'No pool' }],
-  ['prefers a quiet street', { label: 'Street', value: 'Quiet street' }],
+  ['no longer needs a pool', { label: 'Pool', value: 'Not needed' }],
+  ['wants a pool', { label: 'Pool', value: 'Wants a pool' }],
+  ['says no HOA', { label: 'HOA', value: 'No HOA' }],
+  [
+    'budget went up to 1.4.',
+    { key: 'budget', amountText: expect.stringMatching(/1\.4$/) },
+  ],
+  ['is looking in the low 600s', { key: 'budget' }],
+  ['wants to drop the price to 1.5M', { label: 'List price' }],
+  ['wants a condo or townhouse', { value: 'Condo or townhouse' }],
+  ['hated the one with the pool', { label: 'Feedback' }],
+  ["can't move until June", { key: 'timing', value: "Can't move until June" }],
+  ['prefers a quiet street', { label: 'Wish list', value: 'Quiet street' }],
   ['is at 917-555-0100', { label: 'Phone', value: '917-555-0100' }],
 ])('reads the fact in "Amy %s"', async (statement, fact) => {
   const [{ facts }] = await extractMentions(`Amy ${statement}`, ['Amy Chen']);
@@ -77,28 +91,68 @@ test.each([
   expect(facts).toMatchObject([fact]);
 });
 
+test('labels each amount of a clause by its own cue', async () => {
+  const [{ facts }] = await extractMentions(
+    'Amy is preapproved for 900k with 180k down',
+  );
+
+  expect(facts).toMatchObject([
+    { label: 'Pre-approval', amountText: '900k' },
+    { label: 'Down payment', amountText: '180k' },
+  ]);
+});
+
+test.each([
+  'Roof quote was $12,000',
+  'She makes 140k a year and has 60k saved',
+  'Their house is worth about 900k',
+  'Appraisal came in at 710k',
+  'She toured 12 Elm St, $615k',
+  'She works at Kaiser in Oakland',
+  'She wants to sell her house in Alameda',
+  'The neighbors have a pool',
+  'Kitchen needs work',
+  'Thanks',
+])('reads no fact in "%s"', async statement => {
+  expect(await extractMentions(`Met Amy. ${statement}`)).toMatchObject([
+    { name: 'Amy', facts: [] },
+  ]);
+});
+
 test.each([
   ['Remind me to order a lockbox on Monday', 'Order a lockbox', 'on Monday'],
   ['Follow up with Amy in two weeks', 'Follow up with Amy', 'in two weeks'],
   ['Showing with Amy Friday, Jan 15', 'Showing with Amy', 'Friday, Jan 15'],
-  ["Told Amy I'd send her comps", 'Send Amy comps', null],
+  ["Told Amy I'd send her the comps", 'Send Amy the comps', null],
+  ["Amy's inspection is Friday at 3", "Amy's inspection", 'Friday at 3'],
+  ['Amy called. Call her lender Monday', 'Call her lender', 'Monday'],
+  [
+    'Text Amy tomorrow about the lender',
+    'Text Amy about the lender',
+    'tomorrow',
+  ],
+  ['Tomorrow call Amy', 'Call Amy', 'Tomorrow'],
+  ['Call Amy, Friday at 10', 'Call Amy', 'Friday at 10'],
+  ['Check in next month', 'Check in', 'next month'],
+  ['Open house Sunday at 22 Maple St', 'Open house at 22 Maple St', 'Sunday'],
 ])('reads the task in "%s"', async (text, title, dueText) => {
   const [{ tasks }] = await extractMentions(text, ['Amy Chen']);
 
   expect(tasks).toMatchObject([{ title, dueText }]);
 });
 
-test.each(['Amy will call me Friday', 'Had a showing with Amy on Saturday'])(
-  'reads no task in "%s"',
-  async text => {
-    expect(await extractMentions(text, ['Amy Chen'])).toMatchObject([
-      { tasks: [] },
-    ]);
-  },
-);
+test.each([
+  'Amy will call me Friday',
+  'Had a showing with Amy on Saturday',
+  "Told Amy I'll be out Friday",
+])('reads no task in "%s"', async text => {
+  expect(await extractMentions(text, ['Amy Chen'])).toMatchObject([
+    { tasks: [] },
+  ]);
+});
 
 test.each([
-  ['Sent Amy the comps', { action: 'complete', title: 'Send Amy the comps' }],
+  ['Sent Amy the comps', { action: 'complete', title: 'Sent Amy the comps' }],
   [
     'inspection moved to Tuesday at 2',
     { action: 'move', dueText: 'Tuesday at 2' },

@@ -1,171 +1,204 @@
 import { findAmountPhrases, parseAmount, type FactKey } from '@curbnote/common';
 import type { ExtractedFact } from '../../../server/src/ai/NoteExtractor';
-import {
-  listSpellings,
-  MONTHS,
-} from '../../../server/src/filing/dueTime/vocabulary';
 import { capitalizeText, findPhrase } from './phrases';
 
-/** An amount with none of these cues is the budget. */
-const CUE_BY_AMOUNT_LABEL = {
-  'Pre-approval': /approv/i,
-  'Down payment': /down ?(?:payment|pmt)|(?:\dk?|grand|thousand) down\b/i,
-  'Earnest money': /\bemd\b|earnest/i,
-  Offer: /offer/i,
-  'List price': /\blist|asking/i,
-  'HOA limit': /\bhoa\b(?<!no hoa)/i,
-  'Mortgage payoff': /payoff|owes/i,
-};
-const BUDGET_CUE =
-  /\b(?:budget|spend|afford|max|(?:go|up) to|(?=(?:low|mid|high) ))(.+)/i;
+const SEARCH_CUE =
+  /\b(?:wants?|needs?|likes?|loves|hates|prefers?|must|look(?:ing)?|thinking|hoping|interested|open to|switching|dropped|care|budget|max|approved|buy(?:ers?|ing)?|renting|(?:moving|relocating) to|lead|client|met|no)\b/i;
 
-const PATTERN_BY_CONTACT_LABEL = {
-  Phone: /\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b/,
-  Email: /(?<!\S)[\w.+-]+@[\w.-]+\w/,
+const AMOUNT_OPTIONS = { currency: 'USD', isHomePrice: true };
+const CUE_BY_AMOUNT_LABEL = {
+  'Pre-approval': /approv|pre-?qual/i,
+  'Down payment': /down ?(?:payment|pmt)|put(?:ting)? down|\bdown$/i,
+  'Earnest money': /\bemd\b|earnest/i,
+  Counteroffer: /\bcounter(?:ed|offer)?\b/i,
+  Offer: /\boffer/i,
+  'List price': /\blist\b(?! of).* (?:at|for|price)|the price to/i,
+  HOA: /(?<!no )\bhoa\b/i,
+  Budget:
+    /budget|spend|afford|\bmax\b|\brange|stretch|\bc(?:an|ould)\S* [gd]o\b/i,
 };
+const BEFORE_PRICE =
+  /(?:^|\b(?:under|below|up to|around|looking|thinking|in|in the|now|(?:house|home|condo|apartment|bed).* for(?<!sell.*)))\W*$/i;
+const UNITLESS_PRICE =
+  /\b(?:budget|spend|afford|max|(?:go|up) to|(?:approved|list) (?:for|at)|thinking|under|in the)\b(.+)/i;
+const AFTER_UNITLESS_PRICE = /^(?:$| (?:now|max|tops|maybe|and|but|in|for)\b)/i;
+
+const COUNT =
+  '(?:at least )?(?:\\d(?:-| or | to ))?(?:\\d(?:\\.5)?|one|two|three|four|five)\\+?[ -]?';
 const PATTERN_BY_FEATURE_LABEL = {
-  Bedrooms:
-    /\b(?:\d|one|two|three|four|five|six)\+?[ -]?(?:bedrooms?|beds?|br|bd)\b/i,
-  Bathrooms:
-    /\b(?:\d(?:\.5)?|one|two|three|four)\+?[ -]?(?:bathrooms?|baths?|ba)\b/i,
-  'Home type':
-    /\b(?:condo|town(?:house|home)|ranch|bungalow|\w{2,4}plex|single[ -](?:family|story))\b/i,
-  Garage: /\b(?:\w{1,5}[ -]car )?garage\b/i,
-  Yard: /\b(?:(?:big|large|fenced|flat) )?(?:back ?)?yard\b/i,
-  Schools: /\b(?:good|great|top) schools?\b/i,
-  Basement: /\b(?:finished )?basement\b/i,
-  Pool: /\bpool\b/i,
-  HOA: /\bhoa$/i,
+  Bedrooms: `${COUNT}(?:bedrooms?|beds?|br|bd)`,
+  Bathrooms: `${COUNT}(?:bathrooms?|baths?|ba)`,
+  'Home type': 'condo|town(?:house|home)|(?:du|tri|four)plex|single.family',
+  Layout: '(?:single|one).(?:story|level)|stairs',
+  Garage: '(?:\\w{1,5}.car )?garage',
+  Yard: '(?:(?:big|large|fenced|flat) )?(?:back ?)?yard',
+  Schools: '(?:good|great|top) schools?',
+  'Home office': 'home office',
+  Basement: '(?:finished )?basement',
+  Pool: 'pool',
+  HOA: 'hoa$',
 };
 const NEGATION =
-  /(?:\b(?:no|not|without|hates?)|n['’]t)(?: (?!but)\S+){0,3} $/i;
+  /(?:\b(?:no|not|without|hates?|instead of)|n['’]t)(?: (?!but)\S+){0,4} $/i;
 const WISH =
-  /(no longer |n['’]t )?\b(?:wants?|needs?|likes|loves?|prefers?|must have|has to(?: have)?|insists on|looking for) (?!to )(?:an? |the )?(.+)|^(?:an? )?(.+) is a must/i;
+  /^(?:(?:s?he|they|is|are|said|also|really|no longer|\w+['’]\w+) )*(?:wants?|needs?|prefers?|must have|it has to(?: have)?|looking for) (?!(?:to|the|me|it|that|this|be)\b)(?:an? )?(.+)/i;
 
-const SEASONS = `${MONTHS.flatMap(listSpellings).join('|')}|spring|summer|fall|winter|christmas|thanksgiving|year|months?|weeks|days|school starts`;
+const DATES =
+  'jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|spring|summer|fall|winter|christmas|thanksgiving|year|(?<!a )months?|weeks|days|school starts|asap';
 const TIMING = new RegExp(
-  `\\b(?:mov(?:e|ed|ing)|(?:buy|sell)(?:ing)?|close|sold|list|be in|lease|relocating|timeline|timing|market)\\b.{0,40}\\b(?:${SEASONS}|asap)\\b(?: \\d+\\w*)?`,
+  `(?:\\w*n['’o]t (?:\\w+ ){0,2})?\\b(?:mov(?:e|ing|ed in)|(?:buy|sell)(?:ing)?|close(?! to)|list|be in|lease|relocating|timeline|timing)\\b(?!.*\\b(?:last|ago)\\b).{0,40}\\b(?:${DATES})\\b(?: \\d+\\w*)?|^asap$|\\b(?:no|\\S*n['’o]t in a) (?:rush|hurry)`,
   'i',
 );
-const PROPER_NOUN = '\\p{Lu}\\p{Ll}+(?: (?:or |and )?\\p{Lu}\\p{Ll}+)*';
-const AREA = new RegExp(
-  `\\b(?:[Ii]n|near|around|prefers|likes|open to|[Ss]witching to|[Dd]ropped) (${PROPER_NOUN})|(?:looking in|open to|switching to) (\\p{Ll}{4,})|^(${PROPER_NOUN})$`,
-  'gu',
-);
+const AREA =
+  /(?:^|\b(?<!(?:(?:his|her|their|the) \w+|[Ww]orks?|[Ll]ives?|job) )(?:in|near|around|prefers|[Ll]ikes?|wants?|(?:[Oo]pen|[Ss]witching|mov\w+|relocating) to|[Dd]ropped) )(\p{Lu}\p{Ll}+(?: (?:or |and )?\p{Lu}\p{Ll}+)*)/gu;
 const NOT_AN_AREA = new RegExp(
-  `^(?:${SEASONS}|thanks|ok|okay|note|hi|hello|test)\\b`,
+  `^(?:${DATES}|\\w+day|cash|buyer|seller)$| (?:St|Ave|Rd)$`,
   'i',
 );
+
+/** These are filed in the note's own words. */
+const PATTERN_BY_DETAIL_LABEL = {
+  Phone: /\(?\b\d{3}\)?[ .-]\d{3}[ .-]\d{4}\b/,
+  Email: /(?<!\S)[\w.+-]+@[\w.-]+\w/,
+  Family: /\b(?:(?:\d|two|three|four) kids|(?:husband|wife) is|expecting a).*/i,
+  Feedback: /\b(?:(?:did not|didn['’]t) like|loved|liked|hated|passed on) .+/i,
+};
 
 function createFact(
   key: FactKey,
   label: string,
   sourceText: string,
-  value: string = capitalizeText(sourceText),
+  fields: Partial<ExtractedFact> = {},
 ): ExtractedFact {
-  return {
-    sourceText,
-    key,
-    label,
-    operation: 'set',
-    value,
-    amountText: null,
-    estimatedAmount: null,
-  };
+  const value = capitalizeText(sourceText);
+  const defaults = { value, amountText: null, estimatedAmount: null };
+  return { key, label, sourceText, operation: 'set', ...defaults, ...fields };
 }
 
-function extractAmount(clause: string): ExtractedFact[] {
-  const options = { currency: 'USD', isHomePrice: true };
-  const span = findAmountPhrases(clause, options).at(-1)?.span;
-  const phrase = span
-    ? clause.slice(span.start, span.end)
-    : findPhrase(
-        BUDGET_CUE.exec(clause)?.[1].trim() ?? '',
-        words => parseAmount(words, options) !== null,
-      );
-  if (!phrase) {
-    return [];
-  }
-  const isChange = clause.includes(`from ${phrase}`);
-  const amountText = isChange ? phrase.replace(/.* to /, '') : phrase;
-  const [label] =
-    Object.entries(CUE_BY_AMOUNT_LABEL).find(([, cue]) => cue.test(clause)) ??
-    [];
-  const fact = createFact(
-    label ? 'other' : 'budget',
-    label ?? 'Budget',
-    clause,
-    amountText,
+/** Whether `clause` says what the client seeks, or continues a list that does. */
+export function isAboutSearch(clause: string, followsSearch: boolean): boolean {
+  const isListItem = !/\b(?:the|is|was|has|had|at|\w{3,}ed)\b/i.test(clause);
+  return SEARCH_CUE.test(clause) || (followsSearch && isListItem);
+}
+
+function findAmountTexts(clause: string): string[] {
+  const unitlessText = findPhrase(
+    UNITLESS_PRICE.exec(clause)?.[1].trim() ?? '',
+    phrase =>
+      AFTER_UNITLESS_PRICE.test(clause.split(phrase)[1]) &&
+      parseAmount(phrase, AMOUNT_OPTIONS) !== null,
   );
-  if (clause.includes(`by ${phrase}`)) {
-    fact.operation = /down|lower|drop|cut/i.test(clause)
-      ? 'decrease'
-      : 'increase';
-  }
-  return [{ ...fact, amountText }];
-}
-
-function extractArea(clause: string, name: string | null): ExtractedFact[] {
-  const area = Array.from(
-    clause.matchAll(AREA),
-    match => match[1] ?? match[2] ?? match[3],
-  ).find(text => !NOT_AN_AREA.test(text) && !(name && text.includes(name)));
-  if (!area) {
-    return [];
-  }
-  const fact = createFact('area', 'Area', area);
-  if (/\bdropped\b|no longer/i.test(clause)) {
-    fact.operation = 'remove_item';
-  } else if (/\balso\b|open to/i.test(clause)) {
-    fact.operation = 'append';
-  }
-  return [fact];
-}
-
-function extractPreferences(clause: string): ExtractedFact[] {
-  return Object.entries(PATTERN_BY_FEATURE_LABEL).flatMap(
-    ([label, pattern]) => {
-      const match = pattern.exec(clause);
-      if (!match) {
-        return [];
-      }
-      return NEGATION.test(clause.slice(0, match.index))
-        ? createFact('preference', label, clause, `No ${match[0]}`)
-        : createFact('preference', label, match[0]);
-    },
+  const texts = findAmountPhrases(clause, AMOUNT_OPTIONS).map(({ span }) =>
+    clause.slice(span.start, span.end),
   );
+  return texts.length === 0 && unitlessText ? [unitlessText] : texts;
 }
 
-/** Files a wish that no other rule reads, labelled by its main noun. */
-function extractWish(clause: string): ExtractedFact[] {
-  const [, negation, object, subject] = WISH.exec(clause) ?? [];
-  const wish = object ?? subject;
-  if (!wish || /^[A-Z][a-z]/.test(object ?? '')) {
+/** An amount with no cue is left out, so that it shows as possibly missed. */
+function extractAmounts(clause: string, isSearch: boolean): ExtractedFact[] {
+  let rest = clause;
+  return findAmountTexts(clause).flatMap(text => {
+    const before = rest.slice(0, rest.indexOf(text));
+    rest = rest.slice(before.length + text.length);
+    const suffix = /^ (?:down|max|budget|range|to spend)/i.exec(rest) ?? '';
+    const sourceText = before + text + suffix;
+    const label =
+      Object.entries(CUE_BY_AMOUNT_LABEL).find(([, cue]) =>
+        cue.test(sourceText),
+      )?.[0] ?? (isSearch && BEFORE_PRICE.test(before) ? 'Budget' : null);
+    if (label === null) {
+      return [];
+    }
+    const value = /from $/i.test(before) ? text.replace(/.* to /, '') : text;
+    const key = label === 'Budget' ? 'budget' : 'other';
+    const fact = createFact(key, label, sourceText, { value });
+    if (/\b(?:by|went up|went down) $/i.test(before)) {
+      const isDecrease = /down|lower|drop|cut/i.test(before);
+      fact.operation = isDecrease ? 'decrease' : 'increase';
+    }
+    return { ...fact, amountText: value };
+  });
+}
+
+function extractAreas(
+  clause: string,
+  name: string,
+  noteText: string,
+): ExtractedFact[] {
+  return Array.from(clause.matchAll(AREA)).flatMap(match => {
+    const [phrase, area] = match;
+    // A capital that starts a sentence does not mark a proper noun.
+    const isListItem =
+      area === clause && new RegExp(`[,\n–-] ?${area}`).test(noteText);
+    if (
+      (phrase === area && !isListItem) ||
+      NOT_AN_AREA.test(area) ||
+      name.includes(area)
+    ) {
+      return [];
+    }
+    const before = clause.slice(0, match.index);
+    if (/^dropped/i.test(phrase) || NEGATION.test(before)) {
+      return createFact('area', 'Area', area, { operation: 'remove_item' });
+    }
+    const operation = /\balso\b|open to| too$/i.test(clause) ? 'append' : 'set';
+    return createFact('area', 'Area', area, { operation });
+  });
+}
+
+function extractFeatures(clause: string): ExtractedFact[] {
+  return Object.entries(PATTERN_BY_FEATURE_LABEL).flatMap(([label, source]) => {
+    const pattern = `\\b(?:${source})(?: or (?:an? )?(?:${source}))?\\b`;
+    const match = new RegExp(pattern, 'i').exec(clause);
+    if (!match) {
+      return [];
+    }
+    const text = match[0].toLowerCase();
+    const negation = NEGATION.exec(clause.slice(0, match.index))?.[0];
+    let value = text === label.toLowerCase() ? `Wants a ${text}` : text;
+    if (negation) {
+      value = /need|care|mind/.test(negation) ? 'Not needed' : `No ${match[0]}`;
+    }
+    return createFact('preference', label, negation ? clause : text, {
+      value: capitalizeText(value),
+    });
+  });
+}
+
+function extractWish(clause: string, name: string): ExtractedFact[] {
+  const match = WISH.exec(clause.replace(name, '').trim());
+  if (!match) {
     return [];
   }
-  const noun = wish
-    .split(/ (?:and|near|with|for|in|on|to|that|because|so|now)\b/)[0]
-    .replace(/.* /, '');
-  const value = capitalizeText(negation ? `No ${wish}` : wish);
-  return [createFact('preference', capitalizeText(noun), clause, value)];
+  const negation = /\S*(?:n['’]t|\bnot|no longer) .*/i.exec(clause);
+  const value = capitalizeText(negation?.[0] ?? match[1]);
+  const fields = { value, operation: 'append' as const };
+  return [createFact('preference', 'Wish list', clause, fields)];
+}
+
+function extractDetails(clause: string): ExtractedFact[] {
+  return Object.entries(PATTERN_BY_DETAIL_LABEL).flatMap(([label, pattern]) =>
+    (pattern.exec(clause) ?? []).map(value =>
+      ['Family', 'Feedback'].includes(label)
+        ? createFact('other', label, value, { operation: 'append' })
+        : createFact('other', label, value, { value }),
+    ),
+  );
 }
 
 export function extractFacts(
   clause: string,
-  name: string | null,
+  name: string,
+  isSearch: boolean,
+  noteText: string,
 ): ExtractedFact[] {
-  const timing = TIMING.exec(clause);
+  const timing = TIMING.exec(clause) ?? [];
   const facts = [
-    ...extractAmount(clause),
-    ...extractArea(clause, name),
-    ...(timing ? [createFact('timing', 'Timing', timing[0])] : []),
-    ...extractPreferences(clause),
-    ...Object.entries(PATTERN_BY_CONTACT_LABEL).flatMap(([label, pattern]) =>
-      (pattern.exec(clause) ?? []).map(text =>
-        createFact('other', label, text, text),
-      ),
-    ),
+    ...extractAmounts(clause, isSearch),
+    ...(isSearch ? extractAreas(clause, name, noteText) : []),
+    ...timing.map(text => createFact('timing', 'Timing', text)),
+    ...(isSearch ? extractFeatures(clause) : []),
+    ...extractDetails(clause),
   ];
-  const isRead = facts.some(({ key }) => key !== 'area');
-  return isRead ? facts : [...facts, ...extractWish(clause)];
+  return facts.length > 0 ? facts : extractWish(clause, name);
 }

@@ -9,38 +9,32 @@ import {
 import { capitalizeText, findPhrase } from './phrases';
 
 const ACTIONS =
-  'call|text|e-?mail|send|follow[ -]up|f/u|check|meet|show|schedule|book|order|pick up|drop off|get|owe|ask|pull|run|prep|prepare|write|submit|confirm|renew|bring|set up|reach out|touch base';
+  'call|text|e-?mail|send|follow[ -]up|f/u|check|meet|show|schedule|book|order|pick up|drop off|get|owe|ask|pull|run|prep|prepare|write|submit|confirm|renew|bring|set up|reach out|touch base|give|find|look up|print|draft|update|introduce|remind|tell|put up|see|visit|take';
 const EVENTS =
   'showing|tour|touring|meeting|coffee|lunch|appt|appointment|inspection|appraisal|closing|walk-?through|open house|photos|to see|due';
 export const TASK_WORDS = `${ACTIONS}|${EVENTS}`;
 
 const PROMISE =
-  /\b(?:remind me to|reminder to|forget to|(?:i|we)(?:['’]ll|['’]d| will| would| should| need to| have to)|promised(?: \w+)? to|(?=promised)|i have an? )\s*|^(?:need to|have to|gotta|will) (?=call|send|get|text|email|follow|check|book|order)/i;
+  /\b(?:remind me to|reminder to|forget to|(?:i|we)(?:['’]ll|['’]d| will| would| should| need to| have to)|promised(?: \w+)? to|(?=promised)|i have an? )(?! (?:be|not|say|see|think|guess|like|love|know)\b)\s*|^(?:need to|have to|gotta|must|should) (?=call|send|get|text|email|follow|check|book|order|schedule|pull)/i;
 const ACTION = new RegExp(
-  `^(?:${ACTIONS})\\b(?<!call(?= w/| with| from))`,
+  `^(?:i |also |please )?(?:${ACTIONS})\\b(?<!call(?= w/| with))(?! (?:is|was|went|from|only|\\S+@))`,
   'i',
 );
 const EVENT = new RegExp(`\\b(?:${EVENTS}|call with)\\b`, 'i');
 const PAST_EVENT =
-  /\b(?:had|was|went|did|yesterday|last|after|from|met|today$)\b/i;
+  /\b(?:had|was|went|did|yesterday|last|after|from|met|came|saw|no|today$)\b/i;
 /** Keeps a bare "3" or "week" from being read as a due time. */
 const DUE_START =
-  /^(?:(?:at|@|by|in|on|for|before|this|next|end|first|between|the|day|a) |to[dmn]|tm|mon|tue|wed|thu|fri|sat|sun|eo[dwm]|asap|\d+(?:[/:]| ?[ap]m)|[a-z]{3,9}\.? \d)/i;
+  /^(?:(?:at|@|by|in(?! next| this| to| on| in| \w+day)|on|for|before|this|next|end|first|between|the|day|a) |to[dmn]|tm|mon|tue|wed|thu|fri|sat|sun|eo[dwm]|asap|\d+(?:[/:]| ?[ap]m)|[a-z]{3,9}\.? \d)/i;
+const LINKING_WORDS =
+  /(?:,| (?:is|are|set|scheduled|for|at|on|(?<!check )in|by|about|re|the|a|to|and))+$/i;
+const HOUSE_NUMBER = /\b\d+(?= \w+ (?:st|street|ave|rd|dr|ln|ct|way|blvd)\b)/gi;
+const CLIENT_PRONOUN =
+  /\b(?:him|her(?= (?:the|an?|some|about|re|to|back|if)\b| *$))\b/i;
 const DUE_EVENT = /\b(?:after|once|when|as soon as) .+/i;
 
-const VERB_BY_PAST_TENSE: Record<string, string> = {
-  sent: 'Send',
-  called: 'Call',
-  texted: 'Text',
-  emailed: 'Email',
-  booked: 'Book',
-  ordered: 'Order',
-};
-const COMPLETED = new RegExp(
-  `^(?:(?:i|just|already) )*(${Object.keys(VERB_BY_PAST_TENSE).join('|')}) (.+)`,
-  'i',
-);
-const DONE = /\b(?:is done|finished)(?: the|$)/i;
+const COMPLETED =
+  /^(?:(?:i|just|already) )*(?=(?:sent|called|texted|emailed|booked|ordered) )|\b(?:is done|finished)(?: the|$)/i;
 const MOVED =
   /\b(?:(?:is |got |was )?(?:moved|pushed|rescheduled)|^move|^push)\b(.*?) (?:to|for) (.+)/i;
 const CANCELLED =
@@ -48,44 +42,41 @@ const CANCELLED =
 
 function findDueText(text: string, context: DueTimeContext): string | null {
   return findPhrase(
-    text,
+    text.replace(HOUSE_NUMBER, '#'),
     phrase =>
-      DUE_START.test(phrase) && Boolean(resolveDueTime(phrase, context)?.dueAt),
+      DUE_START.test(phrase) &&
+      !LINKING_WORDS.test(phrase) &&
+      Boolean(resolveDueTime(phrase, context)?.dueAt),
   );
 }
 
 function createTask(
   sourceText: string,
-  title: string,
+  action: string,
   dueText: string | null = null,
 ): ExtractedTask {
-  return {
-    sourceText,
-    title: capitalizeText(title),
-    dueText,
-    estimatedDue: null,
-  };
+  const title = capitalizeText(action);
+  return { sourceText, title, dueText, estimatedDue: null };
 }
 
 export function extractTask(
   clause: string,
-  name: string | null,
+  name: string,
   context: DueTimeContext,
 ): ExtractedTask | null {
-  const promise = PROMISE.exec(clause);
-  const isPromise = promise !== null || ACTION.test(clause);
-  if (!isPromise && (!EVENT.test(clause) || PAST_EVENT.test(clause))) {
+  const dueText = findDueText(clause, context) ?? DUE_EVENT.exec(clause)?.[0];
+  const text = clause.replace(dueText ?? '', '').trim();
+  const promise = PROMISE.exec(text);
+  const isEvent = dueText && EVENT.test(text) && !PAST_EVENT.test(clause);
+  if (!promise && !isEvent && !ACTION.test(text)) {
     return null;
   }
-  const action = promise
-    ? clause.slice(promise.index + promise[0].length)
-    : clause;
-  const dueText = findDueText(action, context) ?? DUE_EVENT.exec(action)?.[0];
-  const title = action
-    .replace(dueText ?? '', '')
+  const title = text
+    .slice(promise ? promise.index + promise[0].length : 0)
+    .replace(LINKING_WORDS, '')
     .replace(/^promised/i, 'Send')
-    .replace(/\b(?:her|him|them)\b/i, pronoun => name ?? pronoun);
-  return isPromise || dueText ? createTask(clause, title, dueText) : null;
+    .replace(CLIENT_PRONOUN, pronoun => name || pronoun);
+  return createTask(clause, title, dueText);
 }
 
 /** The server finds the open task by the returned title. */
@@ -93,38 +84,18 @@ export function extractTaskChange(
   clause: string,
   context: DueTimeContext,
 ): ExtractedTaskChange | null {
-  const createChange = (
-    action: ExtractedTaskChange['action'],
-    title: string,
-    dueText?: string,
-  ): ExtractedTaskChange => ({
-    ...createTask(clause, title, dueText),
-    action,
-    taskId: null,
-  });
-
-  const dueText = findDueText(
-    MOVED.exec(clause)?.[2].replace(/^/, 'at ') ?? '',
-    context,
-  );
+  const newTime = MOVED.exec(clause)?.[2];
+  const dueText = newTime && findDueText(`at ${newTime}`, context);
   if (dueText) {
-    return createChange(
-      'move',
-      clause.replace(MOVED, '$1'),
-      dueText.replace(/^at /, ''),
-    );
+    const task = createTask(clause, clause.replace(MOVED, '$1'));
+    task.dueText = dueText.replace(/^at /, '');
+    return { ...task, action: 'move', taskId: null };
   }
-  if (CANCELLED.test(clause)) {
-    return createChange('cancel', clause.replace(CANCELLED, ''));
+  const pattern = [CANCELLED, COMPLETED].find(cue => cue.test(clause));
+  if (!pattern) {
+    return null;
   }
-  const [, verb, object] = COMPLETED.exec(clause) ?? [];
-  if (verb) {
-    return createChange(
-      'complete',
-      `${VERB_BY_PAST_TENSE[verb.toLowerCase()]} ${object}`,
-    );
-  }
-  return DONE.test(clause)
-    ? createChange('complete', clause.replace(DONE, ''))
-    : null;
+  const task = createTask(clause, clause.replace(pattern, ''));
+  const action = pattern === CANCELLED ? 'cancel' : 'complete';
+  return { ...task, action, taskId: null };
 }

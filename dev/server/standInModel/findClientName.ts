@@ -3,8 +3,8 @@ import { listSingularForms } from '../../../server/src/filing/clientNameIndex';
 import { TASK_WORDS } from './extractTasks';
 
 const SUBJECT_VERBS =
-  "wants?|needs?|(?:like|love|hate)[sd]?|raised|lowered|agreed|prefers?|says?|said|told|called|mentioned|can|has|have|(?:is|are) \\w+(?:ing|ed)|offered|dropped|budget|pre-?approved|looking|(?:no longer|also|really|now|only) \\w+|['’]s";
-const STOP_WORDS = `${SUBJECT_VERBS}|${TASK_WORDS}|is|are|i|we|she|he|they|it|her|him|his|them|their|my|me|a|an|the|and|but|so|um|uh|ok|okay|just|also|new|met|sent|showed|texted|emailed|saw|took|note|hi|hello|test|to|with|w|for|at|in|on|by|of|re|about|from|up|back|this|that|next|no|not|must|buyers?|sellers?|clients?|lead|lender|inspector|today|tonight|tomorrow|tmrw|\\w{3,6}day|mon|tues?|wed|thu|thurs|fri|sat|sun`;
+  "wants?|needs?|(?:like|love|hate)[sd]?|raised|lowered|agreed|prefers?|says?|said|told|called|mentioned|can|has|have|got|thinks?|\\w+n['’]t|(?:is|are) (?:an?|\\w+(?:ing|ed))|offered|dropped|budget|pre-?approved|looking|(?:no longer|also|really|now|only) \\w+|['’]s";
+const STOP_WORDS = `${SUBJECT_VERBS}|${TASK_WORDS}|is|are|i|we|she|he|they|it|her|him|his|them|their|my|me|a|an|the|and|but|so|um|uh|ok|okay|just|also|new|met|sent|showed|texted|emailed|saw|took|note|reminder|todo|fyi|hi|hello|test|to|with|w|for|at|in|on|by|of|re|about|from|up|back|this|that|next|no|not|must|buyers?|sellers?|clients?|lead|lender|inspector|appraiser|stager|plumber|photographer|escrow|title|bank|office|house|home|roof|kitchen|rates|market|traffic|mom|dad|wife|husband|kids|listings?|comps|offer|\\w{4,}(?:ed|ing)|today|tonight|tomorrow|tmrw|\\w{3,6}day|mon|tues?|wed|thu|thurs|fri|sat|sun`;
 const WORD = `(?!(?:${STOP_WORDS})(?![\\p{L}-]))\\p{L}(?:['’](?!s\\b))?[\\p{L}-]+`;
 const CANDIDATE = new RegExp(
   `(?<![\\p{L}\\d'’@./-])((?:the|mrs?|ms|dr)\\.? )?(${WORD})(?=((?: (?:and |& )?${WORD}){0,2}))`,
@@ -12,7 +12,7 @@ const CANDIDATE = new RegExp(
 );
 
 const BEFORE_NAME =
-  /\b(?:buyers?|sellers?|clients?|lead|couple|named|met|with|w\/?|call(?:ed| from)?|(?:text|email)(?:ed)?|send|sent|showed|took|told|(?:talked|spoke) to)[,:]? $/i;
+  /\b(?:buyers?|sellers?|clients?|lead|couple|named|referred|coworker|friend|met|with|w\/?|call(?:ed| from)?|(?:text|email)(?:ed)?|send|sent|showed|took|told|(?:talked|spoke) to|showing for)[,:]? $/i;
 const BEFORE_SUBJECT = /^(?:(?:so|um|uh|ok|okay|and|also) )*$/i;
 const AFTER_SUBJECT = new RegExp(`^ ?(?:${SUBJECT_VERBS})\\b`, 'i');
 /** After these, "June" is a month, "will" a verb and "Park" an area. */

@@ -4,7 +4,7 @@ import type {
   ExtractionRequest,
   NoteExtractor,
 } from '../../../server/src/ai/NoteExtractor';
-import { extractFacts } from './extractFacts';
+import { extractFacts, isAboutSearch } from './extractFacts';
 import { extractTask, extractTaskChange } from './extractTasks';
 import { findClientName } from './findClientName';
 
@@ -12,9 +12,9 @@ import { findClientName } from './findClientName';
 type Passage = { name: string | null; clauses: string[] };
 
 const PUNCTUATION =
-  /(?<!\b(?:mrs?|ms|dr|st|[ap]\.m))(?:[.;:!?]|(?<!day|\dth),|,(?! \w+ \d))(?:\s|$)|\s[-–—]\s(?![\d$])|[\n•*]/;
+  /(?<!\b(?:mrs?|ms|dr|st|est|re|[ap]\.m))(?:[.;!?]|:(?! [\d$])|(?<!day|\dth),(?! \w+day| tomorrow)|(?<=day|\dth),(?! \w+ \d))(?:\s|$)|\s[-–—]\s(?<!\d[km]? . (?=[\d$]))|[\n•*]/;
 const CONJUNCTION =
-  /\s(?:and|but|so|then)\s(?=(?:i|we|he|she|they|it|(?:\w+ )?(?:wants|needs)|call|send|text|email|book|order|follow|remind)\b)|\s(?=i(?:['’]ll| told| said| promised| need)\b|remind me|(?<!(?:to|ll|d) )call (?:her|him|them))/;
+  /\s(?:and|but|so|then)\s(?=(?:i|we|he|she|they|it|(?:\w+ )?(?:wants|needs)|call|send|text|email|book|order|follow|remind)\b)|\s(?=i(?:['’]ll| told| said| promised| need)\b|remind me|referred (?!by)|(?<!(?:if|whether|what|when|that) )(?:s?he|they) (?:wants?|needs?)|(?<!(?:to|ll|d) )call (?:her|him|them))/;
 const CLAUSE_BOUNDARY = new RegExp(
   `${PUNCTUATION.source}|${CONJUNCTION.source}`,
   'i',
@@ -22,11 +22,8 @@ const CLAUSE_BOUNDARY = new RegExp(
 const LIST_MARKER = /^\s*(?:-|\d+\))\s/;
 const NEW_CLIENT = /\bnew (?:buyer|seller|client|lead|renter)/i;
 
-function splitPassages({
-  text,
-  clients,
-  selectedClientName,
-}: ExtractionRequest): Passage[] {
+function splitPassages(request: ExtractionRequest): Passage[] {
+  const { text, clients, selectedClientName } = request;
   const knownTokens = new Set(
     clients.flatMap(client => normalizeName(client.name)),
   );
@@ -34,11 +31,8 @@ function splitPassages({
   for (const part of text.split(CLAUSE_BOUNDARY)) {
     const clause = part.replace(LIST_MARKER, '').trim();
     const passage = passages[passages.length - 1];
-    const name = findClientName(
-      clause,
-      knownTokens,
-      !passage.name && !selectedClientName,
-    );
+    const isFirstMention = !passage.name && !selectedClientName;
+    const name = findClientName(clause, knownTokens, isFirstMention);
     const currentTokens = normalizeName(passage.name ?? name ?? '');
     if (
       normalizeName(name ?? '').every(token => currentTokens.includes(token))
@@ -73,19 +67,21 @@ function extractMention(
     tasks: [],
     taskChanges: [],
   };
+  const clientName = name ?? request.selectedClientName ?? '';
+  let isSearch = true;
   for (const clause of clauses) {
+    isSearch = isAboutSearch(clause, isSearch);
     const taskChange = extractTaskChange(clause, request);
-    const task = extractTask(
-      clause,
-      name ?? request.selectedClientName,
-      request,
-    );
+    const task = extractTask(clause, clientName, request);
     if (taskChange) {
       mention.taskChanges.push(taskChange);
     } else if (task) {
       mention.tasks.push(task);
-    } else {
-      mention.facts.push(...extractFacts(clause, name));
+    }
+    if (!task) {
+      mention.facts.push(
+        ...extractFacts(clause, clientName, isSearch, request.text),
+      );
     }
   }
   return mention;
