@@ -80,3 +80,11 @@ test('sliding away from the mic cancels the recording', async ({ page }) => {
   await expect(getButton(page, 'Record')).toBeEnabled();
   await expect(page.getByText('No notes yet')).toBeVisible();
 });
+
+test('a recording that a restart cut off is reported', async ({ page }) => {
+  await holdMic(page);
+
+  await page.reload();
+
+  await expect(page.getByText('This recording was cut off')).toBeVisible();
+});
