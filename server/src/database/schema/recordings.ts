@@ -1,5 +1,4 @@
-import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createUserIdColumn } from './accounts';
 import { createIdColumn, createInstantColumn } from './columns';
 
@@ -14,12 +13,7 @@ export const recordings = pgTable(
     transcript: text(),
     createdAt: createInstantColumn().notNull(),
   },
-  table => [
-    primaryKey({ columns: [table.userId, table.id] }),
-    index('recordings_untranscribed_index')
-      .on(table.createdAt)
-      .where(sql`${table.transcript} IS NULL`),
-  ],
+  table => [primaryKey({ columns: [table.userId, table.id] })],
 );
 
 /** Files and directories of the recording store whose rows are deleted. */
