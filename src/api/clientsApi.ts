@@ -1,6 +1,7 @@
 import type {
   Client,
   ClientNameBody,
+  CreateClientBody,
   MergeClientBody,
   Page,
   PageQuery,
@@ -10,7 +11,7 @@ import type { HttpClient } from './httpClient';
 export type ClientsApi = {
   listClients: (query: Partial<PageQuery>) => Promise<Page<Client>>;
   getClient: (clientId: string) => Promise<Client>;
-  createClient: (body: ClientNameBody) => Promise<Client>;
+  createClient: (body: CreateClientBody) => Promise<Client>;
   renameClient: (clientId: string, body: ClientNameBody) => Promise<Client>;
   mergeClient: (clientId: string, body: MergeClientBody) => Promise<Client>;
   deleteClient: (clientId: string) => Promise<void>;

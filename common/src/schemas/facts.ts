@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { FACT_LABEL_MAX_LENGTH, FACT_VALUE_MAX_LENGTH } from '../limits';
-import { createTextSchema, instantSchema, textSpanSchema } from './primitives';
+import {
+  createLineSchema,
+  createTextSchema,
+  instantSchema,
+  textSpanSchema,
+} from './primitives';
 
 export const FACT_KEYS = [
   'budget',
@@ -16,7 +21,7 @@ export const CHANGE_AUTHORS = ['assistant', 'user'] as const;
 export const changeAuthorSchema = z.enum(CHANGE_AUTHORS);
 export type ChangeAuthor = z.infer<typeof changeAuthorSchema>;
 
-export const factLabelSchema = createTextSchema('label', FACT_LABEL_MAX_LENGTH);
+export const factLabelSchema = createLineSchema('label', FACT_LABEL_MAX_LENGTH);
 export const factTextSchema = createTextSchema('value', FACT_VALUE_MAX_LENGTH);
 
 export const factValueSchema = z.object({

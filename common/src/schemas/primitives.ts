@@ -71,6 +71,16 @@ export function createTextSchema(
     );
 }
 
+/** Like `createTextSchema`, with each run of whitespace replaced by one space. */
+export function createLineSchema(
+  fieldName: string,
+  maxLength: number,
+): z.ZodString {
+  return createTextSchema(fieldName, maxLength).overwrite(text =>
+    text.replace(/\s+/g, ' '),
+  );
+}
+
 export const pageQuerySchema = z.object({
   limit: z.coerce
     .number()

@@ -166,16 +166,29 @@ export function prepareGetClient(
   };
 }
 
+/**
+ * An existing `clientId` means a repeated request, whose `name` replaces the
+ * stored one. Throws `not_found` when that client was deleted or merged since.
+ */
 export async function insertClient(
   executor: QueryExecutor,
   userId: string,
   name: string,
   now: Date,
+  clientId?: string,
 ): Promise<Client> {
   const [client] = await executor
     .insert(clients)
-    .values({ userId, name, createdAt: now, updatedAt: now })
+    .values({ userId, id: clientId, name, createdAt: now, updatedAt: now })
+    .onConflictDoUpdate({
+      target: [clients.userId, clients.id],
+      set: { name, updatedAt: now },
+      setWhere: isNull(clients.deletedAt),
+    })
     .returning(CLIENT_SELECTION);
+  if (!client) {
+    throw createNotFoundError('client');
+  }
   return client;
 }
 

@@ -1,6 +1,7 @@
 import {
   clientNameBodySchema,
   clientSchema,
+  createClientBodySchema,
   createPageSchema,
   idParamsSchema,
   mergeClientBodySchema,
@@ -39,14 +40,14 @@ export const clientRoutes: RoutePlugin = async (server, dependencies) => {
     '/clients',
     {
       schema: {
-        summary: 'Create a client',
-        body: clientNameBodySchema,
+        summary: 'Create a client; a repeated id updates that client',
+        body: createClientBodySchema,
         response: { 200: clientSchema },
       },
     },
     ({ user, body }) =>
       runUserTransaction(database, user.id, transaction =>
-        insertClient(transaction, user.id, body.name, clock.getNow()),
+        insertClient(transaction, user.id, body.name, clock.getNow(), body.id),
       ),
   );
 

@@ -82,7 +82,8 @@ async function addAliases(
   { userId, source, target }: Merge,
 ): Promise<void> {
   const targetNames = [target.name, ...target.aliases].map(normalizeText);
-  const newAliases = [source.name, ...source.aliases]
+  // A rename can make the source's name equal to one of its aliases.
+  const newAliases = [...new Set([source.name, ...source.aliases])]
     .filter(name => !targetNames.includes(normalizeText(name)))
     .map(name => ({ userId, clientId: target.id, name }));
   if (newAliases.length > 0) {
@@ -106,7 +107,23 @@ async function recordMergeTarget(
     );
 }
 
-/** Moves every record of the source to the target, and returns the target. */
+async function isMergedInto(
+  transaction: Transaction,
+  userId: string,
+  sourceClientId: string,
+  targetClientId: string,
+): Promise<boolean> {
+  const [source] = await transaction
+    .select({ mergedIntoId: clients.mergedIntoId })
+    .from(clients)
+    .where(and(eq(clients.userId, userId), eq(clients.id, sourceClientId)));
+  return source?.mergedIntoId === targetClientId;
+}
+
+/**
+ * Moves every record of the source to the target, and returns the target. A
+ * repeated merge writes nothing.
+ */
 export async function mergeClient(
   transaction: Transaction,
   userId: string,
@@ -114,8 +131,11 @@ export async function mergeClient(
   targetClientId: string,
   now: Date,
 ): Promise<Client> {
-  const source = await getClient(transaction, userId, sourceClientId);
   const target = await getClient(transaction, userId, targetClientId);
+  if (await isMergedInto(transaction, userId, sourceClientId, target.id)) {
+    return target;
+  }
+  const source = await getClient(transaction, userId, sourceClientId);
   if (source.id === target.id) {
     throw new ApiError(
       'invalid_input',

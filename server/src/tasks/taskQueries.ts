@@ -1,6 +1,7 @@
 import {
   applyTaskUpdate,
   type ChangeAuthor,
+  type CreateTaskBody,
   idSchema,
   instantInputSchema,
   type ListTasksQuery,
@@ -90,7 +91,25 @@ export async function getTask(
   return serializeTask(row);
 }
 
-/** Inserts open tasks, each with its reminder at its due time. */
+/** Returns the row of an open task, with its reminder at its due time. */
+function buildTaskRow(
+  userId: string,
+  input: TaskInput,
+  now: Date,
+): typeof tasks.$inferInsert {
+  return {
+    userId,
+    clientId: input.clientId,
+    sourceNoteId: input.sourceNoteId,
+    sourceSpan: input.sourceSpan,
+    title: input.title,
+    searchVector: buildSearchVector(input.title),
+    dueAt: parseInstant(input.dueAt),
+    reminderAt: parseInstant(input.dueAt),
+    createdAt: now,
+  };
+}
+
 export async function insertTasks(
   executor: QueryExecutor,
   userId: string,
@@ -102,21 +121,32 @@ export async function insertTasks(
   }
   const rows = await executor
     .insert(tasks)
-    .values(
-      inputs.map(input => ({
-        userId,
-        clientId: input.clientId,
-        sourceNoteId: input.sourceNoteId,
-        sourceSpan: input.sourceSpan,
-        title: input.title,
-        searchVector: buildSearchVector(input.title),
-        dueAt: parseInstant(input.dueAt),
-        reminderAt: parseInstant(input.dueAt),
-        createdAt: now,
-      })),
-    )
+    .values(inputs.map(input => buildTaskRow(userId, input, now)))
     .returning();
   return rows.map(serializeTask);
+}
+
+/**
+ * Saves a task that the agent typed. An existing `id` means a repeated request,
+ * whose fields replace the stored ones.
+ */
+export async function saveManualTask(
+  executor: QueryExecutor,
+  userId: string,
+  { id, title, dueAt = null, clientId = null }: CreateTaskBody,
+  now: Date,
+): Promise<Task> {
+  const values = buildTaskRow(
+    userId,
+    { title, dueAt, clientId, sourceNoteId: null, sourceSpan: null },
+    now,
+  );
+  const [row] = await executor
+    .insert(tasks)
+    .values({ ...values, id })
+    .onConflictDoUpdate({ target: [tasks.userId, tasks.id], set: values })
+    .returning();
+  return serializeTask(row);
 }
 
 /**

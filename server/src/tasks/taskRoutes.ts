@@ -9,7 +9,7 @@ import {
 import { getClient } from '../clients/clientQueries';
 import { runUserTransaction } from '../database/runUserTransaction';
 import type { RoutePlugin } from '../http/types';
-import { getTask, insertTasks, listTasks, updateTask } from './taskQueries';
+import { getTask, listTasks, saveManualTask, updateTask } from './taskQueries';
 
 export const taskRoutes: RoutePlugin = async (server, { database, clock }) => {
   server.get(
@@ -45,23 +45,17 @@ export const taskRoutes: RoutePlugin = async (server, { database, clock }) => {
     '/tasks',
     {
       schema: {
-        summary: 'Create a task',
+        summary: 'Create a task; a repeated id updates that task',
         body: createTaskBodySchema,
         response: { 200: taskSchema },
       },
     },
-    ({ user, body: { title, dueAt = null, clientId = null } }) =>
+    ({ user, body }) =>
       runUserTransaction(database, user.id, async transaction => {
-        if (clientId) {
-          await getClient(transaction, user.id, clientId);
+        if (body.clientId) {
+          await getClient(transaction, user.id, body.clientId);
         }
-        const [task] = await insertTasks(
-          transaction,
-          user.id,
-          [{ title, dueAt, clientId, sourceNoteId: null, sourceSpan: null }],
-          clock.getNow(),
-        );
-        return task;
+        return saveManualTask(transaction, user.id, body, clock.getNow());
       }),
   );
 

@@ -9,6 +9,7 @@ import {
   useState,
 } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
 import {
   CLIENT_LIST_WINDOW_SIZE,
@@ -46,7 +47,8 @@ export function ClientsScreen({
   const now = useMinuteClock();
   const { paddingTop, paddingBottom } = useContentInsets();
   const [query, setQuery] = useState('');
-  const [isNameDialogVisible, setIsNameDialogVisible] = useState(false);
+  // Set while the dialog is open, so that each attempt sends the same id.
+  const [newClientId, setNewClientId] = useState<string>();
   // Mounting the matching rows must not delay the next keystroke.
   const deferredQuery = useDeferredValue(query);
   const matchingClients = useMemo(
@@ -78,7 +80,7 @@ export function ClientsScreen({
   }
 
   async function addClient(name: string): Promise<void> {
-    openClient(await dispatch(createClient(name)));
+    openClient(await dispatch(createClient({ id: newClientId, name })));
     setQuery('');
   }
 
@@ -144,12 +146,12 @@ export function ClientsScreen({
       />
       <FloatingAddButton
         accessibilityLabel="Add client"
-        onPress={() => setIsNameDialogVisible(true)}
+        onPress={() => setNewClientId(createUuid())}
       />
-      {isNameDialogVisible && (
+      {newClientId !== undefined && (
         <ClientNameDialog
           onSubmit={addClient}
-          onClose={() => setIsNameDialogVisible(false)}
+          onClose={() => setNewClientId(undefined)}
         />
       )}
     </Screen>

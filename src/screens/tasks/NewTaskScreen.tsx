@@ -2,6 +2,7 @@ import { type CreateTaskBody, createTaskBodySchema } from '@curbnote/common';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
 import { getErrorMessage } from '../../api/errors';
 import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
 import { DetailCard } from '../../components/DetailCard';
@@ -20,12 +21,14 @@ export function NewTaskScreen({
   route,
 }: RootScreenProps<'NewTask'>): ReactElement {
   const dispatch = useAppDispatch();
+  const [taskId] = useState(() => createUuid());
   const [isChooserVisible, setIsChooserVisible] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm<
     Required<CreateTaskBody>
   >({
     resolver: zodResolver(newTaskFormSchema),
     defaultValues: {
+      id: taskId,
       title: '',
       dueAt: null,
       clientId: route.params?.clientId ?? null,

@@ -49,7 +49,7 @@ export function selectClientsLoadState(state: RootState): LoadState {
 
 /** Returns the clients whose name or aliases contain every word of `query`. */
 export function searchClients(clients: Client[], query: string): Client[] {
-  const terms = normalizeSearchText(query).split(' ');
+  const terms = normalizeSearchText(query).split(/[ ,-]/);
   return clients.filter(client => {
     const searchText = getSearchText(client);
     return terms.every(term => searchText.includes(term));

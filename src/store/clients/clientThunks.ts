@@ -1,4 +1,4 @@
-import type { Client } from '@curbnote/common';
+import type { Client, CreateClientBody } from '@curbnote/common';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { ignoreNotFound } from '../../api/errors';
 import { noteActions } from '../notes/notesSlice';
@@ -30,9 +30,9 @@ export function fetchClient(clientId: string): AppThunk<Client> {
     dispatch(fetchItem<Client>(clientActions, clientId, api.getClient));
 }
 
-export function createClient(name: string): AppThunk<Client> {
+export function createClient(body: CreateClientBody): AppThunk<Client> {
   return async (dispatch, _getState, { api }) => {
-    const client = await api.createClient({ name });
+    const client = await api.createClient(body);
     dispatch(storeClient(client));
     return client;
   };

@@ -90,7 +90,7 @@ describe('mutations', () => {
   });
 
   it('sort a new client by name, ignoring case and accents', async () => {
-    await app.dispatch(createClient('émile'));
+    await app.dispatch(createClient({ name: 'émile' }));
 
     expect(getClientNames()).toEqual(['Amy', 'émile', 'Zoe']);
   });
@@ -166,6 +166,8 @@ describe('searchClients', () => {
     ['JOSE', ['José García']],
     [' garcía  jo', ['José García']],
     ["o'b", ['Pat O’Brien']],
+    ['Garcia, Jose', ['José García']],
+    ['jose-garcia', ['José García']],
     ['obrien', ['Pat O’Brien']],
     ['trish', ['Pat O’Brien']],
     ['', ['José García', 'Pat O’Brien']],

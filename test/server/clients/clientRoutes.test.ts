@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { listClientNames } from '../../../server/src/clients/clientQueries';
 import { TEST_NOW } from '../../fakes/fakeClock';
 import {
@@ -27,6 +28,31 @@ describe('POST /clients', () => {
       updatedAt: TEST_NOW,
       facts: [],
     });
+  });
+
+  test('replaces repeated spaces and line breaks in the name', async () => {
+    const { name } = await createClient(user, 'Amy  Lin\r\nChen');
+
+    expect(name).toBe('Amy Lin Chen');
+  });
+
+  test('leaves one client, with the later name, for a repeated id', async () => {
+    const id = randomUUID();
+    await user.post('/clients', { id, name: 'Amy' });
+
+    await user.post('/clients', { id, name: 'Amy Chen' });
+
+    const { body } = await user.get('/clients');
+    expect(body.items).toMatchObject([{ id, name: 'Amy Chen' }]);
+  });
+
+  test('returns 404 for the id of a deleted client', async () => {
+    const { id } = await createClient(user);
+    await user.delete(`/clients/${id}`);
+
+    const { status } = await user.post('/clients', { id, name: 'Amy Chen' });
+
+    expect(status).toBe(404);
   });
 
   test('allows two clients with one name', async () => {

@@ -55,7 +55,23 @@ test('applies only one of two opposite concurrent merges', async () => {
   expect((await user.get('/clients')).body.items).toHaveLength(1);
 });
 
+test('a repeated merge returns the target and writes nothing', async () => {
+  const mergedClient = await mergeClient(user, source, target);
+  context.clock.advanceTime(1000);
+
+  expect(await mergeClient(user, source, target)).toEqual(mergedClient);
+});
+
 describe('names', () => {
+  test('a client that was renamed to its own alias can be merged', async () => {
+    await mergeClient(user, await createClient(user, 'Lisa H'), source);
+    await user.patch(`/clients/${source.id}`, { name: 'Lisa H' });
+
+    const { aliases } = await mergeClient(user, source, target);
+
+    expect(aliases).toEqual(['Lisa H']);
+  });
+
   test('a note with the old name matches the target', async () => {
     await mergeClient(user, source, target);
 

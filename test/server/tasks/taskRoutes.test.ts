@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { TEST_NOW } from '../../fakes/fakeClock';
 import {
   createClient,
@@ -46,6 +47,23 @@ describe('POST /tasks', () => {
       dueAt: null,
       reminderAt: null,
     });
+  });
+
+  test('leaves one task, with the later fields, for a repeated id', async () => {
+    const id = randomUUID();
+    await createTask(user, { id, dueAt: FRIDAY });
+
+    await createTask(user, { id, title: 'Text Amy', dueAt: MONDAY });
+
+    expect((await user.get('/tasks')).body.items).toMatchObject([
+      { id, title: 'Text Amy', dueAt: MONDAY, reminderAt: MONDAY },
+    ]);
+  });
+
+  test('stores a pasted title as one line', async () => {
+    const { title } = await createTask(user, { title: 'Order\n\nsigns' });
+
+    expect(title).toBe('Order signs');
   });
 
   test('returns a due time with an offset in UTC', async () => {

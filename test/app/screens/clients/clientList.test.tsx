@@ -172,6 +172,30 @@ describe('a new client', () => {
     expect(backend.getRequests('POST /clients')).toHaveLength(1);
   });
 
+  test('is created once by a second attempt after a lost response', async () => {
+    const { backend } = await renderClients([]);
+    await typeNewName('Ben');
+    backend.dropResponseOnce('POST /clients');
+    await pressButton('Create');
+
+    await pressButton('Create');
+
+    expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
+    expect(backend.records.clients).toHaveLength(1);
+  });
+
+  test('does not reuse the id of the previous one', async () => {
+    const { backend } = await renderClients([]);
+    await typeNewName('Ben');
+    await pressButton('Create');
+    await pressButton('Back');
+
+    await typeNewName('Carla');
+    await pressButton('Create');
+
+    expect(backend.records.clients).toHaveLength(2);
+  });
+
   test('needs a connection, and keeps the typed name', async () => {
     const { device } = await renderClients([]);
     await typeNewName('Ben');

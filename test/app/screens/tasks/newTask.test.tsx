@@ -73,6 +73,17 @@ test('a double tap on Save creates one task', async () => {
   expect(backend.records.tasks).toHaveLength(1);
 });
 
+test('saving again after a lost response creates one task', async () => {
+  const { backend } = await startNewTask();
+  backend.dropResponseOnce('POST /tasks');
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  expect(getTaskRow('Order the sign')).toBeOnTheScreen();
+  expect(backend.records.tasks).toHaveLength(1);
+});
+
 test('the title is kept when saving needs a connection', async () => {
   const { device } = await startNewTask();
   await setOnline(device, false);
