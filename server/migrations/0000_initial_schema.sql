@@ -235,7 +235,6 @@ CREATE INDEX "notes_recording_index" ON "notes" USING btree ("user_id","recordin
 CREATE INDEX "proposals_note_index" ON "proposals" USING btree ("user_id","note_id");--> statement-breakpoint
 CREATE INDEX "question_clients_client_index" ON "question_clients" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "questions_recording_index" ON "questions" USING btree ("user_id","recording_id");--> statement-breakpoint
-CREATE INDEX "recordings_untranscribed_index" ON "recordings" USING btree ("created_at") WHERE "recordings"."transcript" IS NULL;--> statement-breakpoint
 CREATE INDEX "task_changes_task_index" ON "task_changes" USING btree ("user_id","task_id");--> statement-breakpoint
 CREATE INDEX "tasks_due_at_index" ON "tasks" USING btree ("user_id","status",coalesce("due_at", 'infinity'::timestamptz),"id");--> statement-breakpoint
 CREATE INDEX "tasks_client_index" ON "tasks" USING btree ("user_id","client_id");--> statement-breakpoint
