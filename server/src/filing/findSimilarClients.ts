@@ -10,7 +10,7 @@ import {
 import { listNicknames } from './nicknames';
 
 const SCORES = { same: 10, nickname: 9, prefix: 7, soundAlike: 6, none: 0 };
-const MIN_PREFIX_LENGTH = 3;
+export const MIN_PREFIX_LENGTH = 3;
 const MAX_COMPARED_TOKEN_COUNT = 6;
 
 /** Initials that can have the same sound, as in Cathy and Kathy. */
@@ -28,7 +28,7 @@ function isPrefix(prefix: string, token: string): boolean {
 }
 
 /** Scripts other than Latin have no code, and so sound like nothing. */
-function listSoundCodes(token: string): string[] {
+export function listSoundCodes(token: string): string[] {
   return doubleMetaphone(token).filter(code => code !== '');
 }
 
