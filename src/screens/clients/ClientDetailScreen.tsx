@@ -4,7 +4,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useClient } from '../../hooks/useClient';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
+import { useAppDispatch } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
+import { deleteClient, mergeClient } from '../../store';
 import { ClientMenu } from './ClientMenu';
 import { ClientProfile } from './ClientProfile';
 import { ClientRecordList } from './ClientRecordList';
@@ -17,7 +20,9 @@ export function ClientDetailScreen({
   route,
 }: RootScreenProps<'ClientDetail'>): ReactElement {
   const { clientId } = route.params;
-  const { client, ...request } = useClient(clientId);
+  const dispatch = useAppDispatch();
+  const request = useClient(clientId);
+  const [client, runRemoval] = useRetainedRecord(request.client);
   const now = useMinuteClock();
   const [isNameCovered, setIsNameCovered] = useState(false);
 
@@ -40,6 +45,18 @@ export function ClientDetailScreen({
       params: { question: `Brief me on ${client.name}`, clientId },
     });
 
+  const mergeAndOpenTarget = (targetClientId: string): Promise<void> =>
+    runRemoval(async () => {
+      await dispatch(mergeClient(clientId, targetClientId));
+      navigation.replace('ClientDetail', { clientId: targetClientId });
+    });
+
+  const deleteAndClose = (): Promise<void> =>
+    runRemoval(async () => {
+      await dispatch(deleteClient(clientId));
+      navigation.popToTop();
+    });
+
   return (
     <Screen
       title={isNameCovered ? client.name : 'Client'}
@@ -47,10 +64,8 @@ export function ClientDetailScreen({
       headerAction={
         <ClientMenu
           client={client}
-          onMerged={({ id }) =>
-            navigation.replace('ClientDetail', { clientId: id })
-          }
-          onDeleted={() => navigation.popToTop()}
+          onMerge={mergeAndOpenTarget}
+          onDelete={deleteAndClose}
         />
       }
     >

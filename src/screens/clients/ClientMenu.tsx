@@ -7,20 +7,15 @@ import { formatClientSummary } from '../../components/clients/formatClientSummar
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  deleteClient,
-  mergeClient,
-  renameClient,
-  selectClients,
-} from '../../store';
+import { renameClient, selectClients } from '../../store';
 import { listMergeCandidateIds } from './listMergeCandidateIds';
 
 type Overlay = 'menu' | 'rename' | 'mergeChooser' | 'delete';
 
 type Props = {
   client: Client;
-  onMerged: (targetClient: Client) => void;
-  onDeleted: () => void;
+  onMerge: (targetClientId: string) => Promise<void>;
+  onDelete: () => Promise<void>;
 };
 
 function formatMergeMessage(client: Client, targetClient: Client): string {
@@ -32,11 +27,7 @@ function formatMergeMessage(client: Client, targetClient: Client): string {
 }
 
 /** The header button that renames, merges or deletes `client`. */
-export function ClientMenu({
-  client,
-  onMerged,
-  onDeleted,
-}: Props): ReactElement {
+export function ClientMenu({ client, onMerge, onDelete }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const clients = useAppSelector(selectClients);
   const candidateIds = useMemo(
@@ -97,9 +88,7 @@ export function ClientMenu({
           title="Merge these clients?"
           message={formatMergeMessage(client, targetClient)}
           confirmLabel="Merge"
-          onConfirm={() =>
-            dispatch(mergeClient(client.id, targetClient.id)).then(onMerged)
-          }
+          onConfirm={() => onMerge(targetClient.id)}
           onClose={() => setTargetClient(null)}
         />
       )}
@@ -109,7 +98,7 @@ export function ClientMenu({
           message="This erases their details, history, tasks and reminders, and the notes and recordings that are only about them. It can’t be undone."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => dispatch(deleteClient(client.id)).then(onDeleted)}
+          onConfirm={onDelete}
           onClose={closeOverlay}
         />
       )}

@@ -9,6 +9,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useApi } from '../../hooks/useApi';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { deleteFact, selectClientOfFact, updateFact } from '../../store';
@@ -26,7 +27,9 @@ export function FactDetailScreen({
   const now = useMinuteClock();
   const [isEditing, setIsEditing] = useState(false);
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
-  const client = useAppSelector(state => selectClientOfFact(state, factId));
+  const [client, runRemoval] = useRetainedRecord(
+    useAppSelector(state => selectClientOfFact(state, factId)),
+  );
   const request = useApi(
     useCallback((api: Api) => api.getFact(factId), [factId]),
   );
@@ -41,7 +44,7 @@ export function FactDetailScreen({
     setData(await dispatch(updateFact(factId, value)));
   }
 
-  async function confirmDelete(): Promise<void> {
+  async function deleteAndClose(): Promise<void> {
     await dispatch(deleteFact(factId));
     navigation.goBack();
   }
@@ -111,7 +114,7 @@ export function FactDetailScreen({
           message="It won’t show on this client or in answers. Its history is kept, in case you add it again."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={confirmDelete}
+          onConfirm={() => runRemoval(deleteAndClose)}
           onClose={() => setIsDeleteDialogVisible(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import { useTask } from '../../hooks/useTask';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ClosedTaskDetails } from './ClosedTaskDetails';
@@ -10,10 +11,18 @@ export function TaskDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'TaskDetail'>): ReactElement {
-  const { task, ...request } = useTask(route.params.taskId);
+  const request = useTask(route.params.taskId);
+  const [task, runRemoval] = useRetainedRecord(request.task);
 
   if (task?.status === 'open') {
-    return <TaskEditor key={task.id} task={task} onClose={navigation.goBack} />;
+    return (
+      <TaskEditor
+        key={task.id}
+        task={task}
+        runRemoval={runRemoval}
+        onClose={navigation.goBack}
+      />
+    );
   }
   return (
     <ScrollScreen title="Task" onBack={navigation.goBack}>

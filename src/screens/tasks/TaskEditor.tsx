@@ -12,6 +12,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { SnoozeSheet } from '../../components/tasks/SnoozeSheet';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
 import { useDevice } from '../../device/DeviceContext';
+import type { RunRemoval } from '../../hooks/useRetainedRecord';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';
 import { deleteTask } from '../../store';
@@ -20,10 +21,10 @@ import { TaskLinksCard } from './TaskLinksCard';
 import { TaskScheduleCard } from './TaskScheduleCard';
 import { useTaskForm } from './useTaskForm';
 
-type Props = { task: Task; onClose: () => void };
+type Props = { task: Task; runRemoval: RunRemoval; onClose: () => void };
 
 /** Task Detail for an open task. */
-export function TaskEditor({ task, onClose }: Props): ReactElement {
+export function TaskEditor({ task, runRemoval, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
   const { completeWithUndo } = useTaskActions();
@@ -41,14 +42,14 @@ export function TaskEditor({ task, onClose }: Props): ReactElement {
     }
   }, [form.isSaved, onClose]);
 
-  async function handleComplete(): Promise<void> {
+  async function completeAndClose(): Promise<void> {
     if (await completeWithUndo(task)) {
       haptics.playFeedback('success');
       onClose();
     }
   }
 
-  async function handleDelete(): Promise<void> {
+  async function deleteAndClose(): Promise<void> {
     await dispatch(deleteTask(task.id));
     onClose();
   }
@@ -88,7 +89,7 @@ export function TaskEditor({ task, onClose }: Props): ReactElement {
       <Button
         label="Complete"
         icon="checkmark"
-        onPress={() => completion.submit(handleComplete)}
+        onPress={() => completion.submit(() => runRemoval(completeAndClose))}
         style={styles.button}
       />
     </View>
@@ -133,7 +134,7 @@ export function TaskEditor({ task, onClose }: Props): ReactElement {
           message="It leaves your list, and you won’t be reminded of it."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={handleDelete}
+          onConfirm={() => runRemoval(deleteAndClose)}
           onClose={() => setIsDeleteDialogVisible(false)}
         />
       )}
