@@ -1,6 +1,7 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
 import {
+  clients,
   factVersions,
   filings,
   notes,
@@ -31,6 +32,42 @@ async function listClientNoteIds(
             ne(notes.status, 'filed'),
           ),
         ),
+    );
+  return rows.map(row => row.noteId);
+}
+
+/**
+ * Returns the discarded notes that matched the client, or a client that was
+ * merged into it. No screen lists them, so the agent cannot delete them.
+ */
+async function listDiscardedNoteIds(
+  transaction: Transaction,
+  userId: string,
+  clientId: string,
+): Promise<string[]> {
+  const clientIds = transaction
+    .select({ id: clients.id })
+    .from(clients)
+    .where(
+      and(
+        eq(clients.userId, userId),
+        or(eq(clients.id, clientId), eq(clients.mergedIntoId, clientId)),
+      ),
+    );
+  const matchedClientId = sql`(${proposals.payload} ->> 'matchedClientId')::uuid`;
+  const rows = await transaction
+    .select({ noteId: notes.id })
+    .from(notes)
+    .innerJoin(
+      proposals,
+      and(eq(proposals.userId, userId), eq(proposals.noteId, notes.id)),
+    )
+    .where(
+      and(
+        eq(notes.userId, userId),
+        eq(notes.status, 'discarded'),
+        inArray(matchedClientId, clientIds),
+      ),
     );
   return rows.map(row => row.noteId);
 }
@@ -120,7 +157,10 @@ export async function deleteClientNotes(
   userId: string,
   clientId: string,
 ): Promise<DeletedNote[]> {
-  const noteIds = await listClientNoteIds(transaction, userId, clientId);
+  const noteIds = [
+    ...(await listClientNoteIds(transaction, userId, clientId)),
+    ...(await listDiscardedNoteIds(transaction, userId, clientId)),
+  ];
   const sharedNoteIds = await findSharedNoteIds(
     transaction,
     userId,

@@ -4,7 +4,7 @@ import {
   type NodePgQueryResultHKT,
 } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 /** A new connection costs a handshake and has no prepared statements. */
@@ -17,7 +17,8 @@ const QUERY_TIMEOUT_MS = 60_000;
 export const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** A connection on which `runTransaction` has begun a transaction. */
+export type Transaction = NodePgDatabase & { $client: PoolClient };
 /** The database or a transaction. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 

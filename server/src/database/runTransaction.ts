@@ -4,10 +4,20 @@ import { COLUMN_CASING, type Database, type Transaction } from './connection';
 import { isConnectionError } from './isConnectionError';
 import { memoizeByObject } from './memoizeByObject';
 
-/** A Drizzle instance caches column names, so each client keeps its own. */
+/** One instance for each client, so that its prepared queries outlive a transaction. */
 const getConnection = memoizeByObject((client: PoolClient) =>
   drizzle({ client, casing: COLUMN_CASING }),
 );
+
+/** Returns false when the connection failed, so the transaction may be open. */
+async function rollBackTransaction(client: PoolClient): Promise<boolean> {
+  try {
+    await client.query('ROLLBACK');
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /**
  * Use this, not `database.transaction`: Drizzle never releases a connection on
@@ -19,12 +29,15 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    const result = await getConnection(client).transaction(operation);
+    await client.query('BEGIN');
+    const result = await operation(getConnection(client));
+    await client.query('COMMIT');
     client.release();
     return result;
   } catch (error) {
     // After a timeout the transaction may still be open on the connection.
-    const shouldDestroy = isConnectionError(error);
+    const shouldDestroy =
+      isConnectionError(error) || !(await rollBackTransaction(client));
     client.release(shouldDestroy);
     throw error;
   }

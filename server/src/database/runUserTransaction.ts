@@ -1,8 +1,19 @@
 import { eq } from 'drizzle-orm';
 import { createSessionExpiredError } from '../http/ApiError';
 import type { Database, Transaction } from './connection';
+import { memoizeByObject } from './memoizeByObject';
+import { USER_ID } from './placeholders';
 import { runTransaction } from './runTransaction';
 import { users } from './schema';
+
+const getLockQuery = memoizeByObject((transaction: Transaction) =>
+  transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, USER_ID))
+    .for('no key update')
+    .prepare('lock_user'),
+);
 
 /**
  * Runs `operation` in a transaction that holds a lock on the user's row. One
@@ -15,11 +26,7 @@ export function runUserTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(database, async transaction => {
-    const [user] = await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const [user] = await getLockQuery(transaction).execute({ userId });
     if (!user) {
       throw createSessionExpiredError();
     }

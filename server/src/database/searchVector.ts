@@ -22,9 +22,9 @@ export function buildSearchVector(text: string): SQL {
   return convertToSearchVector(normalizeSearchText(text));
 }
 
-/** Matches a vector that has every word of at least one of `terms`. */
-export function buildSearchQuery(terms: string[]): SQL {
-  const query = terms
+/** Returns a query that needs every word of at least one of `terms`. */
+export function formatSearchQuery(terms: string[]): string {
+  return terms
     .map(term =>
       splitSearchWords(term)
         .filter(word => word !== 'or')
@@ -32,5 +32,9 @@ export function buildSearchQuery(terms: string[]): SQL {
     )
     .filter(term => term !== '')
     .join(' or ');
-  return sql`websearch_to_tsquery('english', ${query})`;
+}
+
+/** `queryText` is a result of `formatSearchQuery`, or a placeholder for one. */
+export function convertToSearchQuery(queryText: string | SQLWrapper): SQL {
+  return sql`websearch_to_tsquery('english', ${queryText})`;
 }

@@ -9,13 +9,13 @@ import {
   proposalQuerySchema,
   proposalSchema,
 } from '@curbnote/common';
+import { resolveClientIds } from '../clients/resolveClientIds';
 import { runUserTransaction } from '../database/runUserTransaction';
 import type { RoutePlugin } from '../http/types';
 import { confirmNote } from './confirmNote';
 import { loadNote, loadNotes, serializeNote } from './loadNotes';
 import { loadProposal } from './loadProposals';
 import { discardNote, getNoteRow, listNoteRows } from './noteQueries';
-import { resolveClientId } from './recordQueries';
 import { revertNote } from './revertNote';
 import { submitNote } from './submitNote';
 
@@ -49,7 +49,7 @@ export const noteRoutes: RoutePlugin = async (server, dependencies) => {
     },
     async ({ user, query }) => {
       if (query.clientId) {
-        await resolveClientId(database, user.id, query.clientId);
+        await resolveClientIds(database, user.id, [query.clientId]);
       }
       const page = await listNoteRows(database, user.id, query);
       return { ...page, items: await loadNotes(database, user, page.items) };

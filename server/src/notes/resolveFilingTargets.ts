@@ -5,10 +5,10 @@ import {
   normalizeText,
 } from '@curbnote/common';
 import { insertClient, listClientsByIds } from '../clients/clientQueries';
+import { resolveClientIds } from '../clients/resolveClientIds';
 import type { Transaction } from '../database/connection';
 import { ApiError } from '../http/ApiError';
 import { groupBy } from './groupBy';
-import { resolveClientId } from './recordQueries';
 
 /** Everything that the agent confirmed for one client, or for none. */
 export type FilingTarget = Omit<ConfirmedProposal, 'id' | 'client'> & {
@@ -45,7 +45,7 @@ async function findOrInsertClient(
     return client;
   }
   // Throws `not_found` unless the client was merged or deleted.
-  await resolveClientId(transaction, userId, choice.id);
+  await resolveClientIds(transaction, userId, [choice.id]);
   throw createStaleProposalError('client');
 }
 

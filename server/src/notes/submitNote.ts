@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateNoteBody, Note } from '@curbnote/common';
-import { and, eq, lte, or, sql } from 'drizzle-orm';
 import type { ExtractedMention } from '../ai/NoteExtractor';
 import type { UserRow } from '../auth/requireSession';
 import { listClientNames, listClientsByIds } from '../clients/clientQueries';
-import type { Transaction } from '../database/connection';
 import { runUserTransaction } from '../database/runUserTransaction';
-import { notes, proposals } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 import {
   buildExtractionContext,
@@ -14,19 +11,16 @@ import {
 } from '../filing/extractionContext';
 import { sanitizeExtraction } from '../filing/sanitizeExtraction';
 import { matchMentions } from '../filing/matchMentions';
-import { getRecording } from '../recordings/recordingQueries';
+import { inheritClientName } from '../recordings/inheritClientName';
+import {
+  claimExtraction,
+  finishExtraction,
+  storeProposals,
+} from './extractionQueries';
 import { loadNote, serializeNote } from './loadNotes';
 import { loadReviews } from './loadProposals';
-import {
-  getNoteRow,
-  isNote,
-  type NoteRow,
-  type ProposalRow,
-} from './noteQueries';
-import { listOpenTasks, resolveClientId } from './recordQueries';
-
-/** After this time, the instance that began an extraction is presumed dead. */
-const EXTRACTION_LEASE_MS = 30_000;
+import { getNoteRow, type NoteRow, type ProposalRow } from './noteQueries';
+import { listOpenTasks } from './recordQueries';
 
 const EMPTY_MENTION: ExtractedMention = {
   name: null,
@@ -36,83 +30,6 @@ const EMPTY_MENTION: ExtractedMention = {
   tasks: [],
   taskChanges: [],
 };
-
-/**
- * Stores the note as `pending` and returns it. Returns undefined when it needs
- * no extraction, or when another request holds the lease.
- */
-async function claimExtraction(
-  transaction: Transaction,
-  userId: string,
-  body: CreateNoteBody,
-  now: Date,
-): Promise<NoteRow | undefined> {
-  if (body.recordingId) {
-    await getRecording(transaction, userId, body.recordingId);
-  }
-  // A retry replaces these fields, so that the text last sent is the one read.
-  const fields = {
-    text: body.text,
-    inputMode: body.inputMode,
-    capturedAt: new Date(body.capturedAt),
-    timezone: body.timezone,
-    recordingId: body.recordingId,
-    clientId:
-      body.clientId &&
-      (await resolveClientId(transaction, userId, body.clientId)),
-    status: 'pending' as const,
-    extractionStartedAt: now,
-  };
-  const leaseCutoff = new Date(now.getTime() - EXTRACTION_LEASE_MS);
-  const [note] = await transaction
-    .insert(notes)
-    .values({ ...fields, userId, id: body.id, createdAt: now })
-    .onConflictDoUpdate({
-      target: [notes.userId, notes.id],
-      set: fields,
-      setWhere: or(
-        eq(notes.status, 'failed'),
-        and(
-          eq(notes.status, 'pending'),
-          lte(notes.extractionStartedAt, leaseCutoff),
-        ),
-      ),
-    })
-    .returning();
-  return note;
-}
-
-/** Returns false when `note` was discarded, deleted or claimed again meanwhile. */
-async function finishExtraction(
-  transaction: Transaction,
-  note: NoteRow,
-  status: 'proposed' | 'failed',
-): Promise<boolean> {
-  const { rowCount } = await transaction
-    .update(notes)
-    .set({ status })
-    .where(
-      and(
-        isNote(note.userId, note.id),
-        eq(notes.status, 'pending'),
-        sql`${notes.extractionStartedAt} = ${note.extractionStartedAt}`,
-      ),
-    );
-  return rowCount === 1;
-}
-
-/** Returns false, and stores nothing, when the result came too late. */
-async function storeProposals(
-  transaction: Transaction,
-  note: NoteRow,
-  rows: ProposalRow[],
-): Promise<boolean> {
-  const isCurrent = await finishExtraction(transaction, note, 'proposed');
-  if (isCurrent && rows.length > 0) {
-    await transaction.insert(proposals).values(rows);
-  }
-  return isCurrent;
-}
 
 /**
  * Makes the one model call, with no connection held. `deletedClientId` is the
@@ -136,7 +53,11 @@ async function extractProposals(
     openTasks,
   );
   const extraction = await languageModel.extractNote(request);
-  const mentions = sanitizeExtraction(extraction, taskIdsByReference);
+  const mentions = await inheritClientName(
+    database,
+    note,
+    sanitizeExtraction(extraction, taskIdsByReference),
+  );
   // A note written for a client belongs on their timeline, whatever it holds.
   if (mentions.length === 0 && note.clientId !== null) {
     mentions.push(EMPTY_MENTION);

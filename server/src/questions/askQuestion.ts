@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Answer, AskQuestionBody } from '@curbnote/common';
 import type { UserRow } from '../auth/requireSession';
 import { listClientNames } from '../clients/clientQueries';
+import { resolveClientIds } from '../clients/resolveClientIds';
 import type { Transaction } from '../database/connection';
 import { runUserTransaction } from '../database/runUserTransaction';
 import type { ServerDependencies } from '../dependencies';
@@ -12,7 +13,7 @@ import type { CheckedClaim } from './claims/CheckedClaim';
 import { type AnswerDraft, draftAnswer } from './draftAnswer';
 import { createSearchPlan } from './planning/createSearchPlan';
 import type { Question } from './Question';
-import { insertQuestion, resolveLiveClientIds } from './questionQueries';
+import { insertQuestion } from './questionQueries';
 
 function getCitedClientIds(claim: CheckedClaim): string[] {
   return claim.records.flatMap(record => record.clientId ?? []);
@@ -29,11 +30,16 @@ async function saveAnswer(
   draft: AnswerDraft,
 ): Promise<Answer> {
   const { userId, text, recordingId, now } = question;
-  const liveClientIds = await resolveLiveClientIds(transaction, userId, [
+  const clientIds = [
     ...namedClientIds,
     ...draft.claims.flatMap(getCitedClientIds),
-  ]);
-  const isLive = (clientId: string): boolean => liveClientIds.has(clientId);
+  ];
+  const liveClientIds = await resolveClientIds(transaction, userId, clientIds);
+  const deletedClientIds = clientIds.filter(
+    (_, index) => liveClientIds[index] === null,
+  );
+  const isLive = (clientId: string): boolean =>
+    !deletedClientIds.includes(clientId);
   const claims = draft.claims.filter(claim =>
     getCitedClientIds(claim).every(isLive),
   );
@@ -44,7 +50,7 @@ async function saveAnswer(
     await insertQuestion(
       transaction,
       { userId, id, text, answer, citedNoteIds, recordingId, createdAt: now },
-      liveClientIds.values(),
+      liveClientIds.filter(clientId => clientId !== null),
     );
   }
   return { id, ...content };

@@ -1,50 +1,44 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
-import { clients, questionClients, questions } from '../database/schema';
-import { matchIds } from './retrieval/conditions';
+import { memoizeByObject } from '../database/memoizeByObject';
+import { CLIENT_IDS, createPlaceholders } from '../database/placeholders';
+import { questionClients, questions } from '../database/schema';
 
-/**
- * Maps each of `clientIds` to itself, or to the client that it was merged into.
- * A deleted client has no entry.
- */
-export async function resolveLiveClientIds(
-  transaction: Transaction,
-  userId: string,
-  clientIds: string[],
-): Promise<Map<string, string>> {
-  if (clientIds.length === 0) {
-    return new Map();
-  }
-  const targets = alias(clients, 'targets');
-  const rows = await transaction
-    .select({ id: clients.id, targetId: targets.id })
-    .from(clients)
-    .innerJoin(
-      targets,
-      and(
-        eq(targets.userId, userId),
-        eq(targets.id, sql`coalesce(${clients.mergedIntoId}, ${clients.id})`),
-        isNull(targets.deletedAt),
-      ),
+/** Inserts the question and its client links in one round trip. */
+const getInsertQuery = memoizeByObject((transaction: Transaction) => {
+  const question = transaction.$with('question').as(
+    transaction
+      .insert(questions)
+      .values(
+        createPlaceholders(
+          'userId',
+          'id',
+          'text',
+          'answer',
+          'citedNoteIds',
+          'recordingId',
+          'createdAt',
+        ),
+      )
+      .returning({ userId: questions.userId, id: questions.id }),
+  );
+  return transaction
+    .with(question)
+    .insert(questionClients)
+    .select(
+      sql`SELECT user_id, id, unnest(${CLIENT_IDS}::uuid[]) FROM ${question}`,
     )
-    .where(and(eq(clients.userId, userId), matchIds(clients.id, clientIds)));
-  return new Map(rows.map(row => [row.id, row.targetId]));
-}
+    .prepare('insert_question');
+});
 
 /** Deleting any of `clientIds` later deletes the question. */
 export async function insertQuestion(
   transaction: Transaction,
   question: typeof questions.$inferSelect,
-  clientIds: Iterable<string>,
+  clientIds: string[],
 ): Promise<void> {
-  await transaction.insert(questions).values(question);
-  const links = [...new Set(clientIds)].map(clientId => ({
-    userId: question.userId,
-    questionId: question.id,
-    clientId,
-  }));
-  if (links.length > 0) {
-    await transaction.insert(questionClients).values(links);
-  }
+  await getInsertQuery(transaction).execute({
+    ...question,
+    clientIds: [...new Set(clientIds)],
+  });
 }

@@ -36,6 +36,9 @@ export type NoteRecord = RecordFields & {
 
 export type EvidenceRecord = FactRecord | TaskRecord | NoteRecord;
 
+/** `totalCount` includes the records past the query's limit. */
+export type RecordList<Item> = { records: Item[]; totalCount: number };
+
 /** The list that a complete answer to a search would go through. */
 export type MatchList = {
   unit: 'client' | 'task';

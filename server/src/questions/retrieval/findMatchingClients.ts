@@ -9,7 +9,12 @@ import {
   tasks,
 } from '../../database/schema';
 import type { BudgetFilter, ClientSearchPlan } from '../planning/SearchPlan';
-import { matchRange, matchTerms, rankByTerms } from './conditions';
+import {
+  buildSearchQuery,
+  matchRange,
+  matchQuery,
+  rankByQuery,
+} from './conditions';
 
 const CURRENT_FACTS = sql`${facts} JOIN ${factVersions}
   ON ${factVersions.userId} = ${facts.userId}
@@ -21,7 +26,9 @@ export function matchFilings({
   noteRange,
 }: ClientSearchPlan): SQL | undefined {
   return and(
-    terms.length > 0 ? matchTerms(filings.searchVector, terms) : undefined,
+    terms.length > 0
+      ? matchQuery(filings.searchVector, buildSearchQuery(terms))
+      : undefined,
     noteRange
       ? matchRange(notes.capturedAt, noteRange.from, noteRange.to)
       : undefined,
@@ -46,23 +53,23 @@ function selectBudgetScores(userId: string, budget: BudgetFilter): SQL {
 
 /** Selects `client_id` and the `score` of that client's best record. */
 function selectRecordScores(userId: string, plan: ClientSearchPlan): SQL {
-  const { terms } = plan;
+  const searchQuery = buildSearchQuery(plan.terms);
   // PostgreSQL skips this LEFT JOIN when no condition refers to `notes`.
   const filingScores = sql`
-    SELECT ${filings.clientId}, ${rankByTerms(filings.searchVector, terms)} AS score
+    SELECT ${filings.clientId}, ${rankByQuery(filings.searchVector, searchQuery)} AS score
     FROM ${filings} LEFT JOIN ${notes}
       ON ${notes.userId} = ${filings.userId} AND ${notes.id} = ${filings.noteId}
     WHERE ${and(eq(filings.userId, userId), matchFilings(plan))}`;
   const factScores = sql`
-    SELECT ${facts.clientId}, ${rankByTerms(factVersions.searchVector, terms)}
+    SELECT ${facts.clientId}, ${rankByQuery(factVersions.searchVector, searchQuery)}
     FROM ${CURRENT_FACTS}
     WHERE ${eq(facts.userId, userId)}
-      AND ${matchTerms(factVersions.searchVector, terms)}`;
+      AND ${matchQuery(factVersions.searchVector, searchQuery)}`;
   const taskScores = sql`
-    SELECT ${tasks.clientId}, ${rankByTerms(tasks.searchVector, terms)}
+    SELECT ${tasks.clientId}, ${rankByQuery(tasks.searchVector, searchQuery)}
     FROM ${tasks}
     WHERE ${eq(tasks.userId, userId)} AND ${ne(tasks.status, 'deleted')}
-      AND ${matchTerms(tasks.searchVector, terms)}`;
+      AND ${matchQuery(tasks.searchVector, searchQuery)}`;
   const scores = plan.noteRange
     ? filingScores
     : sql`${filingScores} UNION ALL ${factScores} UNION ALL ${taskScores}`;

@@ -1,18 +1,26 @@
 import { and, type Column, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
+import { memoizeByObject } from '../../database/memoizeByObject';
+import { CLIENT_IDS, matchIds } from '../../database/placeholders';
 import { facts, factVersions, filings, tasks } from '../../database/schema';
+import { formatSearchQuery } from '../../database/searchVector';
 import type {
   ClientSearchPlan,
   NamedClientsPlan,
   SearchPlan,
   TaskSearchPlan,
 } from '../planning/SearchPlan';
-import { matchIds, matchRange, matchTerms } from './conditions';
+import {
+  buildSearchQuery,
+  matchQuery,
+  matchRange,
+  UNNAMED_STATEMENT,
+} from './conditions';
 import type { Evidence } from './Evidence';
 import { findMatchingClients, matchFilings } from './findMatchingClients';
-import { listFactRecords } from './listFactRecords';
-import { listNoteRecords } from './listNoteRecords';
-import { listTaskRecords } from './listTaskRecords';
+import { prepareFactRecords } from './prepareFactRecords';
+import { prepareNoteRecords } from './prepareNoteRecords';
+import { prepareTaskRecords } from './prepareTaskRecords';
 import { orderNamedRecords, orderSearchRecords } from './orderRecords';
 
 /** A model writes about this many claims within the provider's timeout. */
@@ -29,29 +37,40 @@ function getLimitPerClient(limit: number, clientIds: string[]): number {
   return Math.floor(limit / Math.max(clientIds.length, 1));
 }
 
+/** The conditions of a search vary with its plan, but these do not. */
+const getNamedClientQueries = memoizeByObject((database: Database) => ({
+  listFacts: prepareFactRecords(database, 'list_client_fact_records'),
+  listTasks: prepareTaskRecords(
+    database,
+    'list_client_task_records',
+    matchIds(tasks.clientId, CLIENT_IDS),
+  ),
+  listNotes: prepareNoteRecords(
+    database,
+    'list_client_note_records',
+    matchIds(filings.clientId, CLIENT_IDS),
+  ),
+}));
+
 async function retrieveNamedClients(
   database: Database,
   userId: string,
   plan: NamedClientsPlan,
 ): Promise<Evidence> {
-  const { terms } = plan;
   const clientIds = plan.clientIds.slice(0, LIST_MAX_LENGTH);
+  const values = {
+    userId,
+    clientIds,
+    searchQuery: formatSearchQuery(plan.terms),
+  };
+  const { listFacts, listTasks, listNotes } = getNamedClientQueries(database);
   const [factRecords, taskList, noteList] = await Promise.all([
-    listFactRecords(database, userId, terms, clientIds),
-    listTaskRecords(
-      database,
-      userId,
-      terms,
-      matchIds(tasks.clientId, clientIds),
-      TASK_MAX_COUNT,
-    ),
-    listNoteRecords(
-      database,
-      userId,
-      terms,
-      matchIds(filings.clientId, clientIds),
-      getLimitPerClient(NOTE_MAX_COUNT, clientIds),
-    ),
+    listFacts(values),
+    listTasks({ ...values, limit: TASK_MAX_COUNT }),
+    listNotes({
+      ...values,
+      limitPerClient: getLimitPerClient(NOTE_MAX_COUNT, clientIds),
+    }),
   ]);
   return {
     records: orderNamedRecords(clientIds, [
@@ -84,40 +103,39 @@ async function searchClients(
   const matchOwner = (column: Column): SQL | undefined =>
     or(matchIds(column, clientIds), budget ? undefined : isNull(column));
   const filingCondition = matchFilings(plan);
+  const values = { userId, clientIds, searchQuery: formatSearchQuery(terms) };
+  const listNotes =
+    filingCondition &&
+    prepareNoteRecords(
+      database,
+      UNNAMED_STATEMENT,
+      and(matchOwner(filings.clientId), filingCondition),
+    );
+  const listTasks =
+    terms.length > 0 &&
+    prepareTaskRecords(
+      database,
+      UNNAMED_STATEMENT,
+      and(
+        matchOwner(tasks.clientId),
+        matchQuery(tasks.searchVector, buildSearchQuery(terms)),
+      ),
+    );
+  const limitPerClient = getLimitPerClient(SEARCH_NOTE_MAX_COUNT, clientIds);
   const [noteList, taskList] = await Promise.all([
-    filingCondition
-      ? listNoteRecords(
-          database,
-          userId,
-          terms,
-          and(matchOwner(filings.clientId), filingCondition),
-          getLimitPerClient(SEARCH_NOTE_MAX_COUNT, clientIds),
-        )
-      : NO_RECORDS,
-    terms.length > 0
-      ? listTaskRecords(
-          database,
-          userId,
-          terms,
-          and(
-            matchOwner(tasks.clientId),
-            matchTerms(tasks.searchVector, terms),
-          ),
-          TASK_MAX_COUNT,
-        )
-      : NO_RECORDS,
+    listNotes ? listNotes({ ...values, limitPerClient }) : NO_RECORDS,
+    listTasks ? listTasks({ ...values, limit: TASK_MAX_COUNT }) : NO_RECORDS,
   ]);
   const noteIds = noteList.records.map(note => note.source.id);
-  const factRecords = await listFactRecords(
+  const listFacts = prepareFactRecords(
     database,
-    userId,
-    terms,
-    clientIds,
+    UNNAMED_STATEMENT,
     or(
       eq(factVersions.id, facts.currentVersionId),
       matchIds(factVersions.sourceNoteId, noteIds),
     ),
   );
+  const factRecords = await listFacts(values);
   return {
     records: orderSearchRecords(
       [null, ...clientIds],
@@ -138,16 +156,19 @@ async function searchTasks(
   userId: string,
   { terms, dueRange, hasSingleAnswer }: TaskSearchPlan,
 ): Promise<Evidence> {
-  const { records, totalCount } = await listTaskRecords(
+  const listTasks = prepareTaskRecords(
     database,
-    userId,
-    terms,
+    UNNAMED_STATEMENT,
     and(
       eq(tasks.status, 'open'),
       matchRange(tasks.dueAt, dueRange.from, dueRange.to),
     ),
-    LIST_MAX_LENGTH,
   );
+  const { records, totalCount } = await listTasks({
+    userId,
+    searchQuery: formatSearchQuery(terms),
+    limit: LIST_MAX_LENGTH,
+  });
   const isExact = terms.length === 0;
   return {
     records,

@@ -1,5 +1,6 @@
 import { and, eq, getTableName, lte, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
+import { USER_ID } from '../../database/placeholders';
 import {
   facts,
   factVersions,
@@ -7,21 +8,26 @@ import {
   notes,
   tasks,
 } from '../../database/schema';
-import { matchTerms, rankByTerms } from './conditions';
-import type { NoteRecord } from './Evidence';
+import {
+  matchQuery,
+  rankByQuery,
+  type RecordQueryValues,
+  SEARCH_QUERY,
+} from './conditions';
+import type { NoteRecord, RecordList } from './Evidence';
 import { type DeletedFact, removeDeletedFacts } from './removeDeletedFacts';
 
+type NoteQueryValues = RecordQueryValues & { limitPerClient: number };
+
 /**
- * Returns up to `limitPerClient` of each client's filed excerpts that meet
- * `condition`, by relevance and then newest first.
+ * The result lists up to `limitPerClient` of each client's filed excerpts that
+ * meet `condition`, by relevance and then newest first.
  */
-export async function listNoteRecords(
+export function prepareNoteRecords(
   executor: QueryExecutor,
-  userId: string,
-  terms: string[],
+  statementName: string,
   condition: SQL | undefined,
-  limitPerClient: number,
-): Promise<{ records: NoteRecord[]; totalCount: number }> {
+): (values: NoteQueryValues) => Promise<RecordList<NoteRecord>> {
   // A plain join is planned as a scan of all the user's notes. The subquery has
   // the table's name, so that `condition` can refer to `notes`.
   const note = executor
@@ -29,7 +35,7 @@ export async function listNoteRecords(
     .from(notes)
     .where(
       and(
-        eq(notes.userId, userId),
+        eq(notes.userId, USER_ID),
         eq(notes.id, filings.noteId),
         eq(notes.status, 'filed'),
       ),
@@ -43,21 +49,21 @@ export async function listNoteRecords(
       excerpt: filings.excerpt,
       noteText: note.text,
       capturedAt: note.capturedAt,
-      isMatch: matchTerms(filings.searchVector, terms).as('is_match'),
+      isMatch: matchQuery(filings.searchVector, SEARCH_QUERY).as('is_match'),
       totalCount: sql<number>`(count(*) OVER ())::int`.as('total_count'),
       rowNumber: sql`row_number() OVER (
         PARTITION BY ${filings.clientId}
-        ORDER BY ${rankByTerms(filings.searchVector, terms)} DESC,
+        ORDER BY ${rankByQuery(filings.searchVector, SEARCH_QUERY)} DESC,
           ${notes.capturedAt} DESC, ${filings.excerpt}
       )`.as('row_number'),
     })
     .from(filings)
     .crossJoinLateral(note)
-    .where(and(eq(filings.userId, userId), condition))
+    .where(and(eq(filings.userId, USER_ID), condition))
     .as('ranked');
   const taskQuery = sql`
     SELECT 1 FROM ${tasks}
-    WHERE ${tasks.userId} = ${userId}
+    WHERE ${tasks.userId} = ${USER_ID}
       AND ${tasks.sourceNoteId} = ${ranked.noteId}
       AND ${tasks.clientId} IS NOT DISTINCT FROM ${ranked.clientId}
     LIMIT 1`;
@@ -70,12 +76,12 @@ export async function listNoteRecords(
     ))
     FROM ${factVersions}
     JOIN ${facts}
-      ON ${facts.userId} = ${userId} AND ${facts.id} = ${factVersions.factId}
-    WHERE ${factVersions.userId} = ${userId}
+      ON ${facts.userId} = ${USER_ID} AND ${facts.id} = ${factVersions.factId}
+    WHERE ${factVersions.userId} = ${USER_ID}
       AND ${factVersions.sourceNoteId} = ${ranked.noteId}
       AND ${factVersions.deletedAt} IS NOT NULL
       AND ${facts.clientId} = ${ranked.clientId}`;
-  const rows = await executor
+  const query = executor
     .select({
       noteId: ranked.noteId,
       clientId: ranked.clientId,
@@ -87,17 +93,21 @@ export async function listNoteRecords(
       deletedFacts: sql<DeletedFact[] | null>`(${deletedFactsQuery})`,
     })
     .from(ranked)
-    .where(lte(ranked.rowNumber, limitPerClient))
-    .orderBy(ranked.rowNumber);
+    .where(lte(ranked.rowNumber, sql.placeholder('limitPerClient')))
+    .orderBy(ranked.rowNumber)
+    .prepare(statementName);
 
-  const records = rows.map((row): NoteRecord => ({
-    kind: 'note',
-    clientId: row.clientId,
-    isMatch: row.isMatch,
-    source: { type: 'note', id: row.noteId, sourceSpan: null },
-    statedAt: row.capturedAt,
-    text: removeDeletedFacts(row.excerpt, row.deletedFacts ?? []),
-    hasTasks: row.hasTasks,
-  }));
-  return { records, totalCount: rows[0]?.totalCount ?? 0 };
+  return async values => {
+    const rows = await query.execute(values);
+    const records = rows.map((row): NoteRecord => ({
+      kind: 'note',
+      clientId: row.clientId,
+      isMatch: row.isMatch,
+      source: { type: 'note', id: row.noteId, sourceSpan: null },
+      statedAt: row.capturedAt,
+      text: removeDeletedFacts(row.excerpt, row.deletedFacts ?? []),
+      hasTasks: row.hasTasks,
+    }));
+    return { records, totalCount: rows[0]?.totalCount ?? 0 };
+  };
 }

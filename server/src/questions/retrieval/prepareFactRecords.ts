@@ -1,30 +1,29 @@
 import { and, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
+import { CLIENT_IDS, matchIds, USER_ID } from '../../database/placeholders';
 import { facts, factVersions } from '../../database/schema';
-import { matchIds, matchTerms } from './conditions';
+import { matchQuery, type RecordQueryValues, SEARCH_QUERY } from './conditions';
 import type { FactRecord } from './Evidence';
 
 /** Applies to each fact. */
 const VERSION_MAX_COUNT = 100;
 
 /**
- * Returns the fact versions of `clientIds` that are neither deleted nor
+ * The result lists the fact versions of `clientIds` that are neither deleted nor
  * reverted: those that hold a term first, then by key, newest first.
  */
-export async function listFactRecords(
+export function prepareFactRecords(
   executor: QueryExecutor,
-  userId: string,
-  terms: string[],
-  clientIds: string[],
+  statementName: string,
   versionCondition?: SQL,
-): Promise<FactRecord[]> {
+): (values: RecordQueryValues) => Promise<FactRecord[]> {
   // A plain join is planned as a scan of all the user's fact versions.
   const versions = executor
     .select()
     .from(factVersions)
     .where(
       and(
-        eq(factVersions.userId, userId),
+        eq(factVersions.userId, USER_ID),
         eq(factVersions.factId, facts.id),
         isNull(factVersions.deletedAt),
         isNull(factVersions.revertedAt),
@@ -34,8 +33,10 @@ export async function listFactRecords(
     .orderBy(desc(factVersions.sequenceNumber))
     .limit(VERSION_MAX_COUNT)
     .as('versions');
-  const isMatch = matchTerms(versions.searchVector, terms).as('is_match');
-  const rows = await executor
+  const isMatch = matchQuery(versions.searchVector, SEARCH_QUERY).as(
+    'is_match',
+  );
+  const query = executor
     .select({
       factId: facts.id,
       clientId: facts.clientId,
@@ -51,16 +52,20 @@ export async function listFactRecords(
     })
     .from(facts)
     .crossJoinLateral(versions)
-    .where(and(eq(facts.userId, userId), matchIds(facts.clientId, clientIds)))
-    .orderBy(desc(isMatch), facts.key, desc(versions.sequenceNumber));
+    .where(and(eq(facts.userId, USER_ID), matchIds(facts.clientId, CLIENT_IDS)))
+    .orderBy(desc(isMatch), facts.key, desc(versions.sequenceNumber))
+    .prepare(statementName);
 
-  return rows.map(({ sourceSpan, changedBy, ...row }) => ({
-    ...row,
-    kind: 'fact',
-    // No note states a value that the agent entered or edited.
-    source:
-      changedBy === 'assistant' && row.sourceNoteId !== null
-        ? { type: 'note', id: row.sourceNoteId, sourceSpan }
-        : { type: 'fact', id: row.factId, sourceSpan: null },
-  }));
+  return async values => {
+    const rows = await query.execute(values);
+    return rows.map(({ sourceSpan, changedBy, ...row }) => ({
+      ...row,
+      kind: 'fact',
+      // No note states a value that the agent entered or edited.
+      source:
+        changedBy === 'assistant' && row.sourceNoteId !== null
+          ? { type: 'note', id: row.sourceNoteId, sourceSpan }
+          : { type: 'fact', id: row.factId, sourceSpan: null },
+    }));
+  };
 }
