@@ -44,6 +44,13 @@ CREATE TABLE "client_aliases" (
 	CONSTRAINT "client_aliases_user_id_client_id_name_pk" PRIMARY KEY("user_id","client_id","name")
 );
 --> statement-breakpoint
+CREATE TABLE "client_name_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	CONSTRAINT "client_name_keys_user_id_key_client_id_pk" PRIMARY KEY("user_id","key","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -189,6 +196,8 @@ CREATE TABLE "tasks" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_aliases" ADD CONSTRAINT "client_aliases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_aliases" ADD CONSTRAINT "client_aliases_client_fk" FOREIGN KEY ("user_id","client_id") REFERENCES "public"."clients"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_name_keys" ADD CONSTRAINT "client_name_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_name_keys" ADD CONSTRAINT "client_name_keys_client_fk" FOREIGN KEY ("user_id","client_id") REFERENCES "public"."clients"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_merged_into_fk" FOREIGN KEY ("user_id","merged_into_id") REFERENCES "public"."clients"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fact_versions" ADD CONSTRAINT "fact_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -218,9 +227,11 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_client_fk" FOREIGN KEY ("user_id","client_id") REFERENCES "public"."clients"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_source_note_fk" FOREIGN KEY ("user_id","source_note_id") REFERENCES "public"."notes"("user_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "client_name_keys_client_index" ON "client_name_keys" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "clients_name_index" ON "clients" USING btree ("user_id",lower("name"),"id") WHERE "clients"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "clients_merged_into_index" ON "clients" USING btree ("user_id","merged_into_id") WHERE "clients"."merged_into_id" is not null;--> statement-breakpoint
 CREATE INDEX "fact_versions_fact_index" ON "fact_versions" USING btree ("user_id","fact_id");--> statement-breakpoint
+CREATE INDEX "fact_versions_amount_index" ON "fact_versions" USING btree ("user_id","amount_cents","amount_period","id") WHERE "fact_versions"."amount_cents" is not null;--> statement-breakpoint
 CREATE INDEX "fact_versions_search_index" ON "fact_versions" USING gin ("user_id","search_vector");--> statement-breakpoint
 CREATE INDEX "fact_versions_source_note_index" ON "fact_versions" USING btree ("user_id","source_note_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "facts_identity_index" ON "facts" USING btree ("user_id","client_id","identity");--> statement-breakpoint
