@@ -7,7 +7,7 @@ const { transform } = projects.find(
 module.exports = {
   rootDir: '../..',
   testMatch: ['<rootDir>/test/faults/*.test.ts'],
-  globalSetup: '<rootDir>/test/faults/support/reserveDatabaseName.ts',
+  globalSetup: '<rootDir>/test/faults/support/setUpRun.ts',
   transform,
   // The scenarios take turns on one database.
   maxWorkers: 1,

@@ -1,24 +1,16 @@
 import { on, once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Client } from 'pg';
-import {
-  buildDatabaseUrl,
-  createDatabase,
-  dropDatabase,
-} from '../../../dev/databaseAdmin';
 import { startMockProvider } from '../../fakes/mockProvider';
 import { startMockSmtpServer } from '../../fakes/mockSmtpServer';
 import { startServerProcess } from '../../support/serverProcess';
 import { restoreProvider } from './providerReplies';
+import { createStorage, deleteStorage } from './storage';
 
 export const INSTANCE_INDEXES = [0, 1];
 
 /** Far above the longest wait in a scenario, the 30 s extraction lease. */
 const SCENARIO_TIMEOUT_MS = 480_000;
-const DATABASE_NAME = process.env.FAULT_DATABASE_NAME;
 
 export async function startInstance(cluster, instanceIndex) {
   cluster.timeoutSignal.throwIfAborted();
@@ -66,19 +58,13 @@ export async function dropDatabaseConnections({ databaseClient }) {
  * share an empty database, a recordings directory and a mock provider.
  */
 export function setUpCluster() {
-  const cluster = {
-    databaseUrl: buildDatabaseUrl(DATABASE_NAME),
-    instances: [],
-  };
+  const cluster = { instances: [] };
 
   beforeAll(async () => {
     cluster.timeoutSignal = AbortSignal.timeout(SCENARIO_TIMEOUT_MS);
-    await createDatabase(DATABASE_NAME);
+    Object.assign(cluster, await createStorage());
     cluster.databaseClient = new Client(cluster.databaseUrl);
     await cluster.databaseClient.connect();
-    cluster.recordingsDirectory = await mkdtemp(
-      path.join(tmpdir(), 'curbnote-faults-'),
-    );
     cluster.smtpServer = await startMockSmtpServer();
     cluster.mockProvider = await startMockProvider();
     restoreProvider(cluster.mockProvider);
@@ -94,8 +80,7 @@ export function setUpCluster() {
       cluster.smtpServer?.close(),
       cluster.databaseClient?.end(),
     ]);
-    await dropDatabase(DATABASE_NAME);
-    await rm(cluster.recordingsDirectory, { recursive: true });
+    await deleteStorage();
   });
 
   return cluster;
