@@ -1,3 +1,5 @@
+import type { ReviewFlag } from '@curbnote/common';
+
 export const METRICS = [
   'clients',
   'amounts',
@@ -22,17 +24,20 @@ export type Verdict = (typeof VERDICTS)[number];
 export type Check = {
   metric: (typeof METRICS)[number];
   verdict: Verdict;
+  /** The reason with which the actual value is flagged, right or wrong. */
+  reviewReason?: string | null;
   expected: unknown;
   actual: unknown;
 };
 
 export type CaseResult = { caseId: string; checks: Check[] };
 
-export function getVerdict(isRight: boolean, isFlagged: boolean): Verdict {
-  if (isRight) {
-    return 'right';
-  }
-  return isFlagged ? 'flagged' : 'unflagged';
+export function scoreValue(
+  isRight: boolean,
+  { needsReview, reviewReason }: ReviewFlag,
+): Pick<Check, 'verdict' | 'reviewReason'> {
+  const wrongVerdict = needsReview ? 'flagged' : 'unflagged';
+  return { verdict: isRight ? 'right' : wrongVerdict, reviewReason };
 }
 
 export function matchesKeywords(text: string, keywords: RegExp[]): boolean {

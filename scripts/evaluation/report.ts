@@ -7,8 +7,16 @@ import {
   VERDICTS,
 } from './Check';
 
-/** `rightShare` is the right checks over the checks that are not `extra`. */
-type MetricSummary = Record<Verdict, number> & { rightShare: number };
+type MetricSummary = Record<Verdict, number> & {
+  /** The right checks over the checks that are not `extra`. */
+  rightShare: number;
+  /** The right values that the agent is nevertheless asked to check. */
+  flaggedRightCount: number;
+};
+
+function isFlaggedRight({ verdict, reviewReason }: Check): boolean {
+  return verdict === 'right' && Boolean(reviewReason);
+}
 
 export function summarizeMetric(
   results: CaseResult[],
@@ -26,6 +34,7 @@ export function summarizeMetric(
   return {
     ...counts,
     rightShare: counts.right / (checks.length - counts.extra),
+    flaggedRightCount: checks.filter(isFlaggedRight).length,
   };
 }
 
@@ -33,6 +42,23 @@ export function countFullyRightCases(results: CaseResult[]): number {
   return results.filter(({ checks }) =>
     checks.every(({ verdict }) => verdict === 'right'),
   ).length;
+}
+
+/** Maps each review reason that a right value has to the ids of its cases. */
+export function groupFlaggedRightCases(
+  results: CaseResult[],
+): Map<string, string[]> {
+  const caseIdsByReason = new Map<string, string[]>();
+  for (const { caseId, checks } of results) {
+    for (const { metric, reviewReason } of checks.filter(isFlaggedRight)) {
+      const reason = `${metric}: ${reviewReason}`;
+      caseIdsByReason.set(reason, [
+        ...(caseIdsByReason.get(reason) ?? []),
+        caseId,
+      ]);
+    }
+  }
+  return caseIdsByReason;
 }
 
 function formatValue(value: unknown): string {
@@ -44,13 +70,12 @@ export function printReport(title: string, results: CaseResult[]): void {
     `\n${title}: ${countFullyRightCases(results)} of ${results.length} cases fully right`,
   );
   const rows = METRICS.flatMap(metric => {
-    const { rightShare, flagged, unflagged, ...counts } = summarizeMetric(
-      results,
-      metric,
-    );
+    const { rightShare, flaggedRightCount, flagged, unflagged, ...counts } =
+      summarizeMetric(results, metric);
     const row = {
       'right %': Number((100 * rightShare).toFixed(1)),
       ...counts,
+      'right, flagged': flaggedRightCount,
       'wrong, flagged': flagged,
       'WRONG, NO FLAG': unflagged,
     };
@@ -58,6 +83,9 @@ export function printReport(title: string, results: CaseResult[]): void {
   });
   console.table(Object.fromEntries(rows));
 
+  for (const [reason, caseIds] of groupFlaggedRightCases(results)) {
+    console.log(`right, flagged ${reason} (${caseIds.join(', ')})`);
+  }
   for (const { caseId, checks } of results) {
     for (const { metric, verdict, expected, actual } of checks) {
       if (verdict !== 'right') {

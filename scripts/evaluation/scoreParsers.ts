@@ -1,7 +1,7 @@
 import { parseAmount } from '@curbnote/common';
 import { resolveDueTime } from '../../server/src/filing/dueTime/resolveDueTime';
 import type { AmountCase, DueTimeCase } from './caseFiles';
-import { type Check, getVerdict } from './Check';
+import { type Check, scoreValue } from './Check';
 
 // A phrase that a parser declines is `missing` here. In the product it gets the
 // model's estimate and a flag.
@@ -10,9 +10,8 @@ export function scoreAmountParser({ phrase, amountCents }: AmountCase): Check {
   const actual = parseAmount(phrase, { currency: 'USD', isHomePrice: false });
   return {
     metric: 'amounts',
-    verdict: actual
-      ? getVerdict(actual.amountCents === amountCents, actual.needsReview)
-      : 'missing',
+    verdict: 'missing',
+    ...(actual && scoreValue(actual.amountCents === amountCents, actual)),
     expected: { phrase, amountCents },
     actual,
   };
@@ -29,14 +28,11 @@ export function scoreDueTimeParser({
     timezone: 'UTC',
   });
   const expectedPrefix = `${expectedDate}T${expectedTime ?? ''}`;
+  const isRight = actual?.dueAt?.startsWith(expectedPrefix) ?? false;
   return {
     metric: 'due times',
-    verdict: actual
-      ? getVerdict(
-          actual.dueAt?.startsWith(expectedPrefix) ?? false,
-          actual.needsReview,
-        )
-      : 'missing',
+    verdict: 'missing',
+    ...(actual && scoreValue(isRight, actual)),
     expected: { phrase, expectedDate, expectedTime },
     actual,
   };

@@ -6,7 +6,7 @@ import {
 } from '@curbnote/common';
 import { DateTime } from 'luxon';
 import type { ExpectedFact, ExpectedProposal, ExpectedTask } from './caseFiles';
-import { type Check, getVerdict, matchesKeywords } from './Check';
+import { type Check, matchesKeywords, scoreValue } from './Check';
 import { pairItems } from './pairItems';
 
 type ProposedFact = Proposal['factChanges'][number];
@@ -35,13 +35,8 @@ function scoreClient(expected?: ExpectedProposal, actual?: ClientMatch): Check {
   if (!expected && actual.status !== 'matched') {
     return { ...check, verdict: 'extra' };
   }
-  const requiresChoice =
-    actual.status !== 'matched' && actual.candidates.length > 0;
   const isRight = expected !== undefined && isRightClient(expected, actual);
-  return {
-    ...check,
-    verdict: getVerdict(isRight, actual.needsReview || requiresChoice),
-  };
+  return { ...check, ...scoreValue(isRight, actual) };
 }
 
 function hasFactKeywords(
@@ -79,14 +74,7 @@ function scoreFact(expected?: ExpectedFact, actual?: ProposedFact): Check[] {
     expected !== undefined &&
     hasFactKeywords(expected, actual) &&
     (metric === 'other facts' || expected.amountCents === actual.amountCents);
-  return [
-    {
-      metric,
-      verdict: getVerdict(isRight, actual.needsReview),
-      expected,
-      actual,
-    },
-  ];
+  return [{ metric, ...scoreValue(isRight, actual), expected, actual }];
 }
 
 function isRightDueTime(
@@ -119,10 +107,7 @@ function scoreTasks(
     }
     return {
       ...check,
-      verdict: getVerdict(
-        isRightDueTime(expected, actual, timezone),
-        actual.needsReview,
-      ),
+      ...scoreValue(isRightDueTime(expected, actual, timezone), actual),
     };
   });
 }
