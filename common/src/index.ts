@@ -1,5 +1,6 @@
 export * from './amounts/findAmounts';
 export * from './amounts/formatAmount';
+export { COUNTED_NOUN_PATTERN } from './amounts/measures';
 export * from './amounts/numberWords';
 export * from './amounts/parseAmount';
 export * from './amounts/parseFactValue';

@@ -65,3 +65,18 @@ test('findNumbers tells money from other numbers', () => {
     { value: 1150000, isMoney: true },
   ]);
 });
+
+test('a count after an amount does not make a range', () => {
+  expect(findAmountPhrases('1.2M - 3 beds', { currency: 'USD' })).toMatchObject(
+    [{ value: '1.2M' }],
+  );
+});
+
+test.each(['six $50,000', '1 1/2 million', 'a million two'])(
+  'the amount found in the longer number "%s" is flagged',
+  text => {
+    expect(findAmountPhrases(text, { currency: 'USD' })).toMatchObject([
+      { needsReview: true },
+    ]);
+  },
+);

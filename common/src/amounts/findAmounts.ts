@@ -1,4 +1,7 @@
+import { createReviewFlag } from '../reviewFlag';
 import type { TextSpan } from '../schemas/primitives';
+import { COUNTED_NOUN, MEASURE } from './measures';
+import { NUMBER_BY_WORD } from './numberWords';
 import {
   createSinglePhrase,
   hasComparableAmounts,
@@ -27,8 +30,6 @@ type FindOptions = { currency: string; isHomePrice?: boolean };
 /** "4K" is a door after "apt", and "30m" is a duration after "in". */
 const SHORT_CODE =
   /^(?:apt|apartment|unit|suite|ste|#) \d{1,2} [km]$|^in \d{1,2} m$/;
-const WORD_AFTER_MEASURE =
-  /^(?:sq|sqft|sf|square|ft|feet|foot|acres?|miles?|away|walk|drive|commute|run|race|tv|steps|people|percent|%)$/;
 /** Without a currency, "3b" counts bedrooms or baths. */
 const ROOM_COUNT = / b$/;
 const STREET_ADDRESS =
@@ -49,7 +50,7 @@ function isMoney(tokens: Token[], { first, last }: AmountPhrase): boolean {
   const nextWord = getTokenText(tokens, last.nextIndex);
   const isOtherQuantity =
     SHORT_CODE.test(`${previousWord} ${last.numberText}`) ||
-    WORD_AFTER_MEASURE.test(nextWord) ||
+    MEASURE.test(nextWord) ||
     STREET_ADDRESS.test(`${last.numberText} ${nextWord}`) ||
     ROOM_COUNT.test(last.numberText);
   return (
@@ -92,6 +93,25 @@ function getSpan(tokens: Token[], { first, last }: AmountPhrase): TextSpan {
   };
 }
 
+function isNumberToken(tokens: Token[], index: number): boolean {
+  const text = getTokenText(tokens, index);
+  return /^\d{1,3}$/.test(text) || NUMBER_BY_WORD.has(text);
+}
+
+/** Detects the rest of "six $50,000", "1 1/2 million" and "a million two". */
+function isPartOfLongerNumber(
+  tokens: Token[],
+  { first, last }: AmountPhrase,
+): boolean {
+  const isDenominator = getTokenText(tokens, first.index - 1) === '/';
+  return (
+    isNumberToken(tokens, first.index - (isDenominator ? 2 : 1)) ||
+    (last.numberText.endsWith('million') &&
+      isNumberToken(tokens, last.nextIndex) &&
+      !COUNTED_NOUN.test(getTokenText(tokens, last.nextIndex + 1)))
+  );
+}
+
 function createFoundAmount(
   tokens: Token[],
   phrase: AmountPhrase,
@@ -99,6 +119,8 @@ function createFoundAmount(
 ): FoundAmount {
   return {
     ...resolveAmountPhrase(phrase, { currency, isHomePrice }),
+    ...(isPartOfLongerNumber(tokens, phrase) &&
+      createReviewFlag('Check the amount')),
     span: getSpan(tokens, phrase),
     hasUnit: hasUnit(phrase.last),
   };

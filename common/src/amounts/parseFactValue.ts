@@ -1,11 +1,7 @@
 import { createReviewFlag } from '../reviewFlag';
 import type { FactKey } from '../schemas/facts';
 import { normalizeText } from '../text';
-import {
-  findAmountPhrases,
-  findNumbers,
-  type FoundAmount,
-} from './findAmounts';
+import { findAmountPhrases } from './findAmounts';
 import { parseAmount } from './parseAmount';
 import { readAmountPhrase } from './readAmountPhrase';
 import { readStatedAmount } from './readStatedAmount';
@@ -60,23 +56,6 @@ function createTextValue(
   };
 }
 
-function findReviewReason(
-  text: string,
-  amounts: FoundAmount[],
-  currency: string,
-): string | null {
-  const [{ span, reviewReason }] = amounts;
-  if (amounts.length > 1) {
-    return 'Several amounts given, so the first one is used';
-  }
-  // In "1 1/2 million" and "a million two", the amount is part of a longer number.
-  const hasAdjacentNumber = findNumbers(text, { currency }).some(
-    other =>
-      other.span.end + 1 === span.start || other.span.start - 1 === span.end,
-  );
-  return hasAdjacentNumber ? 'Check the amount' : reviewReason;
-}
-
 /**
  * Parses a value that the agent typed. A bare amount takes its display form;
  * any other text stays as typed, with the amount that it holds.
@@ -115,6 +94,10 @@ export function parseFactValue(
     amountCents: first.amountCents,
     currency: first.currency,
     amountPeriod: first.amountPeriod,
-    ...createReviewFlag(findReviewReason(value, foundAmounts, currency)),
+    ...createReviewFlag(
+      foundAmounts.length > 1
+        ? 'Several amounts given, so the first one is used'
+        : first.reviewReason,
+    ),
   };
 }

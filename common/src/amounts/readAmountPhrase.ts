@@ -1,3 +1,4 @@
+import { COUNTED_NOUN } from './measures';
 import { readStatedAmount, type StatedAmount } from './readStatedAmount';
 import {
   createPhraseIndex,
@@ -48,7 +49,12 @@ const CONNECTORS = [
     ]),
   },
 ] as const;
-const PAUSES = createPhraseIndex([',', ', but', 'but', '...']);
+const CONTRASTS = ['but', 'but she', 'but he', 'but they'];
+const PAUSES = createPhraseIndex([
+  ',',
+  '...',
+  ...CONTRASTS.flatMap(contrast => [contrast, `, ${contrast}`]),
+]);
 const IMPLIED_SCALES = [1, 1e3, 1e6];
 /** For "two to three hundred thousand". */
 const IMPLIED_SCALES_WITH_HUNDRED = [...IMPLIED_SCALES, 1e2, 1e5];
@@ -118,6 +124,16 @@ export function hasComparableAmounts({ first, last }: AmountPhrase): boolean {
   );
 }
 
+function isCount(tokens: Token[], amount: StatedAmount): boolean {
+  return (
+    !amount.hasScale &&
+    amount.currency === null &&
+    Number.isInteger(amount.value) &&
+    amount.value < 100 &&
+    COUNTED_NOUN.test(getTokenText(tokens, amount.nextIndex))
+  );
+}
+
 /** Reads `first` together with the amount that a connector joins to it. */
 export function readAmountPhrase(
   tokens: Token[],
@@ -126,7 +142,7 @@ export function readAmountPhrase(
 ): AmountPhrase {
   const link = readConnector(tokens, first);
   const last = link && readStatedAmount(tokens, link.nextIndex, userCurrency);
-  if (!link || !last) {
+  if (!link || !last || isCount(tokens, last)) {
     return createSinglePhrase(first);
   }
   return {
