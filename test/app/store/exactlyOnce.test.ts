@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   captureTypedNote,
   captureVoiceNote,
+  reserveVoiceNote,
   retryNote,
   selectNotesNeedingReview,
 } from '../../../src/store';
@@ -26,10 +27,15 @@ async function createScenario() {
     return capturedTexts.at(-1);
   }
 
-  function captureTranscript(transcript) {
+  async function startRecording(transcript) {
     const audio = app.createAudioFile();
     transcripts.set(audio.recordingId, transcript);
-    return app.dispatch(captureVoiceNote(audio));
+    await app.dispatch(reserveVoiceNote(audio));
+    return audio;
+  }
+
+  async function captureTranscript(transcript) {
+    await app.dispatch(captureVoiceNote(await startRecording(transcript)));
   }
 
   const createLongSentence = () => createText('word '.repeat(800));
@@ -41,6 +47,7 @@ async function createScenario() {
     disconnect: () => app.setOnline(false),
     reconnect: () => app.setOnline(true),
     restart: () => app.launch(),
+    restartWhileRecording: () => startRecording(createText()).then(app.launch),
     advanceClock: () => advanceTime(20_000),
     failRequest: route => app.backend.failOnce(route, 'internal_error'),
     dropResponse: route => app.backend.dropResponseOnce(route),
@@ -72,6 +79,7 @@ const eventArbitrary = fc.tuple(
     'disconnect',
     'reconnect',
     'restart',
+    'restartWhileRecording',
     'advanceClock',
     'failRequest',
     'dropResponse',

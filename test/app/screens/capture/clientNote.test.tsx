@@ -6,7 +6,6 @@ import {
   submitNote,
 } from '../../../support/captureHelpers';
 import {
-  advanceAppTime,
   openTab,
   pressButton,
   renderApp,

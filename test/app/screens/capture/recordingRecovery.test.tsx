@@ -4,6 +4,7 @@ import { getNoteRow, listSentNotes } from '../../../support/captureHelpers';
 import {
   openTab,
   pressButton,
+  pressElement,
   renderApp,
   restartApp,
   setOnline,
@@ -73,6 +74,17 @@ describe('after the app is killed during a recording', () => {
     await restartWhileRecording(testSession);
 
     expect(screen.getByText(CUT_OFF_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('Filing Result does not call unreadable audio safe', async () => {
+    const testSession = await renderApp();
+    await startRecording(testSession);
+    testSession.device.recorder.fileNames.clear();
+    await restartWhileRecording(testSession);
+
+    await pressElement(getNoteRow('Voice note'));
+
+    expect(screen.getByText(CUT_OFF_MESSAGE)).not.toHaveTextContent(/safe/);
   });
 
   test('the next launch deletes the audio of a question', async () => {
