@@ -19,6 +19,7 @@ import { truncateText } from './truncateText';
 type ProposedFactChange = Proposal['factChanges'][number];
 
 const DEFAULT_LABEL = 'Detail';
+const MIN_UNFLAGGED_BUDGET_RATIO = 0.25;
 
 function getLabel({ key, label }: ExtractedFact): string {
   return (
@@ -31,6 +32,17 @@ function isSameValue(first: FactValue, second: FactValue): boolean {
   return (
     first.amountCents === second.amountCents &&
     normalizeText(first.value) === normalizeText(second.value)
+  );
+}
+
+/** A difference or a down payment that is misread as the budget is far below it. */
+function isFarBelowBudget(value: FactValue, storedFact?: Fact): boolean {
+  return (
+    storedFact?.key === 'budget' &&
+    storedFact.amountPeriod === value.amountPeriod &&
+    value.amountCents !== null &&
+    value.amountCents <
+      (storedFact.amountCents ?? 0) * MIN_UNFLAGGED_BUDGET_RATIO
   );
 }
 
@@ -62,6 +74,7 @@ function buildFactChange(
     source.reviewReason,
     isOutdated && 'This note is older than the current value',
     result.reviewReason,
+    isFarBelowBudget(result, storedFact) && 'Far below the earlier budget',
     isRestated && 'Your note gives more than one value',
     earlierChange?.reviewReason,
     result.value.length > FACT_VALUE_MAX_LENGTH && 'Shortened to fit',

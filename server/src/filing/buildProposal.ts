@@ -9,7 +9,7 @@ import type { ExtractedMention } from '../ai/NoteExtractor';
 import { buildFactChanges } from './buildFactChanges';
 import { buildTaskItems } from './buildTaskItems';
 import type { MentionScope } from './sourceChecks';
-import { findPhraseSpan, splitWords } from './textSearch';
+import { findPhraseSpan, splitWords, type Word } from './textSearch';
 import type { NoteContext } from './types';
 
 type ProposalInput = Pick<Proposal, 'id' | 'modelVersion'> & {
@@ -30,19 +30,54 @@ export type BuiltProposal = {
   coveredSpans: TextSpan[];
 };
 
+/**
+ * Returns the passage of each mention. Where the model quoted none, it runs
+ * from the client's name to the next client's.
+ */
+function locatePassages(
+  mentions: ExtractedMention[],
+  words: Word[],
+  textLength: number,
+): (TextSpan | null)[] {
+  const nameSpans = mentions.map(({ name }) => findPhraseSpan(words, name));
+  return mentions.map(({ passage }, index) => {
+    const nameSpan = nameSpans[index];
+    const passageSpan = findPhraseSpan(words, passage);
+    if (passageSpan || !nameSpan || mentions.length === 1) {
+      return passageSpan;
+    }
+    const laterStarts = nameSpans.flatMap(span =>
+      span && span.start > nameSpan.start ? span.start : [],
+    );
+    return { start: nameSpan.start, end: Math.min(textLength, ...laterStarts) };
+  });
+}
+
 function createScope({
   note,
   mention,
   otherMentions,
 }: ProposalInput): MentionScope {
   const words = splitWords(note.text);
+  const [passageSpan, ...otherPassageSpans] = locatePassages(
+    [mention, ...otherMentions],
+    words,
+    note.text.length,
+  );
+  const items = [...mention.facts, ...mention.tasks, ...mention.taskChanges];
   return {
     ...note,
     words,
-    passageSpan: findPhraseSpan(words, mention.passage),
-    otherPassageSpans: otherMentions.flatMap(
-      other => findPhraseSpan(words, other.passage) ?? [],
+    passageSpan,
+    quotedSpans: items.flatMap(
+      item =>
+        findPhraseSpan(
+          words,
+          'amountText' in item ? item.amountText : item.dueText,
+          findPhraseSpan(words, item.sourceText, passageSpan),
+        ) ?? [],
     ),
+    otherPassageSpans: otherPassageSpans.filter(span => span !== null),
   };
 }
 

@@ -26,6 +26,9 @@ type TaskItems = Pick<Proposal, 'tasks' | 'taskChanges'> & {
 };
 
 const DEFAULT_TITLE = 'Follow up';
+const NOT_DONE =
+  /\b(?:(?:have|has|did)(?:n['’]?t| not)|not yet|never|forgot|still (?:need|have)|tried)\b/i;
+const RESCHEDULING = /\b(?:moved|pushed|rescheduled|postponed|is now)\b/i;
 
 const STATUS_BY_ACTION: Record<ExtractedTaskChange['action'], TaskStatus> = {
   complete: 'done',
@@ -33,7 +36,12 @@ const STATUS_BY_ACTION: Record<ExtractedTaskChange['action'], TaskStatus> = {
   cancel: 'deleted',
 };
 
-function buildTask(task: ExtractedTask, scope: MentionScope): ProposedTask {
+/** `fallbackReason` flags the task where nothing else does. */
+function buildTask(
+  task: ExtractedTask,
+  scope: MentionScope,
+  fallbackReason: string | null,
+): ProposedTask {
   const source = locateSource(task.sourceText, scope);
   const due = readDueTime(task, source.span, scope);
   const title = task.title || task.sourceText || DEFAULT_TITLE;
@@ -44,7 +52,9 @@ function buildTask(task: ExtractedTask, scope: MentionScope): ProposedTask {
     ...createReviewFlag(
       source.reviewReason ??
         due.reviewReason ??
-        (title.length > TASK_TITLE_MAX_LENGTH ? 'Shortened to fit' : null),
+        (title.length > TASK_TITLE_MAX_LENGTH
+          ? 'Shortened to fit'
+          : fallbackReason),
     ),
   };
 }
@@ -66,6 +76,8 @@ function buildTaskChange(
     change.action === 'move'
       ? readDueTime(change, source.span, scope, task.dueAt)
       : null;
+  const isDoubtfulCompletion =
+    change.action === 'complete' && NOT_DONE.test(change.sourceText);
   return {
     taskId: task.id,
     title: task.title,
@@ -76,6 +88,7 @@ function buildTaskChange(
     ...createReviewFlag(
       source.reviewReason ??
         match.reviewReason ??
+        (isDoubtfulCompletion ? 'Is this really done?' : null) ??
         due?.reviewReason ??
         (due?.dueAt === null ? 'No new date given' : null),
     ),
@@ -93,7 +106,22 @@ export function buildTaskItems(
   openTasks: Task[],
   scope: MentionScope,
 ): TaskItems {
-  const tasks = mention.tasks.map(task => buildTask(task, scope));
+  const clientName = clientMatch.name ?? '';
+  const ownTasks = openTasks.filter(
+    task => task.clientId === clientMatch.clientId,
+  );
+  const tasks = mention.tasks.map(task => {
+    const mayBeMove =
+      RESCHEDULING.test(task.sourceText) &&
+      ownTasks.some(({ title }) =>
+        isSimilarTitle(title, task.title, clientName),
+      );
+    return buildTask(
+      task,
+      scope,
+      mayBeMove ? 'You already have a task like this' : null,
+    );
+  });
   const changesByTaskId = new Map<string, ProposedTaskChange>();
   for (const extracted of mention.taskChanges) {
     const change = buildTaskChange(extracted, clientMatch, openTasks, scope);
@@ -101,25 +129,21 @@ export function buildTaskItems(
       changesByTaskId.set(change.taskId, change);
     } else if (extracted.action === 'move') {
       // The appointment needs a reminder, though it never had a task.
-      const task = buildTask(extracted, scope);
-      const reviewReason = task.reviewReason ?? 'No open task found to move';
-      tasks.push({ ...task, ...createReviewFlag(reviewReason) });
+      tasks.push(buildTask(extracted, scope, 'No open task found to move'));
     }
   }
   const changes = [...changesByTaskId.values()];
   const moves = changes.filter(change => change.status === 'open');
 
   const tasksByKey = new Map(tasks.map(task => [getTaskKey(task), task]));
-  for (const openTask of openTasks) {
-    if (openTask.clientId === clientMatch.clientId) {
-      tasksByKey.delete(getTaskKey(openTask));
-    }
+  for (const ownTask of ownTasks) {
+    tasksByKey.delete(getTaskKey(ownTask));
   }
   const repeatsMove = (task: ProposedTask): boolean =>
     moves.some(
       move =>
         move.dueAt === task.dueAt &&
-        isSimilarTitle(move.title, task.title, clientMatch.name ?? ''),
+        isSimilarTitle(move.title, task.title, clientName),
     );
   return {
     tasks: [...tasksByKey.values()]

@@ -2,22 +2,56 @@ import {
   type FactValue,
   findAmountPhrases,
   isHomePriceFact,
+  RANGE_SEPARATOR,
   type TextSpan,
 } from '@curbnote/common';
 import type { ExtractedFact } from '../ai/NoteExtractor';
-import type { MentionScope } from './sourceChecks';
+import { checkUnquotedValues, type MentionScope } from './sourceChecks';
 import { expandToSentences, getSpanContext, overlapsSpan } from './textSearch';
 
-const DIFFERENCE_BEFORE =
-  /\b(?:by|another|extra|(?:went|gone|goes|go|is|came|budget|it) (?:up|down)|(?:raised|bumped|upped|increased|lowered|cut|dropped|added)(?: (?:it|(?:her|his|their|the) budget))?)(?: about| around)? ?\$?$/;
-const DIFFERENCE_AFTER = /^(?:more|less|higher|lower)\b(?! or less)/;
-const TOTAL_BEFORE = /\b(?:to|at|now|is)(?: about| around)? ?\$?$/;
+/** The normalized words on each side of an amount, within its clause. */
+type Clause = { before: string; after: string };
+
+const CLAUSE_BOUNDARY = /[,.;!?](?!\d)|\b(?:but|and|so|now)\b/;
+/** Unlike a ZIP code or a phone number, a price in plain digits is round. */
+const ROUND_PRICE = /\d{2}000\b|\d{4}00\b/;
+
+const INCREASE =
+  '(?:up|upp(?:ed|ing)|(?:rais|increas)(?:e[ds]?|ing)|(?:bump|add|stretch)(?:ed|ing|s)?|rose)';
+const DECREASE =
+  '(?:down|cut(?:ting|s)?|drop(?:ped|ping|s)?|lower(?:ed|ing|s)?|(?:reduc|decreas)(?:e[ds]?|ing)|fell)';
+const INCREASE_WORD = new RegExp(
+  `\\b(?:${INCREASE}|more|higher|extra|additional|over|above)\\b|\\+`,
+);
+const DECREASE_WORD = new RegExp(`\\b(?:${DECREASE}|less|off|below)\\b`);
+const DIFFERENCE_BEFORE = new RegExp(
+  `(?:\\b(?:by|another|extra|additional)|\\+|\\b(?:${INCREASE}|${DECREASE})(?: it| budget| (?:her|his|their|the) \\w+)?)(?: about| around| like)? ?\\$?$`,
+);
+/** "950k more space needed" is two statements with no comma. */
+const DIFFERENCE_AFTER =
+  /^(?:(?:more|less|higher|lower|extra|increase|decrease|off)(?: ?$| (?:than|to|for|in|on|because)\b)|(?:off|over|above|below) (?:her|his|their|the budget)\b)/;
+const CHANGE_FROM_BEFORE = new RegExp(
+  `\\b(?:went|gone|moved|changed|${INCREASE}|${DECREASE})\\b.* from$`,
+);
+
 const MINIMUM_BEFORE = /\b(?:at least|minimum(?: of)?|starting at) ?\$?$/;
-const NON_BUDGET_TOPIC =
-  /pre-?\s?(?:approv|qualif)|down payment|\boffer|list(?:ing)? (?:price|at|for)|\bhoa\b/i;
+const BUDGET_BEFORE = /\bbudget(?::| is| of)? ?\$?$/;
+const NON_BUDGET_BEFORE =
+  /(?:approv|qualif|down payment|\b(?:offer(?:ed|ing)?|list(?:ed|ing)?|asking(?! for)|sold|makes|earns|saved|owes)\b)(?!.*\b(?:budget|spend|stay|max|under)\b)/;
+const HOA_BEFORE = /(?<!no )\bhoa(?: (?:dues|fees?|is|of|max|under))+ ?\$?$/;
+const NON_BUDGET_AFTER =
+  /^(?:down\b(?! from)|saved|in savings|(?:a|per) year|pre-?approval|for (?:reno|repair|closing))/;
 
 export function isDifference({ operation }: ExtractedFact): boolean {
   return operation === 'increase' || operation === 'decrease';
+}
+
+function getClause(text: string, span: TextSpan): Clause {
+  const { before, after } = getSpanContext(text.replaceAll('\n', ';'), span);
+  return {
+    before: before.split(CLAUSE_BOUNDARY).at(-1) ?? '',
+    after: after.split(CLAUSE_BOUNDARY)[0],
+  };
 }
 
 /** Compares `amount` with the whole phrase that the note has at `span`. */
@@ -34,47 +68,57 @@ function checkWholePhrase(
     overlapsSpan(found.span, localSpan),
   );
   if (!stated) {
-    return isHomePriceFact(fact) ? null : 'This may not be an amount';
+    const isPrice =
+      isHomePriceFact(fact) &&
+      ROUND_PRICE.test(text.slice(span.start, span.end));
+    return isPrice ? null : 'This may not be an amount';
   }
-  const isSame =
-    stated.amountCents === amount.amountCents &&
-    stated.amountPeriod === amount.amountPeriod &&
-    stated.currency === amount.currency;
-  return isSame
+  const mismatchReason = `Your note says “${sentence.slice(stated.span.start, stated.span.end)}”`;
+  const { before } = getClause(sentence, stated.span);
+  if (!CHANGE_FROM_BEFORE.test(before)) {
+    return stated.value === amount.value ? stated.reviewReason : mismatchReason;
+  }
+  // In "went from 1.2 to 1.4 million", the value is the second amount alone.
+  return stated.value.split(RANGE_SEPARATOR).at(-1) === amount.value
     ? null
-    : `Your note says “${sentence.slice(stated.span.start, stated.span.end)}”`;
+    : 'This could be a range or a change';
 }
 
 /** Detects a total that the model read as a difference, and the reverse. */
 function checkOperation(
   fact: ExtractedFact,
-  span: TextSpan,
-  text: string,
+  { before, after }: Clause,
 ): string | null {
-  const { before, after } = getSpanContext(text, span);
+  // "Putting down 200k" states a total.
   const readsAsDifference =
-    DIFFERENCE_BEFORE.test(before) || DIFFERENCE_AFTER.test(after);
+    !/\bput(?:s|ting)? down\b/.test(before) &&
+    (DIFFERENCE_BEFORE.test(before) || DIFFERENCE_AFTER.test(after));
   if (!isDifference(fact)) {
     return readsAsDifference ? 'This may be the change, not the total' : null;
   }
-  const readsAsTotal =
-    TOTAL_BEFORE.test(before) || /^(?:up )?to\b/i.test(fact.amountText ?? '');
-  return readsAsTotal && !readsAsDifference
-    ? 'This may be the total, not the change'
+  if (!readsAsDifference) {
+    return 'This may be the total, not the change';
+  }
+  const [statedDirection, oppositeDirection] =
+    fact.operation === 'increase'
+      ? [INCREASE_WORD, DECREASE_WORD]
+      : [DECREASE_WORD, INCREASE_WORD];
+  const clause = `${before} ${after}`;
+  return oppositeDirection.test(clause) && !statedDirection.test(clause)
+    ? 'Check whether this went up or down'
     : null;
 }
 
 /** Detects a budget that is not the most that the client will spend. */
-function checkBudget(
-  { sourceText }: ExtractedFact,
-  span: TextSpan,
-  text: string,
-): string | null {
-  if (MINIMUM_BEFORE.test(getSpanContext(text, span).before)) {
+function checkBudget({ before, after }: Clause): string | null {
+  if (MINIMUM_BEFORE.test(before)) {
     return 'Your note gives this as a minimum';
   }
-  return NON_BUDGET_TOPIC.test(sourceText) &&
-    !/budget|spend|stay/i.test(sourceText)
+  const isOtherTopic =
+    NON_BUDGET_BEFORE.test(before) ||
+    HOA_BEFORE.test(before) ||
+    NON_BUDGET_AFTER.test(after);
+  return isOtherTopic && !BUDGET_BEFORE.test(before)
     ? 'This may not be the budget'
     : null;
 }
@@ -83,12 +127,19 @@ function checkBudget(
 export function checkAmountContext(
   fact: ExtractedFact,
   amount: FactValue,
-  span: TextSpan,
+  { span, sourceSpan }: { span: TextSpan; sourceSpan: TextSpan | null },
   scope: MentionScope,
 ): string | null {
+  const clause = getClause(scope.text, span);
+  const reviewReason =
+    checkWholePhrase(fact, amount, span, scope) ?? checkOperation(fact, clause);
+  if (reviewReason !== null || fact.key !== 'budget') {
+    return reviewReason;
+  }
   return (
-    checkWholePhrase(fact, amount, span, scope) ??
-    checkOperation(fact, span, scope.text) ??
-    (fact.key === 'budget' ? checkBudget(fact, span, scope.text) : null)
+    checkBudget(clause) ??
+    checkUnquotedValues(span, sourceSpan, scope, text =>
+      findAmountPhrases(text, scope).map(found => found.span),
+    )
   );
 }

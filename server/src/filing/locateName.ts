@@ -1,11 +1,6 @@
 import { findTitles, normalizeName, type TextSpan } from '@curbnote/common';
 import { listSingularForms } from './clientNameIndex';
-import {
-  findWordSequence,
-  getSpanContext,
-  splitWords,
-  type Word,
-} from './textSearch';
+import { findWordSequence, splitWords, type Word } from './textSearch';
 
 export type LocatedName = {
   /** The part of the model's name that the note really holds. */
@@ -15,14 +10,6 @@ export type LocatedName = {
 };
 
 const PRECEDING_WORD = /(\p{L}+)\.? $/u;
-const PRECEDING_CAPITALIZED_WORD = /\p{Lu}\p{Ll}+ $/u;
-const FOLLOWING_CAPITALIZED_WORD = /^ \p{Lu}(?:\p{Ll}+|\b\.?)/u;
-const CAPITALIZED_NON_NAME =
-  /^ (?:I|A|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|Mon|Tues?|Wed|Thur?s?|Fri|Sat|Today|Tonight|Tomorrow|Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sept?(?:ember)?|Oct(?:ober)?|Nov(?:ember)?|Dec(?:ember)?)$/;
-const ACQUAINTANCE_AFTER =
-  /^(?:'?s|')? ?(?:mom|mother|dad|father|parents|sister|brother|aunt|uncle|cousin|friend|co-?worker|colleague|neighbor|boss)\b/;
-const NEW_CLIENT_BEFORE =
-  /\b(?:(?:new|another|different) (?:buyer|seller|client|lead|renter|prospect)s?(?: named| called| is)?|another|different)[\s,:–—-]*$/;
 const MAX_WORD_LENGTH = 30;
 
 /** Leaves out titles, "and", "the" and the "s" of a possessive. */
@@ -77,51 +64,4 @@ export function locateName(
     }
   }
   return null;
-}
-
-/** Returns the longer name at `span`, where it is not that of the client. */
-function findOtherFullName(
-  text: string,
-  span: TextSpan,
-  clientNames: string[],
-): string | null {
-  const mention = text.slice(span.start, span.end);
-  const [nextWord = ''] =
-    FOLLOWING_CAPITALIZED_WORD.exec(
-      text.slice(span.end, span.end + MAX_WORD_LENGTH),
-    ) ?? [];
-  const [previousWord = ''] =
-    PRECEDING_CAPITALIZED_WORD.exec(getTextBefore(text, span)) ?? [];
-  // Any word can precede a first name ("Called Amy"), so only surnames count.
-  const nameTokens = normalizeName(clientNames[0]);
-  const isSurname =
-    nameTokens.length > 1 && normalizeName(mention)[0] === nameTokens.at(-1);
-  const prefix = isSurname ? previousWord : '';
-  const suffix = CAPITALIZED_NON_NAME.test(nextWord) ? '' : nextWord;
-  const knownTokens = clientNames.flatMap(normalizeName);
-  const isKnown = normalizeName(prefix + suffix).every(token =>
-    knownTokens.some(known => known === token || known[0] === token),
-  );
-  return isKnown ? null : prefix + mention + suffix;
-}
-
-/** Returns a reason to doubt that the name at `spans` means the matched client. */
-export function checkNameContext(
-  text: string,
-  spans: TextSpan[],
-  clientNames: string[],
-): string | null {
-  const otherFullName = spans
-    .map(span => findOtherFullName(text, span, clientNames))
-    .find(Boolean);
-  if (otherFullName) {
-    return `Your note says “${otherFullName}”`;
-  }
-  const contexts = spans.map(span => getSpanContext(text, span));
-  if (contexts.some(({ before }) => NEW_CLIENT_BEFORE.test(before))) {
-    return 'This may be a new client';
-  }
-  return contexts.every(({ after }) => ACQUAINTANCE_AFTER.test(after))
-    ? 'This may be about someone they know'
-    : null;
 }

@@ -15,6 +15,8 @@ import {
 import { findSimilarClients } from './findSimilarClients';
 
 const MAX_CANDIDATE_COUNT = 10;
+const NAME_INITIAL =
+  /(?<=^|[\s-]|\bo['’])(?<!['’]s\s.*)(?!(?:the|and)\s)\p{L}/gu;
 const TRAILING_POSSESSIVE = /['’]s?$/i;
 
 /**
@@ -77,6 +79,13 @@ function hasUnconfirmedTitle(
   );
 }
 
+/** Capitalizes a name that was typed in lower case, up to its possessive. */
+function capitalizeName(name: string): string {
+  return name === name.toLowerCase()
+    ? name.replace(NAME_INITIAL, initial => initial.toUpperCase())
+    : name;
+}
+
 function createMatched(mention: ParsedName, names: IndexedName[]): ClientMatch {
   const { id, name } = names[0].client;
   return {
@@ -131,7 +140,12 @@ export function matchClient(
     ];
     const reason =
       candidates.length > 0 ? 'You have a client with a similar name' : null;
-    return createUnmatched('new', mention.text, candidates, reason);
+    return createUnmatched(
+      'new',
+      capitalizeName(mention.text),
+      candidates,
+      reason,
+    );
   }
   return matches.length === 1
     ? createMatched(mention, names)

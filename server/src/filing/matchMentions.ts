@@ -5,8 +5,11 @@ import {
   normalizeName,
 } from '@curbnote/common';
 import type { ExtractedMention } from '../ai/NoteExtractor';
+import { checkNameContext, isStreetName } from './checkNameContext';
+import { findNamesByToken, getClientNameIndex } from './clientNameIndex';
+import { isCommonWord } from './commonWords';
 import { findMentionedClients } from './findMentionedClients';
-import { checkNameContext, locateName, splitNameWords } from './locateName';
+import { locateName, splitNameWords } from './locateName';
 import { matchClient } from './matchClient';
 import {
   containsSpan,
@@ -28,7 +31,6 @@ type MatchScope = {
   selectedClient: ClientNames | undefined;
 };
 
-const CAPITALIZED_WORD = /\p{Lu}[\p{L}\p{M}'’]*/gu;
 const MAX_SUGGESTION_COUNT = 5;
 
 export function createMatch({ id, name }: ClientNames): ClientMatch {
@@ -78,16 +80,19 @@ function matchByName(mention: Mention, scope: MatchScope): ClientMatch {
   );
   return addFlag(
     match,
-    checkNameContext(text, ownSpans.length > 0 ? ownSpans : located.spans, [
-      client.name,
-      ...client.aliases,
-    ]),
+    checkNameContext(
+      text,
+      ownSpans.length > 0 ? ownSpans : located.spans,
+      client,
+      mention,
+    ),
   );
 }
 
 /** Returns the clients whose names the note holds but no mention does. */
 function findOverlookedClients({
   text,
+  nameWords,
   mentions,
   clients,
   selectedClient,
@@ -96,9 +101,16 @@ function findOverlookedClients({
     item => item?.name ?? '',
   );
   const knownTokens = new Set(knownNames.flatMap(normalizeName));
+  const index = getClientNameIndex(clients);
+  const isFirstName = (token: string): boolean =>
+    !isCommonWord(token) &&
+    findNamesByToken(index, token).some(name => name.tokens[0] === token);
   // In lower case, "will" and "park" are more often words than names.
-  const tokens = normalizeName(text.match(CAPITALIZED_WORD)?.join(' ') ?? '');
-  const otherTokens = tokens.filter(token => !knownTokens.has(token));
+  const otherTokens = nameWords
+    .filter(word => /\p{Lu}/u.test(text[word.start]) || isFirstName(word.text))
+    .filter(word => !isStreetName(text, word))
+    .map(word => word.text)
+    .filter(token => !knownTokens.has(token));
   return findMentionedClients(otherTokens.join(' '), clients).filter(
     client => client !== selectedClient,
   );

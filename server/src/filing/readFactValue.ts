@@ -2,6 +2,7 @@ import {
   createAmountValue,
   type FactValue,
   findAmountPhrases,
+  findNumbers,
   isHomePriceFact,
   parseAmount,
   parseFactValue,
@@ -13,6 +14,9 @@ import { locatePhrase, type MentionScope } from './sourceChecks';
 import { findPhraseSpan, splitWords } from './textSearch';
 
 export type CheckedValue = FactValue & { reviewReason: string | null };
+
+/** A note's "850" may stand for 850 thousand, and its "1.2" for 1.2 million. */
+const IMPLIED_SCALES = [1, 1e3, 1e6];
 
 export function createPlainValue(
   value: string,
@@ -83,6 +87,22 @@ function embedAmount(
   return /\d|^$/.test(value) ? amount.value : `${amount.value}, ${value}`;
 }
 
+/** Detects a second amount in `value` that the fact's source does not state. */
+function checkFurtherAmounts(
+  value: string,
+  { sourceText }: ExtractedFact,
+  scope: MentionScope,
+): string | null {
+  const statedValues = findNumbers(sourceText, scope).flatMap(number =>
+    IMPLIED_SCALES.map(scale => Math.round(number.value * scale)),
+  );
+  const amounts = findNumbers(value, scope).filter(number => number.isMoney);
+  return amounts.length > 1 &&
+    amounts.some(amount => !statedValues.includes(Math.round(amount.value)))
+    ? 'Check the amounts'
+    : null;
+}
+
 /** Reads a value for which the model quoted no amount, though it may hold one. */
 function readUnquotedValue(
   fact: ExtractedFact,
@@ -114,12 +134,14 @@ export function readFactValue(
   }
   const amount = parseOrEstimate(fact, amountText, scope.currency);
   const { span, reviewReason } = locatePhrase(amountText, sourceSpan, scope);
+  const value = embedAmount(fact, amountText, amount);
   return {
     ...amount,
-    value: embedAmount(fact, amountText, amount),
+    value,
     reviewReason:
       reviewReason ??
       amount.reviewReason ??
-      (span && checkAmountContext(fact, amount, span, scope)),
+      (span && checkAmountContext(fact, amount, { span, sourceSpan }, scope)) ??
+      (key === 'budget' ? null : checkFurtherAmounts(value, fact, scope)),
   };
 }

@@ -1,9 +1,10 @@
 import type { TextSpan } from '@curbnote/common';
+import { isSuperseded } from './isSuperseded';
 import {
   containsSpan,
   expandToSentences,
   findPhraseSpan,
-  getSpanContext,
+  overlapsSpan,
   type Word,
 } from './textSearch';
 import type { NoteContext } from './types';
@@ -14,14 +15,12 @@ export type MentionScope = NoteContext & {
   passageSpan: TextSpan | null;
   /** The passages about the note's other clients. */
   otherPassageSpans: TextSpan[];
+  /** Each `amountText` and `dueText` of the mention. */
+  quotedSpans: TextSpan[];
 };
 
 /** Where a model's quote is in the note, and why to doubt it. */
 export type Quote = { span: TextSpan | null; reviewReason: string | null };
-
-const CORRECTION_AFTER =
-  /^\W*(?:(?:uh|um|oh|or|no|actually|sorry)\W+){0,2}(?:no\W+(?:wait|sorry|actually)|(?:no|wait|actually|sorry)(?= ?[,.$\d])|wait no|i meant?|scratch that|make (?:that|it)|rather|correction)/;
-const REJECTION_BEFORE = /\b(?:not|was|instead of|no longer)$/;
 
 /** Locates an item's `sourceText`. */
 export function locateSource(sourceText: string, scope: MentionScope): Quote {
@@ -37,15 +36,6 @@ export function locateSource(sourceText: string, scope: MentionScope): Quote {
     span,
     reviewReason: isAboutOtherClient ? 'May be about someone else' : null,
   };
-}
-
-function isSuperseded(text: string, span: TextSpan): boolean {
-  const { before, after } = getSpanContext(text, span);
-  return (
-    CORRECTION_AFTER.test(after) ||
-    REJECTION_BEFORE.test(before) ||
-    (/\bfrom$/.test(before) && /^(?:up |down |back )?to\b/.test(after))
-  );
 }
 
 /** Locates the `amountText` or `dueText` of the item at `sourceSpan`. */
@@ -72,4 +62,28 @@ export function locatePhrase(
       ? 'Your note also changes this'
       : null,
   };
+}
+
+/**
+ * Detects a value between the quote at `span` and the end of `sourceSpan` that
+ * no item quotes. The source covers it, so it is not listed as possibly missed.
+ */
+export function checkUnquotedValues(
+  span: TextSpan,
+  sourceSpan: TextSpan | null,
+  { text, quotedSpans }: MentionScope,
+  findValueSpans: (text: string) => TextSpan[],
+): string | null {
+  const unquotedSpan = findValueSpans(
+    text.slice(span.end, sourceSpan?.end ?? span.end),
+  )
+    .map(({ start, end }) => ({ start: span.end + start, end: span.end + end }))
+    .find(
+      valueSpan =>
+        !quotedSpans.some(quoted => overlapsSpan(quoted, valueSpan)) &&
+        !isSuperseded(text, valueSpan),
+    );
+  return unquotedSpan
+    ? `Your note also says “${text.slice(unquotedSpan.start, unquotedSpan.end)}”`
+    : null;
 }

@@ -6,6 +6,8 @@ export type Word = TextSpan & { text: string };
 /** "1.4", "2:30" and "1/20" stay whole, so that "4" is not found in "1.4". */
 const WORD = /\p{N}+(?:[.,:/]\p{N}+)*|[\p{L}\p{M}]+|\p{Sc}/gu;
 const CONTEXT_LENGTH = 40;
+/** A transcript without punctuation is one sentence, however long. */
+const SENTENCE_CONTEXT_LENGTH = 80;
 
 export function splitWords(text: string): Word[] {
   return Array.from(text.matchAll(WORD), match => ({
@@ -76,7 +78,12 @@ export function getSpanContext(
   };
 }
 
-const SENTENCE = /(?:[^.!?\n]|[.!?](?=\S))*[.!?\n]?/g;
+const ABBREVIATION =
+  '(?:mrs?|ms|dr|mon|tues?|wed|thur?s?|fri|sat|jan|feb|mar|apr|aug|sept?|oct|nov|dec)';
+const SENTENCE = new RegExp(
+  `(?:[^.!?\\n]|[.!?](?=\\S)|(?<=\\b${ABBREVIATION})\\.)*[.!?\\n]?`,
+  'gi',
+);
 
 /** Returns the span of the sentences that `span` overlaps. */
 export function expandToSentences(text: string, span: TextSpan): TextSpan {
@@ -87,5 +94,17 @@ export function expandToSentences(text: string, span: TextSpan): TextSpan {
   return {
     start: sentences.at(0)?.start ?? span.start,
     end: sentences.at(-1)?.end ?? span.end,
+  };
+}
+
+/** Returns the text of its sentence on each side of `span`, as written. */
+export function getSentenceContext(
+  text: string,
+  span: TextSpan,
+): { before: string; after: string } {
+  const { start, end } = expandToSentences(text, span);
+  return {
+    before: text.slice(start, span.start).slice(-SENTENCE_CONTEXT_LENGTH),
+    after: text.slice(span.end, end).slice(0, SENTENCE_CONTEXT_LENGTH),
   };
 }

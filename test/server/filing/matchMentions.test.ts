@@ -1,5 +1,5 @@
 import { matchMentions } from '../../../server/src/filing/matchMentions';
-import { buildMention } from '../../support/noteHelpers';
+import { buildExtractedTask, buildMention } from '../../support/noteHelpers';
 
 const CLIENT_NAMES = ['Amy Chen', 'Robert Diaz', 'Tom and Lisa Henderson'];
 
@@ -18,6 +18,13 @@ test.each([
   ['Called Amy Friday', 'Amy', 'Amy Chen'],
   ['Told Amy I would call', 'Amy Chen', 'Amy Chen'],
   ['Amy Chen wants a pool', 'Amy', 'Amy Chen'],
+  ['Amy Chen Oakdale 900k', 'Amy Chen', 'Amy Chen'],
+  ['Amy Wants A Pool', 'Amy', 'Amy Chen'],
+  ['Called Diaz about the offer', 'Diaz', 'Robert Diaz'],
+  ['amy really wants a pool', 'amy', 'Amy Chen'],
+  ['call amy once the appraisal is back', 'amy', 'Amy Chen'],
+  ['send amy comps friday', 'amy', 'Amy Chen'],
+  ['Order flyers for Henderson Street', null, null],
   ["Amy's mom is visiting, so Amy needs a guest room", 'Amy', 'Amy Chen'],
   ['Tom & Lisa want a pool', 'Tom and Lisa', 'Tom and Lisa Henderson'],
   [
@@ -44,8 +51,43 @@ test.each([
   ['met a new buyer, Amy', 'Amy'],
   ['Amy called, her mom wants to buy', "Amy's mom"],
   ['Amy wants a pool', null],
+  ['amy wants a pool', null],
+  ['amy park wants a pool', 'amy'],
+  ['AMY PARK WANTS A POOL', 'Amy'],
+  ['call amy park friday', 'amy'],
+  ['amy park: 700k', 'amy'],
+  ['david chen wants a pool', 'chen'],
+  ['Amy de Souza wants a pool', 'Amy'],
+  ['Amy Chen-Park wants a pool', 'Amy Chen'],
+  ["Amy's son wants to buy", 'Amy'],
+  ['Dana, referred by Amy, has 900k', 'Amy'],
+  ['Amy (new lead) wants a pool', 'Amy'],
+  ['walk-in named Amy wants a pool', 'Amy'],
+  ['Amy, no wait, Robert wants a pool', 'Amy'],
+  ['her lender Robert called', 'Robert'],
+  ['Dana liked Henderson Street', 'Henderson'],
 ])('"%s" misread as %s is flagged', (text, name) => {
   expect(matchNames(text, [{ name }])).toMatchObject([{ needsReview: true }]);
+});
+
+test('a capitalized word that a task sends is not part of the name', () => {
+  const text = 'Send Amy Oakdale comps';
+
+  expect(
+    matchNames(text, [{ tasks: [buildExtractedTask({ title: text })] }]),
+  ).toMatchObject([{ clientId: 'Amy Chen', reviewReason: null }]);
+});
+
+test.each([
+  ["mary-jo o'brien", "Mary-Jo O'Brien"],
+  ['the nguyens', 'the Nguyens'],
+  ['émile and zoe', 'Émile and Zoe'],
+  ["zoe's mom", "Zoe's mom"],
+  ['Piet van Dyke', 'Piet van Dyke'],
+])('the new client "%s" is proposed as %s', (name, expectedName) => {
+  expect(matchNames(`${name} called`, [{ name }])).toMatchObject([
+    { status: 'new', name: expectedName },
+  ]);
 });
 
 test('a name that the model completed does not choose between namesakes', () => {

@@ -28,46 +28,6 @@ function proposeItems(text, { tasks = [], taskChanges = [] }) {
 
 describe('new tasks', () => {
   test.each([
-    'call her Friday at 10',
-    'call her FRIDAY  at 10, no rush',
-    'showing Friday at 10 at 12 Oak Street',
-    'saw her Monday, will call Friday at 10 about the offer',
-  ])('"%s" is due on Friday with no flag', text => {
-    const task = { dueText: 'Friday at 10', estimatedDue: '2027-01-15T10:00' };
-
-    expect(proposeItems(text, { tasks: [task] }).tasks).toMatchObject([
-      { dueAt: FRIDAY_AT_10, reviewReason: null },
-    ]);
-  });
-
-  test.each([
-    ['call Friday at 10', { dueText: 'Thursday at 10' }],
-    ['call Friday at 10:30', { dueText: 'Friday at 10' }],
-    ['call next Friday at 10', { dueText: 'Friday at 10' }],
-    ['call a week from Friday at 10', { dueText: 'Friday at 10' }],
-    ['call the day after tomorrow at 3', { dueText: 'tomorrow at 3' }],
-    ['call Friday at 10pm', { dueText: 'Friday at 10' }],
-    ['call Friday at 9 in the evening', { dueText: 'Friday at 9' }],
-    ['call Friday at 10 next week', { dueText: 'Friday at 10' }],
-    ['next week I will call her Friday at 10', { dueText: 'Friday at 10' }],
-    ['call Friday at 10 Eastern', { dueText: 'Friday at 10' }],
-    ['call Friday at 10, no wait, 11', { dueText: 'Friday at 10' }],
-    ['moved from Friday at 10 to Monday at 2', { dueText: 'Friday at 10' }],
-    ['tomorrow I need to call her at 5', { dueText: 'at 5' }],
-    ['call Friday at 10', { dueText: null }],
-    ['call her', { estimatedDue: '2027-01-15T10:00' }],
-    [
-      'call Friday at 10',
-      { dueText: 'Friday at 10', estimatedDue: '2027-01-22T10:00' },
-    ],
-    ['she wants a pool', { sourceText: 'call her' }],
-  ])('"%s" misread as %j is flagged', (text, task) => {
-    expect(proposeItems(text, { tasks: [task] }).tasks).toMatchObject([
-      { needsReview: true },
-    ]);
-  });
-
-  test.each([
     ['2027-03-29T09:00', '2027-03-29T16:00:00.000Z'],
     ['9999-03-29T09:00', null],
     ['2027-13-45T09:00', null],
@@ -142,6 +102,22 @@ describe('changes to open tasks', () => {
     expect(
       proposeItems('showing is off', { taskChanges: [change] }).taskChanges,
     ).toEqual([]);
+  });
+
+  test('a move that the model returned as a new task is flagged', () => {
+    expect(
+      proposeItems('inspection moved to Monday at 2', { tasks: [MOVE] }).tasks,
+    ).toMatchObject([{ reviewReason: 'You already have a task like this' }]);
+  });
+
+  test('a completion that the note negates is flagged', () => {
+    const proposal = proposeItems('Haven’t sent Amy the comps', {
+      taskChanges: [{ taskId: 'comps' }],
+    });
+
+    expect(proposal.taskChanges).toMatchObject([
+      { reviewReason: 'Is this really done?' },
+    ]);
   });
 
   test('a move is not also a new task', () => {

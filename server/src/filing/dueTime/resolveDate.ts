@@ -93,7 +93,7 @@ function resolveWithWeekday(
   }
   return dateText.includes('week')
     ? createDueDate(getDayInWeek(dueDate.date, weekday), 'Check which week')
-    : createDueDate(dueDate.date, "The weekday and the date don't match");
+    : createDueDate(dueDate.date, 'The weekday and the date don’t match');
 }
 
 /** The first rule whose pattern matches decides. */
@@ -113,7 +113,7 @@ const DATE_RULES = [
   ),
   createRule(`next ${WEEKDAY}`, ([weekday], now) => ({
     ...resolveDayOfWeek(weekday, 'next', now),
-    reviewReason: '"Next" is read as next week',
+    reviewReason: '“Next” is read as next week',
   })),
   createRule(
     `${WEEKDAY} (?:of )?(this|next) week`,

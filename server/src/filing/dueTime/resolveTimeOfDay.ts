@@ -69,7 +69,7 @@ function resolveHour(
   return hour === undefined
     ? {
         hour: hours[0],
-        reviewReason: "The time doesn't fit that part of the day",
+        reviewReason: 'The time doesn’t fit that part of the day',
       }
     : { hour, reviewReason: null };
 }
