@@ -1,6 +1,5 @@
 import {
   type Client,
-  type ClientNames,
   clientNameSchema,
   idSchema,
   type Page,
@@ -12,19 +11,22 @@ import {
   eq,
   inArray,
   isNull,
-  type Placeholder,
   type SQL,
   sql,
 } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Database, QueryExecutor } from '../database/connection';
+import type { QueryExecutor } from '../database/connection';
 import { memoizeByObject } from '../database/memoizeByObject';
+import { CLIENT_IDS, matchIds, USER_ID } from '../database/placeholders';
 import { clientAliases, clients } from '../database/schema';
 import { createNotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor } from '../http/pagination';
-import { CLIENT_SELECTION } from './clientSelection';
-
-const NAME_ORDER = [sql`lower(${clients.name})`, clients.id];
+import {
+  CLIENT_SELECTION,
+  isLiveClientOf,
+  NAME_ORDER,
+} from './clientSelection';
+import { deleteNameKeys, replaceNameKeys } from './nameQueries';
 
 const sortKeySchema = z.tuple([clientNameSchema, idSchema]);
 
@@ -35,10 +37,6 @@ export function belongsToClient(
   clientId: string,
 ): SQL | undefined {
   return and(eq(table.userId, userId), eq(table.clientId, clientId));
-}
-
-function isLiveClientOf(userId: string | Placeholder): SQL | undefined {
-  return and(eq(clients.userId, userId), isNull(clients.deletedAt));
 }
 
 function isAfterCursor(cursor: string): SQL {
@@ -63,57 +61,11 @@ export async function listClients(
   return buildPage(rows, limit, client => [client.name, client.id]);
 }
 
-const getNamesQuery = memoizeByObject((executor: QueryExecutor) =>
-  executor
-    .select({ id: clients.id, name: clients.name })
-    .from(clients)
-    .where(isLiveClientOf(sql.placeholder('userId')))
-    .orderBy(...NAME_ORDER)
-    .prepare('list_client_names'),
-);
-
-const getAliasesQuery = memoizeByObject((executor: QueryExecutor) =>
-  executor
-    .select({
-      clientId: clientAliases.clientId,
-      names: sql<
-        string[]
-      >`json_agg(${clientAliases.name} ORDER BY ${clientAliases.name})`,
-    })
-    .from(clientAliases)
-    .where(eq(clientAliases.userId, sql.placeholder('userId')))
-    .groupBy(clientAliases.clientId)
-    .prepare('list_client_aliases'),
-);
-
-/**
- * Returns every live client, by name. Few clients have aliases, so a second
- * query is faster than a subquery for each client.
- */
-export async function listClientNames(
-  executor: QueryExecutor,
-  userId: string,
-): Promise<ClientNames[]> {
-  const clientRows = await getNamesQuery(executor).execute({ userId });
-  const aliasRows = await getAliasesQuery(executor).execute({ userId });
-  const aliasesById = new Map(aliasRows.map(row => [row.clientId, row.names]));
-  return clientRows.map(({ id, name }) => ({
-    id,
-    name,
-    aliases: aliasesById.get(id) ?? [],
-  }));
-}
-
 const getClientsByIdsQuery = memoizeByObject((executor: QueryExecutor) =>
   executor
     .select(CLIENT_SELECTION)
     .from(clients)
-    .where(
-      and(
-        isLiveClientOf(sql.placeholder('userId')),
-        sql`${clients.id} = ANY(${sql.placeholder('clientIds')})`,
-      ),
-    )
+    .where(and(isLiveClientOf(USER_ID), matchIds(clients.id, CLIENT_IDS)))
     .orderBy(...NAME_ORDER)
     .prepare('list_clients_by_ids'),
 );
@@ -143,29 +95,6 @@ export async function getClient(
   return client;
 }
 
-/** Returns `getClient` as a prepared statement, which is planned only once. */
-export function prepareGetClient(
-  database: Database,
-): (userId: string, clientId: string) => Promise<Client> {
-  const query = database
-    .select(CLIENT_SELECTION)
-    .from(clients)
-    .where(
-      and(
-        isLiveClientOf(sql.placeholder('userId')),
-        eq(clients.id, sql.placeholder('clientId')),
-      ),
-    )
-    .prepare('get_client');
-  return async (userId, clientId) => {
-    const [client] = await query.execute({ userId, clientId });
-    if (!client) {
-      throw createNotFoundError('client');
-    }
-    return client;
-  };
-}
-
 /**
  * An existing `clientId` means a repeated request, whose `name` replaces the
  * stored one. Throws `not_found` when that client was deleted or merged since.
@@ -189,6 +118,7 @@ export async function insertClient(
   if (!client) {
     throw createNotFoundError('client');
   }
+  await replaceNameKeys(executor, userId, client);
   return client;
 }
 
@@ -203,7 +133,9 @@ export async function renameClient(
     .update(clients)
     .set({ name, updatedAt: now })
     .where(and(isLiveClientOf(userId), eq(clients.id, clientId)));
-  return getClient(executor, userId, clientId);
+  const client = await getClient(executor, userId, clientId);
+  await replaceNameKeys(executor, userId, client);
+  return client;
 }
 
 /** Sets `updatedAt` of the live clients among `clientIds`. */
@@ -229,6 +161,7 @@ export async function markClientDeleted(
   clientId: string,
   now: Date,
 ): Promise<void> {
+  await deleteNameKeys(executor, userId, clientId);
   await executor
     .delete(clientAliases)
     .where(belongsToClient(clientAliases, userId, clientId));

@@ -12,9 +12,9 @@ import { runUserTransaction } from '../database/runUserTransaction';
 import type { RoutePlugin } from '../http/types';
 import { erasePendingFiles } from '../recordings/pendingErasures';
 import {
+  getClient,
   insertClient,
   listClients,
-  prepareGetClient,
   renameClient,
 } from './clientQueries';
 import { deleteClient } from './deleteClient';
@@ -22,7 +22,6 @@ import { mergeClient } from './mergeClient';
 
 export const clientRoutes: RoutePlugin = async (server, dependencies) => {
   const { database, clock } = dependencies;
-  const getClient = prepareGetClient(database);
 
   server.get(
     '/clients',
@@ -60,7 +59,7 @@ export const clientRoutes: RoutePlugin = async (server, dependencies) => {
         response: { 200: clientSchema },
       },
     },
-    ({ user, params }) => getClient(user.id, params.id),
+    ({ user, params }) => getClient(database, user.id, params.id),
   );
 
   server.patch(

@@ -1,11 +1,25 @@
 import type { Fact } from '@curbnote/common';
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  eq,
+  isNull,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import {
   clientAliases,
   clients,
   facts,
   factVersions,
 } from '../database/schema';
+
+export const NAME_ORDER = [sql`lower(${clients.name})`, clients.id];
+
+export function isLiveClientOf(userId: string | Placeholder): SQL | undefined {
+  return and(eq(clients.userId, userId), isNull(clients.deletedAt));
+}
 
 /** Formats a timestamp column as `Date.toISOString` does. */
 function formatInstant(column: Column): SQL<string> {

@@ -38,7 +38,7 @@ async function listClientNoteIds(
 
 /**
  * Returns the discarded notes that matched the client, or a client that was
- * merged into it. No screen lists them, so the agent cannot delete them.
+ * merged into it. The agent has no other way to erase them.
  */
 async function listDiscardedNoteIds(
   transaction: Transaction,

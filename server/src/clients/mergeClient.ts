@@ -18,6 +18,7 @@ import {
   markClientDeleted,
   touchClients,
 } from './clientQueries';
+import { replaceNameKeys } from './nameQueries';
 
 type Merge = { userId: string; source: Client; target: Client };
 
@@ -156,5 +157,7 @@ export async function mergeClient(
   await recordMergeTarget(transaction, merge);
   await markClientDeleted(transaction, userId, source.id, now);
   await touchClients(transaction, userId, [target.id], now);
-  return getClient(transaction, userId, target.id);
+  const mergedClient = await getClient(transaction, userId, target.id);
+  await replaceNameKeys(transaction, userId, mergedClient);
+  return mergedClient;
 }

@@ -8,13 +8,14 @@ import {
   type ProposalQuery,
 } from '@curbnote/common';
 import type { UserRow } from '../auth/requireSession';
-import { listClientNames, listClientsByIds } from '../clients/clientQueries';
+import { getClient, listClientsByIds } from '../clients/clientQueries';
 import type { Database } from '../database/connection';
 import { buildProposal, type BuiltProposal } from '../filing/buildProposal';
 import { findMissedItems } from '../filing/findMissedItems';
-import { createMatch, matchMentions } from '../filing/matchMentions';
+import { createMatch } from '../filing/matchMentions';
 import { createNotFoundError } from '../http/ApiError';
 import { groupBy } from './groupBy';
+import { type MatchedRow, matchProposals } from './matchProposals';
 import {
   getNoteRowOfProposal,
   listProposalRows,
@@ -24,14 +25,6 @@ import {
 import { listOpenTasks } from './recordQueries';
 
 type NoteReview = Pick<Note, 'proposals' | 'possiblyMissed'>;
-
-type MatchedRow = {
-  note: NoteRow;
-  row: ProposalRow;
-  /** Every proposal of `note`, `row` included. */
-  noteRows: ProposalRow[];
-  clientMatch: ClientMatch;
-};
 
 /** Builds each proposal against the current records of its client. */
 async function buildProposals(
@@ -71,20 +64,6 @@ async function buildProposals(
   }));
 }
 
-function matchRows(
-  note: NoteRow,
-  noteRows: ProposalRow[],
-  clients: ClientNames[],
-): MatchedRow[] {
-  const mentions = noteRows.map(row => row.payload);
-  return matchMentions(mentions, note, clients).map((clientMatch, index) => ({
-    note,
-    row: noteRows[index],
-    noteRows,
-    clientMatch,
-  }));
-}
-
 /** Computes the reviews of `proposedNotes` from their `proposalRows`, by note id. */
 export async function loadReviews(
   database: Database,
@@ -95,10 +74,11 @@ export async function loadReviews(
   if (proposedNotes.length === 0) {
     return new Map();
   }
-  const clients = await listClientNames(database, user.id);
-  const rowsByNoteId = groupBy(proposalRows, row => row.noteId);
-  const matchedRows = proposedNotes.flatMap(note =>
-    matchRows(note, rowsByNoteId.get(note.id) ?? [], clients),
+  const matchedRows = await matchProposals(
+    database,
+    user.id,
+    proposedNotes,
+    proposalRows,
   );
   const resultsByNoteId = groupBy(
     await buildProposals(database, user, matchedRows),
@@ -120,15 +100,11 @@ export async function loadReviews(
 
 function applyClientChoice(
   { row, clientMatch }: MatchedRow,
-  { clientId, newClient }: ProposalQuery,
-  clients: ClientNames[],
+  chosenClient: ClientNames | undefined,
+  { newClient }: ProposalQuery,
 ): ClientMatch {
-  if (clientId) {
-    const client = clients.find(({ id }) => id === clientId);
-    if (!client) {
-      throw createNotFoundError('client');
-    }
-    return { ...createMatch(client), candidates: clientMatch.candidates };
+  if (chosenClient) {
+    return { ...createMatch(chosenClient), candidates: clientMatch.candidates };
   }
   if (!newClient) {
     return clientMatch;
@@ -152,14 +128,15 @@ export async function loadProposal(
 ): Promise<Proposal> {
   const note = await getNoteRowOfProposal(database, user.id, proposalId);
   const noteRows = await listProposalRows(database, user.id, [note.id]);
-  const clients = await listClientNames(database, user.id);
-  const matchedRow = matchRows(note, noteRows, clients).find(
-    ({ row }) => row.id === proposalId,
-  );
+  const matchedRows = await matchProposals(database, user.id, [note], noteRows);
+  const matchedRow = matchedRows.find(({ row }) => row.id === proposalId);
   if (!matchedRow) {
     throw createNotFoundError('note');
   }
-  const clientMatch = applyClientChoice(matchedRow, query, clients);
+  const chosenClient = query.clientId
+    ? await getClient(database, user.id, query.clientId)
+    : undefined;
+  const clientMatch = applyClientChoice(matchedRow, chosenClient, query);
   const [{ proposal }] = await buildProposals(database, user, [
     { ...matchedRow, clientMatch },
   ]);

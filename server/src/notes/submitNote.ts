@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateNoteBody, Note } from '@curbnote/common';
+import type { ClientNames, CreateNoteBody, Note } from '@curbnote/common';
 import type { ExtractedMention } from '../ai/NoteExtractor';
 import type { UserRow } from '../auth/requireSession';
-import { listClientNames, listClientsByIds } from '../clients/clientQueries';
+import { listClientsByIds } from '../clients/clientQueries';
+import { listClientNames } from '../clients/nameQueries';
+import type { Database } from '../database/connection';
 import { runUserTransaction } from '../database/runUserTransaction';
 import type { ServerDependencies } from '../dependencies';
 import {
   buildExtractionContext,
   selectContextClientIds,
 } from '../filing/extractionContext';
+import { locateName, splitNameWords } from '../filing/locateName';
 import { sanitizeExtraction } from '../filing/sanitizeExtraction';
 import { matchMentions } from '../filing/matchMentions';
 import { inheritClientName } from '../recordings/inheritClientName';
@@ -31,6 +34,25 @@ const EMPTY_MENTION: ExtractedMention = {
   taskChanges: [],
 };
 
+/** Returns the note's own client, and those that it or `otherNames` may name. */
+function listNoteClients(
+  database: Database,
+  { userId, text, clientId }: NoteRow,
+  otherNames: string[] = [],
+): Promise<ClientNames[]> {
+  return listClientNames(database, userId, {
+    texts: [text, ...otherNames],
+    clientIds: clientId ? [clientId] : [],
+  });
+}
+
+function listAbsentNames(mentions: ExtractedMention[], text: string): string[] {
+  const nameWords = splitNameWords(text);
+  return mentions
+    .flatMap(mention => mention.name ?? [])
+    .filter(name => locateName(name, text, nameWords) === null);
+}
+
 /**
  * Makes the one model call, with no connection held. `deletedClientId` is the
  * note's client where that was deleted; it flags a match with a namesake.
@@ -41,7 +63,7 @@ async function extractProposals(
   deletedClientId: string | null,
 ): Promise<ProposalRow[]> {
   const { userId } = note;
-  const clientNames = await listClientNames(database, userId);
+  const clientNames = await listNoteClients(database, note);
   const clientIds = selectContextClientIds(note, clientNames);
   const [clients, openTasks] = await Promise.all([
     listClientsByIds(database, userId, clientIds),
@@ -62,7 +84,13 @@ async function extractProposals(
   if (mentions.length === 0 && note.clientId !== null) {
     mentions.push(EMPTY_MENTION);
   }
-  return matchMentions(mentions, note, clientNames).map(
+  // `clientNames` still has a client that was deleted during the model call.
+  const absentNames = listAbsentNames(mentions, note.text);
+  const candidates =
+    absentNames.length === 0
+      ? clientNames
+      : await listNoteClients(database, note, absentNames);
+  return matchMentions(mentions, note, candidates).map(
     (match, mentionIndex) => ({
       userId,
       id: randomUUID(),

@@ -12,6 +12,4 @@ export type Question = {
   recordingId: string | null;
   now: Date;
   timeZone: string;
-  /** Every live client of the user. */
-  clientsById: ClientsById;
 };

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Answer, AskQuestionBody } from '@curbnote/common';
 import type { UserRow } from '../auth/requireSession';
-import { listClientNames } from '../clients/clientQueries';
+import { listClientNames } from '../clients/nameQueries';
 import { resolveClientIds } from '../clients/resolveClientIds';
 import type { Transaction } from '../database/connection';
 import { runUserTransaction } from '../database/runUserTransaction';
 import type { ServerDependencies } from '../dependencies';
-import { createNotFoundError } from '../http/ApiError';
 import { getRecording } from '../recordings/recordingQueries';
 import { buildAnswer } from './buildAnswer';
 import type { CheckedClaim } from './claims/CheckedClaim';
@@ -66,7 +65,6 @@ export async function askQuestion(
   if (recordingId !== null) {
     await getRecording(database, user.id, recordingId);
   }
-  const clients = await listClientNames(database, user.id);
   const question: Question = {
     userId: user.id,
     text,
@@ -74,15 +72,11 @@ export async function askQuestion(
     recordingId,
     now: clock.getNow(),
     timeZone: user.timezone,
-    clientsById: new Map(clients.map(client => [client.id, client])),
   };
-  if (clientId !== null && !question.clientsById.has(clientId)) {
-    throw createNotFoundError('client');
-  }
-
   const { plan, namedClientIds } = await createSearchPlan(
     languageModel,
     question,
+    filter => listClientNames(database, user.id, filter),
   );
   const draft = await draftAnswer(dependencies, question, plan);
   return runUserTransaction(database, user.id, transaction =>

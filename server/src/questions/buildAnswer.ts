@@ -1,7 +1,7 @@
 import type { Answer, Citation } from '@curbnote/common';
 import type { AnswerDraft } from './draftAnswer';
 import { formatCitationDate } from './localTime';
-import type { Question } from './Question';
+import type { ClientsById, Question } from './Question';
 import type { EvidenceRecord } from './retrieval/Evidence';
 
 type AnswerContent = Omit<Answer, 'id'>;
@@ -25,12 +25,12 @@ const OUT_OF_SCOPE_ANSWER: AnswerContent = {
 function buildCitations(
   records: EvidenceRecord[],
   question: Question,
+  clientsById: ClientsById,
 ): Citation[] {
   const citationsById = new Map<string, Citation>();
   for (const { source, clientId, statedAt } of records) {
     if (!citationsById.get(source.id)?.sourceSpan) {
-      const clientName =
-        question.clientsById.get(clientId)?.name ?? 'No client';
+      const clientName = clientsById.get(clientId)?.name ?? 'No client';
       const label = `${clientName} · ${formatCitationDate(statedAt, question)}`;
       citationsById.set(source.id, { ...source, label });
     }
@@ -40,7 +40,12 @@ function buildCitations(
 
 export function buildAnswer(
   question: Question,
-  { isOutOfScope, claims: checkedClaims, omissionNotice }: AnswerDraft,
+  {
+    isOutOfScope,
+    claims: checkedClaims,
+    clientsById,
+    omissionNotice,
+  }: AnswerDraft,
 ): AnswerContent {
   if (isOutOfScope) {
     return OUT_OF_SCOPE_ANSWER;
@@ -50,7 +55,7 @@ export function buildAnswer(
   }
   const claims = checkedClaims.map(({ text, records }) => ({
     text,
-    citations: buildCitations(records, question),
+    citations: buildCitations(records, question, clientsById),
   }));
   const noteIds = claims
     .flatMap(claim => claim.citations)

@@ -7,7 +7,7 @@ import type {
   TaskEntry,
 } from '../ai/questions/QuestionAnswerer';
 import { createModelDateFormat, formatModelTime } from './localTime';
-import type { Question } from './Question';
+import type { ClientsById, Question } from './Question';
 import type { EvidenceRecord, TaskRecord } from './retrieval/Evidence';
 
 /** Applies to the whole `AnswerRequest` as JSON. */
@@ -84,8 +84,9 @@ function measureElement(element: object): number {
 export function buildContext(
   question: Question,
   records: EvidenceRecord[],
+  clientsById: ClientsById,
 ): AnswerContext {
-  const { text, now, timeZone, clientsById } = question;
+  const { text, now, timeZone } = question;
   const questionRequest = {
     question: text,
     currentTime: formatModelTime(now, timeZone),

@@ -1,3 +1,4 @@
+import { listClientNames } from '../clients/nameQueries';
 import type { ServerDependencies } from '../dependencies';
 import { buildContext } from './buildContext';
 import { checkClaims } from './claims/checkClaims';
@@ -5,16 +6,23 @@ import type { CheckedClaim } from './claims/CheckedClaim';
 import { correctStaleClaims } from './claims/correctStaleClaims';
 import { describeOmissions } from './describeOmissions';
 import type { SearchPlan } from './planning/SearchPlan';
-import type { Question } from './Question';
+import type { ClientsById, Question } from './Question';
 import { retrieveEvidence } from './retrieval/retrieveEvidence';
 
 export type AnswerDraft = {
   isOutOfScope: boolean;
   claims: CheckedClaim[];
+  /** Has the clients that `claims` cite. */
+  clientsById: ClientsById;
   omissionNotice?: string;
 };
 
-const OUT_OF_SCOPE_DRAFT: AnswerDraft = { isOutOfScope: true, claims: [] };
+const EMPTY_DRAFT: AnswerDraft = {
+  isOutOfScope: false,
+  claims: [],
+  clientsById: new Map(),
+};
+const OUT_OF_SCOPE_DRAFT: AnswerDraft = { ...EMPTY_DRAFT, isOutOfScope: true };
 
 /**
  * Runs `plan`, where null is out of scope, and returns the model's claims that
@@ -35,14 +43,17 @@ export async function draftAnswer(
   );
   // The model has not yet judged the scope of a question that names a client.
   if (records.length === 0 && plan.kind !== 'named_clients') {
-    return { isOutOfScope: false, claims: [] };
+    return EMPTY_DRAFT;
   }
-  const context = buildContext(question, records);
+  const clients = await listClientNames(database, question.userId, {
+    clientIds: [...new Set(records.flatMap(record => record.clientId ?? []))],
+  });
+  const clientsById = new Map(clients.map(client => [client.id, client]));
+  const context = buildContext(question, records, clientsById);
   const reply = await languageModel.answerQuestion(context.request);
   if (reply.isOutOfScope) {
     return OUT_OF_SCOPE_DRAFT;
   }
-  const { clientsById } = question;
   const claims = correctStaleClaims(
     checkClaims(reply.claims, context, clientsById),
     records,
@@ -51,6 +62,7 @@ export async function draftAnswer(
   return {
     isOutOfScope: false,
     claims,
+    clientsById,
     omissionNotice: describeOmissions(
       coverage,
       context,

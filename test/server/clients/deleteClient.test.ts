@@ -67,6 +67,9 @@ test("keeps other clients' records and the agent's own tasks", async () => {
   expect(await readUserRows(context, user)).toEqual({
     ...previousRows,
     clients: expect.anything(),
+    client_name_keys: previousRows.client_name_keys.filter(
+      row => row.client_id !== amy.id,
+    ),
   });
   expect((await user.get('/clients')).body.items).toEqual(clients);
 });

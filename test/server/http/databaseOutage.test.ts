@@ -108,7 +108,7 @@ test('runTransaction releases a connection on which BEGIN fails', async () => {
   pool.once('acquire', client => client.end());
 
   await expect(runTransaction(context.database, jest.fn())).rejects.toThrow(
-    'begin',
+    'not queryable',
   );
 
   expect(pool.idleCount).toBe(pool.totalCount);

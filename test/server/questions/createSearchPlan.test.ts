@@ -29,8 +29,8 @@ async function planQuestion(text) {
       clientId: null,
       now: new Date(TEST_NOW),
       timeZone: TEST_TIME_ZONE,
-      clientsById: new Map(CLIENTS.map(client => [client.id, client])),
     },
+    async () => CLIENTS,
   );
   return planSearch.mock.calls.length > 0 ? 'model' : namedClientIds;
 }

@@ -55,3 +55,22 @@ export const clientAliases = pgTable(
     ),
   ],
 );
+
+/** An inverted index of the live clients' names and aliases; see `listStoredKeys`. */
+export const clientNameKeys = pgTable(
+  'client_name_keys',
+  {
+    userId: createUserIdColumn(),
+    key: text().notNull(),
+    clientId: uuid().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.key, table.clientId] }),
+    createOwnedForeignKey(
+      'client_name_keys_client_fk',
+      [table.userId, table.clientId],
+      clients,
+    ),
+    index('client_name_keys_client_index').on(table.userId, table.clientId),
+  ],
+);

@@ -1,4 +1,5 @@
 import { CHANGE_AUTHORS, FACT_KEYS } from '@curbnote/common';
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -101,6 +102,10 @@ export const factVersions = pgTable(
       notes,
     ),
     index('fact_versions_fact_index').on(table.userId, table.factId),
+    // Has every column that a search by budget reads.
+    index('fact_versions_amount_index')
+      .on(table.userId, table.amountCents, table.amountPeriod, table.id)
+      .where(isNotNull(table.amountCents)),
     index('fact_versions_search_index').using(
       'gin',
       table.userId,

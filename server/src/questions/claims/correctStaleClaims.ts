@@ -1,4 +1,5 @@
 import { FIXED_FACT_LABELS } from '@curbnote/common';
+import { splitFactValue } from '../../facts/valueItems';
 import { findPhrase, includesPhrase } from '../findPhrase';
 import { findQuantities, includesQuantity } from '../findQuantities';
 import type { ClientsById } from '../Question';
@@ -44,7 +45,7 @@ function isBasedOn(
   );
 }
 
-/** Returns the index at which `claim` states the replaced value, if it does. */
+/** Returns the index at which `claim` states a replaced item or amount, if it does. */
 function findEarlierValue(
   claim: CheckedClaim,
   { earlier, current }: Replacement,
@@ -58,9 +59,10 @@ function findEarlierValue(
     .join('; ');
   const earlierQuantities = findQuantities(earlier.value);
   if (earlierQuantities.length === 0) {
-    return includesPhrase(currentText, earlier.value)
-      ? undefined
-      : findPhrase(claim.text, earlier.value);
+    return splitFactValue(earlier.key, earlier.value)
+      .filter(item => !includesPhrase(currentText, item))
+      .map(item => findPhrase(claim.text, item))
+      .find(index => index !== undefined);
   }
   const currentQuantities = findQuantities(currentText);
   return findQuantities(claim.text).find(

@@ -1,7 +1,9 @@
 import type { ClientNames } from '@curbnote/common';
 import type { QuestionAnswerer } from '../../ai/questions/QuestionAnswerer';
+import type { NameFilter } from '../../clients/nameQueries';
 import { findMentionedClients } from '../../filing/findMentionedClients';
 import { listMatchingClients, matchClient } from '../../filing/matchClient';
+import { createNotFoundError } from '../../http/ApiError';
 import { formatModelTime } from '../localTime';
 import type { Question } from '../Question';
 import { convertPlanReply } from './convertPlanReply';
@@ -11,6 +13,8 @@ import { selectPlainMentions } from './selectPlainMentions';
 import { splitWords, type Word } from './splitWords';
 
 const POSSIBLE_NAME_MAX_COUNT = 10;
+
+type ClientLookup = (filter: NameFilter) => Promise<ClientNames[]>;
 
 type PlanningResult = {
   /** Null when the question is out of scope. */
@@ -40,13 +44,17 @@ function listTerms(words: Word[], mentions: NameMention[]): string[] {
 }
 
 /** Finds the clients that a name in `words` could be a nickname or misspelling of. */
-function findSimilarNames(words: Word[], clients: ClientNames[]): string[] {
+async function findSimilarNames(
+  words: Word[],
+  listClients: ClientLookup,
+): Promise<string[]> {
   const name = words
     .filter(
       (word, index) => word.isProperNoun || (word.isPossessive && index > 0),
     )
     .map(word => word.token)
     .join(' ');
+  const clients = await listClients({ similarNames: [name] });
   const { candidates } = matchClient({ name, isNewClient: true }, clients);
   return candidates.map(candidate => candidate.name);
 }
@@ -54,7 +62,7 @@ function findSimilarNames(words: Word[], clients: ClientNames[]): string[] {
 async function planWithModel(
   answerer: QuestionAnswerer,
   { text, now, timeZone }: Question,
-  clients: ClientNames[],
+  listClients: ClientLookup,
   possibleNames: string[],
 ): Promise<PlanningResult> {
   const reply = await answerer.planSearch({
@@ -66,6 +74,7 @@ async function planWithModel(
     ),
   });
   const { isOutOfScope, clientNames } = reply;
+  const clients = await listClients({ texts: clientNames });
   const namedClientIds = listUniqueIds(
     clientNames.flatMap(name => listMatchingClients(name, clients)),
   );
@@ -88,16 +97,20 @@ async function planWithModel(
 export async function createSearchPlan(
   answerer: QuestionAnswerer,
   question: Question,
+  listClients: ClientLookup,
 ): Promise<PlanningResult> {
   const words = splitWords(question.text);
-  const clients = [...question.clientsById.values()];
   if (question.clientId !== null) {
-    const selectedClients = clients.filter(
-      ({ id }) => id === question.clientId,
-    );
+    const selectedClients = await listClients({
+      clientIds: [question.clientId],
+    });
+    if (selectedClients.length === 0) {
+      throw createNotFoundError('client');
+    }
     const terms = listTerms(words, findNameMentions(words, selectedClients));
     return planForClients([question.clientId], terms);
   }
+  const clients = await listClients({ texts: [question.text] });
   const possibleMentions = findNameMentions(words, clients);
   const mentions = selectPlainMentions(possibleMentions, words);
   if (mentions.length > 0) {
@@ -109,12 +122,12 @@ export async function createSearchPlan(
   const { plan, namedClientIds } = await planWithModel(
     answerer,
     question,
-    clients,
+    listClients,
     [
       ...findMentionedClients(question.text, clients).map(
         client => client.name,
       ),
-      ...findSimilarNames(words, clients),
+      ...(await findSimilarNames(words, listClients)),
     ],
   );
   const possibleClientIds = listUniqueIds(

@@ -14,6 +14,12 @@ const NON_PERSON_MARKERS =
   /^(?:in|near|around|at|until|during|a|an|my|any|this|next|last)$/;
 /** A word after one of these is the subject: "Who is Amy working with?" */
 const AUXILIARY_VERBS = /^(?:is|are|was|does|do|did)$/;
+/** A word after one of these is a person: "who referred amy". */
+const PERSON_MARKERS =
+  /^(?:client|referred|introduced|recommended|sent|met|called|told|represents|representing)$/;
+/** With one of these, a name may be a search condition: "Who likes Madison?" */
+const SEARCH_WORDS =
+  /^(?:in|near|around|from|by|or|out|clients|buyers|sellers|renters|saw|(?:want|need|lik|lov|hat|prefer|interest|consider|open|clos|look|search|mov|relocat|commut|liv|tour|visit|ask|mention)(?:e|s|es|ed|ing|est)?)$/;
 const LIST_SEPARATOR = /^(?:and|or|vs|versus)(?: the)?$/;
 
 /** Returns whether a proper noun continues the name: "Amy Park", "Cedar Park". */
@@ -31,17 +37,31 @@ function isPartOfLongerName(index: number, words: Word[]): boolean {
   );
 }
 
+function hasWord(words: Word[], pattern: RegExp): boolean {
+  return words.some(word => pattern.test(word.token));
+}
+
+/** Returns whether the question may be a search of all clients for `word`. */
+function isPossibleSearchTerm(word: Word, words: Word[]): boolean {
+  return (
+    hasWord(words, CROSS_CLIENT_WORDS) &&
+    (!word.isProperNoun ||
+      isCommonWord(word.token) ||
+      hasWord(words, SEARCH_WORDS))
+  );
+}
+
 function rateMention(
   { startIndex, endIndex }: NameMention,
   words: Word[],
-  isCrossClient: boolean,
 ): Certainty {
   if (endIndex - startIndex > 1) {
     return 'certain';
   }
   const { token, isProperNoun, isPossessive } = words[startIndex];
   const previousToken = words[startIndex - 1]?.token ?? '';
-  const isSubject = AUXILIARY_VERBS.test(previousToken);
+  const isPerson =
+    AUXILIARY_VERBS.test(previousToken) || PERSON_MARKERS.test(previousToken);
   if (
     isPartOfLongerName(startIndex, words) ||
     (isCommonWord(token) && !isProperNoun)
@@ -49,12 +69,15 @@ function rateMention(
     return 'doubtful';
   }
   if (isCalendarWord(token)) {
-    return isProperNoun && (isPossessive || isSubject) ? 'certain' : 'doubtful';
+    return isProperNoun && (isPossessive || isPerson) ? 'certain' : 'doubtful';
   }
   if (isPossessive) {
     return 'certain';
   }
-  if (NON_PERSON_MARKERS.test(previousToken) || (isCrossClient && !isSubject)) {
+  if (
+    NON_PERSON_MARKERS.test(previousToken) ||
+    (!isPerson && isPossibleSearchTerm(words[startIndex], words))
+  ) {
     return 'doubtful';
   }
   if (isProperNoun) {
@@ -93,20 +116,15 @@ export function selectPlainMentions(
   mentions: NameMention[],
   words: Word[],
 ): NameMention[] {
-  const hasWord = (pattern: RegExp): boolean =>
-    words.some(word => pattern.test(word.token));
-  const isCrossClient = hasWord(CROSS_CLIENT_WORDS);
   const listedMentions = findListedMentions(mentions, words);
   const isListed = (mention: NameMention): boolean =>
     listedMentions.includes(mention);
   const selectMentions = (certainty: Certainty): NameMention[] =>
-    mentions.filter(
-      mention => rateMention(mention, words, isCrossClient) === certainty,
-    );
+    mentions.filter(mention => rateMention(mention, words) === certainty);
 
   if (
     selectMentions('doubtful').some(isListed) ||
-    (isCrossClient && hasWord(COMPARISON_WORDS))
+    (hasWord(words, CROSS_CLIENT_WORDS) && hasWord(words, COMPARISON_WORDS))
   ) {
     return [];
   }
