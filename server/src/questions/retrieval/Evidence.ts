@@ -13,6 +13,7 @@ type RecordFields = {
 export type FactRecord = RecordFields & {
   kind: 'fact';
   factId: string;
+  versionId: string;
   sourceNoteId: string | null;
   key: FactKey;
   label: string;

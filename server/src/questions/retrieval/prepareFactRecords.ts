@@ -39,6 +39,7 @@ export function prepareFactRecords(
   const query = executor
     .select({
       factId: facts.id,
+      versionId: versions.id,
       clientId: facts.clientId,
       key: facts.key,
       label: facts.label,
