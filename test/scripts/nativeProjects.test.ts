@@ -73,6 +73,10 @@ describe('Android', () => {
     });
   });
 
+  it('does not mirror its English screens in a right-to-left locale', () => {
+    expect(manifest.application).not.toHaveProperty('supportsRtl');
+  });
+
   it.each([
     ['values', lightPalette],
     ['values-night', darkPalette],
