@@ -8,31 +8,27 @@ import { RecordingPlayer } from '../../components/RecordingPlayer';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import type { NoteView } from '../../store';
 import { formatDayAndTime } from '../../utils/dates';
-
-const COLLAPSIBLE_MIN_LENGTH = 300;
-const COLLAPSED_LENGTH = 140;
+import { collapseNote } from './collapseNote';
 
 type Props = {
   note: NoteView;
   spans?: TextSpan[];
-  /** By default a long note is collapsed, so that the content below it stays near. */
-  isAlwaysExpanded?: boolean;
+  /** A long note collapses to the text around this span. With null it stays whole. */
+  focusSpan?: TextSpan | null;
 };
 
-function collapseText(text: string): string {
-  return `${text.slice(0, COLLAPSED_LENGTH).replace(/\s+\S*$/, '')}…`;
-}
+const NOTE_START: TextSpan = { start: 0, end: 0 };
 
 /** A note's date, its text with `spans` highlighted, and its recording. */
 export function NoteCard({
   note,
   spans = [],
-  isAlwaysExpanded = false,
+  focusSpan = NOTE_START,
 }: Props): ReactElement {
   const now = useMinuteClock();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsible =
-    !isAlwaysExpanded && note.text.length >= COLLAPSIBLE_MIN_LENGTH;
+  const wholeNote = { text: note.text, spans };
+  const excerpt = focusSpan && collapseNote(wholeNote, focusSpan);
   const kindName = note.inputMode === 'voice' ? 'Voice note' : 'Your note';
   return (
     <DetailCard
@@ -47,14 +43,11 @@ export function NoteCard({
       ) : (
         <DetailRow>
           <HighlightedText
-            text={
-              isCollapsible && !isExpanded ? collapseText(note.text) : note.text
-            }
-            spans={spans}
+            {...(excerpt && !isExpanded ? excerpt : wholeNote)}
           />
         </DetailRow>
       )}
-      {isCollapsible && (
+      {excerpt && (
         <DetailRow
           label={isExpanded ? 'Show less' : 'Show the whole note'}
           color="textSecondary"

@@ -56,7 +56,7 @@ export function NoteScreen({
           <NoteCard
             note={note}
             spans={sourceSpan ? [sourceSpan] : listFiledSpans(note.filings)}
-            isAlwaysExpanded
+            focusSpan={sourceSpan ?? null}
           />
           <NoteOutcome
             note={note}

@@ -152,3 +152,30 @@ describe('the Note screen', () => {
     expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
   });
 });
+
+describe('a source link to the end of a long note', () => {
+  const longText = `Open house recap. ${'Lots of visitors. '.repeat(100)}${text}`;
+  const linkedTask = { ...task, sourceSpan: findSpan(longText, TASK_PHRASE) };
+
+  beforeEach(async () => {
+    const filings = [buildFiling(amyChen, { tasks: [linkedTask] })];
+    await openNote(
+      { ...filedNote, text: longText, filings },
+      { ...records, tasks: [linkedTask] },
+    );
+    await pressButton(/^Task, Call Amy/);
+    await pressButton(/source note/i);
+  });
+
+  test('hides the text that would push the highlight out of view', () => {
+    expect(screen.queryByText(/^Open house recap/)).not.toBeOnTheScreen();
+    expect(listHighlightedTexts()).toEqual([TASK_PHRASE]);
+  });
+
+  test('expands to the whole note with the same highlight', async () => {
+    await pressButton('Show the whole note');
+
+    expect(screen.getByText(longText)).toBeOnTheScreen();
+    expect(listHighlightedTexts()).toEqual([TASK_PHRASE]);
+  });
+});
