@@ -10,6 +10,26 @@ import {
 /** A longer name does not fit the Confirm button. */
 const LABEL_NAME_MAX_LENGTH = 24;
 
+function getClientKey({ client }: ReviewCard): string | null {
+  if (client?.kind === 'existing') {
+    return client.id;
+  }
+  return client?.kind === 'new' ? normalizeText(client.name) : null;
+}
+
+/** Returns the label of a fact that two cards change for one client. Only the last would stay. */
+function findRepeatedFactLabel(cards: ReviewCard[]): string | undefined {
+  const facts = cards.flatMap(card =>
+    listIncludedItems(card).flatMap(({ id, kind, change }) =>
+      kind === 'fact'
+        ? { key: `${getClientKey(card)} ${id}`, label: change.label }
+        : [],
+    ),
+  );
+  const keys = facts.map(fact => fact.key);
+  return facts.find(({ key }, index) => keys.indexOf(key) !== index)?.label;
+}
+
 /** Returns what the agent must do before Confirm, or null. */
 export function getValidationMessage(cards: ReviewCard[]): string | null {
   const includedCards = listIncludedCards(cards);
@@ -18,7 +38,10 @@ export function getValidationMessage(cards: ReviewCard[]): string | null {
   }
   const undecidedCard = includedCards.find(card => card.client === null);
   if (undecidedCard === undefined) {
-    return null;
+    const label = findRepeatedFactLabel(includedCards);
+    return label
+      ? `“${label}” is here twice for one client. Remove one.`
+      : null;
   }
   const { name } = undecidedCard.clientMatch;
   return name !== null && cards.length > 1

@@ -5,9 +5,9 @@ import {
   parseFactValue,
   type TaskChange,
 } from '@curbnote/common';
+import { v4 as createUuid } from 'uuid';
 import {
   createFactItem,
-  createTaskItem,
   type FactItem,
   type TaskChangeItem,
   type TaskItem,
@@ -52,7 +52,9 @@ export function applyTaskInput(
 ): TaskItem {
   if (original === undefined) {
     const flag = createReviewFlag(null);
-    return createTaskItem({ title, dueAt, sourceSpan: null, ...flag });
+    const change = { title, dueAt, sourceSpan: null, ...flag };
+    // An id made from the title could be that of a task that was edited since.
+    return { id: createUuid(), kind: 'task', change };
   }
   const { change } = original;
   const hasSameDueTime = dueAt === change.dueAt;

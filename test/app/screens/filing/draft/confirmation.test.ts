@@ -44,6 +44,21 @@ describe('getValidationMessage', () => {
     expect(getValidationMessage(cards)).toBeNull();
   });
 
+  test.each([
+    ['an existing', () => buildCard(buildMatchedProposal(amyChen))],
+    ['a new', () => buildNewClientCard('Tom')],
+  ])('refuses two values of one fact for %s client', (_, createCard) => {
+    expect(getValidationMessage([createCard(), createCard()])).toBe(
+      '“Budget” is here twice for one client. Remove one.',
+    );
+  });
+
+  test('accepts the same fact for two clients', () => {
+    const cards = [buildNewClientCard('Tom'), buildNewClientCard('Priya')];
+
+    expect(getValidationMessage(cards)).toBeNull();
+  });
+
   test('refuses a note whose cards are all left out', () => {
     const cards = [buildNewClientCard('Tom', [EXCLUDE])];
 

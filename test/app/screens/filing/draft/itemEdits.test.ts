@@ -61,6 +61,12 @@ describe('applyTaskInput', () => {
     expect(editTask({ title: 'Text Amy', dueAt: null }).id).toBe(original.id);
   });
 
+  test('an added task does not replace one that began with the same text', () => {
+    const editedTask = editTask({ title: 'Text Amy' });
+
+    expect(applyTaskInput(original.change).id).not.toBe(editedTask.id);
+  });
+
   test('keeps the flag while the due time is unchanged', () => {
     expect(editTask({ title: 'Text Amy' }).change.reviewReason).toBe(
       'No time given',
