@@ -111,6 +111,8 @@ test.each([
   'She works at Kaiser in Oakland',
   'She wants to sell her house in Alameda',
   'The neighbors have a pool',
+  'She wants to sell her condo',
+  "Amy's son starts college",
   'Kitchen needs work',
   'Thanks',
 ])('reads no fact in "%s"', async statement => {

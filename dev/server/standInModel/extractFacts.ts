@@ -3,7 +3,7 @@ import type { ExtractedFact } from '../../../server/src/ai/NoteExtractor';
 import { capitalizeText, findPhrase } from './phrases';
 
 const SEARCH_CUE =
-  /\b(?:wants?|needs?|likes?|loves|hates|prefers?|must|look(?:ing)?|thinking|hoping|interested|open to|switching|dropped|care|budget|max|approved|buy(?:ers?|ing)?|renting|(?:moving|relocating) to|lead|client|met|no)\b/i;
+  /\b(?:wants?|needs?|likes?|loves|hates|prefers?|must|look(?:ing)?|thinking|hoping|interested|open to|switching|dropped|ruled out|care|budget|max|approved|buy(?:ers?|ing)?|renting|(?:moving|relocating) to|lead|client|met|no)\b/i;
 
 const AMOUNT_OPTIONS = { currency: 'USD', isHomePrice: true };
 const CUE_BY_AMOUNT_LABEL = {
@@ -41,16 +41,16 @@ const PATTERN_BY_FEATURE_LABEL = {
 const NEGATION =
   /(?:\b(?:no|not|without|hates?|instead of)|n['’]t)(?: (?!but)\S+){0,4} $/i;
 const WISH =
-  /^(?:(?:s?he|they|is|are|said|also|really|no longer|\w+['’]\w+) )*(?:wants?|needs?|prefers?|must have|it has to(?: have)?|looking for) (?!(?:to|the|me|it|that|this|be)\b)(?:an? )?(.+)/i;
+  /^(?:(?:s?he|they|is|are|said|also|really|now|no longer|\w+['’]\w+) )*(?:wants?|needs?|prefers?|would like|must have|it has to(?: have)?|looking for) (?!(?:to|the|me|it|that|this|be)\b)(?:an? )?(.+)/i;
 
 const DATES =
   'jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|spring|summer|fall|winter|christmas|thanksgiving|year|(?<!a )months?|weeks|days|school starts|asap';
 const TIMING = new RegExp(
-  `(?:\\w*n['’o]t (?:\\w+ ){0,2})?\\b(?:mov(?:e|ing|ed in)|(?:buy|sell)(?:ing)?|close(?! to)|list|be in|lease|relocating|timeline|timing)\\b(?!.*\\b(?:last|ago)\\b).{0,40}\\b(?:${DATES})\\b(?: \\d+\\w*)?|^asap$|\\b(?:no|\\S*n['’o]t in a) (?:rush|hurry)`,
+  `(?:\\w*n['’o]t (?:\\w+ ){0,2})?\\b(?:mov(?:e|ing|ed in)|(?:buy|sell)(?:ing)?|close(?! to)|list|be in|lease|relocating|timeline|timing|on hold)\\b(?!.*\\b(?:last|ago)\\b).{0,40}\\b(?:${DATES})\\b(?: \\d+\\w*)?|^asap$|\\b(?:no|\\S*n['’o]t in a) (?:rush|hurry)`,
   'i',
 );
 const AREA =
-  /(?:^|\b(?<!(?:(?:his|her|their|the) \w+|[Ww]orks?|[Ll]ives?|job) )(?:in|near|around|prefers|[Ll]ikes?|wants?|(?:[Oo]pen|[Ss]witching|mov\w+|relocating) to|[Dd]ropped) )(\p{Lu}\p{Ll}+(?: (?:or |and )?\p{Lu}\p{Ll}+)*)/gu;
+  /(?:^|\b(?<!(?:(?:his|her|their|the) \w+|[Ww]orks?|[Ll]ives?|job) )(?:in|near|around|prefers|[Ll]ikes?|wants?|(?:[Oo]pen|[Ss]witching|mov\w+|relocating) to|looking at|[Dd]ropped|ruled out) )(\p{Lu}\p{Ll}+(?: (?:or |and )?\p{Lu}\p{Ll}+)*)/gu;
 const NOT_AN_AREA = new RegExp(
   `^(?:${DATES}|\\w+day|cash|buyer|seller)$| (?:St|Ave|Rd)$`,
   'i',
@@ -138,7 +138,7 @@ function extractAreas(
       return [];
     }
     const before = clause.slice(0, match.index);
-    if (/^dropped/i.test(phrase) || NEGATION.test(before)) {
+    if (/^(?:dropped|ruled out)/i.test(phrase) || NEGATION.test(before)) {
       return createFact('area', 'Area', area, { operation: 'remove_item' });
     }
     const operation = /\balso\b|open to| too$/i.test(clause) ? 'append' : 'set';
@@ -148,7 +148,7 @@ function extractAreas(
 
 function extractFeatures(clause: string): ExtractedFact[] {
   return Object.entries(PATTERN_BY_FEATURE_LABEL).flatMap(([label, source]) => {
-    const pattern = `\\b(?:${source})(?: or (?:an? )?(?:${source}))?\\b`;
+    const pattern = `(?<!(?:his|their|\\bher) )\\b(?:${source})(?: or (?:an? )?(?:${source}))?\\b`;
     const match = new RegExp(pattern, 'i').exec(clause);
     if (!match) {
       return [];

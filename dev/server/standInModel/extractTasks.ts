@@ -75,7 +75,7 @@ export function extractTask(
     .slice(promise ? promise.index + promise[0].length : 0)
     .replace(LINKING_WORDS, '')
     .replace(/^promised/i, 'Send')
-    .replace(CLIENT_PRONOUN, pronoun => name || pronoun);
+    .replace(CLIENT_PRONOUN, pronoun => capitalizeText(name) || pronoun);
   return createTask(clause, title, dueText);
 }
 

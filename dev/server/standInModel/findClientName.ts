@@ -19,7 +19,7 @@ const AFTER_SUBJECT = new RegExp(`^ ?(?:${SUBJECT_VERBS})\\b`, 'i');
 const BEFORE_COMMON_WORD =
   /\b(?:by|in|on|of|until|before|mid|[Ii]t?|[Ww]e|[Ss]?[Hh]e|[Tt]hey|(?:in|near|on|to) [A-Z]\w+) $/;
 const RELATIVE =
-  /^['’]s (?:mom|mother|dad|father|parents|sister|brother|son|daughter|friend)\b/i;
+  /^['’]s (?:mom|mother|dad|father|parents|sister|brother|son|daughter|friend)(?=(?: \w+)? (?:want|need|looking|buying|selling|thinking))/i;
 const CAPITALIZED = /^ ?(?:and |& )?\p{Lu}(?:\p{Ll}|['’])/u;
 
 /**
