@@ -6,18 +6,9 @@ import {
   RANGE_SEPARATOR,
 } from '@curbnote/common';
 import type { ExtractedFact } from '../ai/NoteExtractor';
+import { CONJUNCTION, EMPTY_LIST_VALUE, splitList } from '../facts/valueItems';
 import { isDifference } from './checkAmountContext';
 import { type CheckedValue, createPlainValue } from './readFactValue';
-
-const EMPTY_LIST_VALUE = 'Undecided';
-const LIST_SEPARATOR = /\s*(?:,(?!\d)|;)\s*(?:(?:and|or)\s+)?/i;
-const CONJUNCTION = /\s+(?:and|or|&)\s+|\s*\/\s*/i;
-
-function splitList(value: string): string[] {
-  return value
-    .split(LIST_SEPARATOR)
-    .filter(item => item !== '' && item !== EMPTY_LIST_VALUE);
-}
 
 /** "Oakdale or Elm" may be one name or two, so it gives all three keys. */
 function getItemKeys(value: string): Set<string> {

@@ -139,3 +139,39 @@ test('a replaced value that is not an amount is corrected too', async () => {
 
   expect(answer.answer).toBe("Dana's area is now Maplewood.");
 });
+
+describe('after the agent removes one of two places', () => {
+  const question = 'Where is Dana looking?';
+
+  beforeEach(async () => {
+    const value = 'Oakdale or Maplewood';
+    const { clients } = await fileClientNote(
+      context,
+      user,
+      'Dana',
+      `Dana wants ${value}`,
+      { facts: [buildExtractedFact({ key: 'area', label: 'Area', value })] },
+    );
+    await user.patch(`/facts/${clients[0].facts[0].id}`, { value: 'Oakdale' });
+  });
+
+  test('a claim of the removed place is replaced', async () => {
+    const answer = await askWithClaim(
+      'Dana wants Maplewood.',
+      selectNote,
+      question,
+    );
+
+    expect(answer.answer).toBe("Dana's area is now Oakdale.");
+  });
+
+  test('a claim of the remaining place is kept', async () => {
+    const answer = await askWithClaim(
+      'Dana wants Oakdale.',
+      selectNote,
+      question,
+    );
+
+    expect(answer.answer).toBe('Dana wants Oakdale.');
+  });
+});

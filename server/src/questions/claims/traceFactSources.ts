@@ -23,6 +23,11 @@ function statesItem(text: string, item: string): boolean {
   return statedWords.length > words.length / 2;
 }
 
+/** Returns the whole note when `sourceSpan` is null. */
+function getSourceText({ note, sourceSpan }: HistoryVersion): string {
+  return note?.text.slice(sourceSpan?.start, sourceSpan?.end) ?? '';
+}
+
 /** Returns the version `fact` and the predecessors that it kept `item` from, newest first. */
 function listVersionsWithItem(
   fact: FactRecord,
@@ -51,8 +56,8 @@ function traceItem(
   histories: HistoryVersion[],
 ): FactRecord[] {
   const versions = listVersionsWithItem(fact, item, histories);
-  const statingVersion = versions.find(
-    ({ note }) => note && statesItem(note.text, item),
+  const statingVersion = versions.find(version =>
+    statesItem(getSourceText(version), item),
   );
   const origin = statingVersion ?? versions.at(-1);
   if (!origin) {
