@@ -1,4 +1,4 @@
-import { findTitles } from '@curbnote/common';
+import { findTitles, normalizeName } from '@curbnote/common';
 import { isCalendarWord, isCommonWord } from './commonWords';
 import type { NameMention } from './findNameMentions';
 import type { Word } from './splitWords';
@@ -41,20 +41,25 @@ function hasWord(words: Word[], pattern: RegExp): boolean {
   return words.some(word => pattern.test(word.token));
 }
 
-/** Returns whether the question may be a search of all clients for `word`. */
-function isPossibleSearchTerm(word: Word, words: Word[]): boolean {
+/** Returns whether the question may search all clients for a one-word mention. */
+function isPossibleSearchTerm(
+  { startIndex, clients }: NameMention,
+  words: Word[],
+): boolean {
+  const { token, isProperNoun } = words[startIndex];
+  // A surname can be any noun: "who has a big kitchen".
+  const isFirstName = clients.some(
+    ({ name }) => normalizeName(name)[0] === token,
+  );
+  const isName = (isProperNoun || isFirstName) && !isCommonWord(token);
   return (
     hasWord(words, CROSS_CLIENT_WORDS) &&
-    (!word.isProperNoun ||
-      isCommonWord(word.token) ||
-      hasWord(words, SEARCH_WORDS))
+    (!isName || hasWord(words, SEARCH_WORDS))
   );
 }
 
-function rateMention(
-  { startIndex, endIndex }: NameMention,
-  words: Word[],
-): Certainty {
+function rateMention(mention: NameMention, words: Word[]): Certainty {
+  const { startIndex, endIndex } = mention;
   if (endIndex - startIndex > 1) {
     return 'certain';
   }
@@ -76,7 +81,7 @@ function rateMention(
   }
   if (
     NON_PERSON_MARKERS.test(previousToken) ||
-    (!isPerson && isPossibleSearchTerm(words[startIndex], words))
+    (!isPerson && isPossibleSearchTerm(mention, words))
   ) {
     return 'doubtful';
   }
