@@ -4,6 +4,9 @@ import { countSharedKeywords, getKeywords } from './keywords';
 
 type TaskMatch = { task: Task; reviewReason: string | null };
 
+/** "Sent the disclosures" is no evidence for the task "Send comps". */
+const GENERIC_VERBS = 'send sent get got';
+
 /** Whether one title has every keyword of the other, the client's name aside. */
 export function isSimilarTitle(
   firstTitle: string,
@@ -53,9 +56,14 @@ export function matchTask(
   if (!task) {
     return null;
   }
+  const excludedWords = `${clientName} ${GENERIC_VERBS}`;
+  const sourceKeywords = getKeywords(change.sourceText, excludedWords);
+  const isNamedInFull = [...getKeywords(task.title, excludedWords)].every(
+    keyword => sourceKeywords.has(keyword),
+  );
   const isCertain =
-    task.id === change.taskId &&
+    (task.id === change.taskId || isNamedInFull) &&
     task.clientId === clientId &&
-    isSingledOut(task, ownTasks, getKeywords(change.sourceText, clientName));
+    isSingledOut(task, candidates, sourceKeywords);
   return { task, reviewReason: isCertain ? null : 'Is this the right task?' };
 }

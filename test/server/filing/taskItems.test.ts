@@ -13,6 +13,8 @@ const OPEN_TASKS = [
   { id: 'comps', title: 'Send Amy comps' },
   { id: 'disclosures', title: 'Send Amy the disclosures' },
   { id: 'inspection', title: 'Inspection for Amy' },
+  { id: 'call', title: 'Call Amy about the offer' },
+  { id: 'survey', title: 'Get the survey' },
   { id: 'showing', title: 'Showing with Raj', clientId: 'raj' },
 ].map(task => ({ clientId: TEST_CLIENT.id, dueAt: FRIDAY_AT_10, ...task }));
 
@@ -88,12 +90,26 @@ describe('changes to open tasks', () => {
     expect(proposal.taskChanges).toMatchObject([{ needsReview: true }]);
   });
 
-  test('an invented id falls back to the title, flagged', () => {
+  test('a task that the note names in full needs no valid id', () => {
     const change = { taskId: 'invented', title: 'Send the comps' };
 
     expect(
       proposeItems('Sent the comps', { taskChanges: [change] }).taskChanges,
-    ).toMatchObject([{ taskId: 'comps', needsReview: true }]);
+    ).toMatchObject([{ taskId: 'comps', needsReview: false }]);
+  });
+
+  test('a task found by a part of its title is flagged', () => {
+    expect(
+      proposeItems('Called Amy', { taskChanges: [{ title: 'Call Amy' }] })
+        .taskChanges,
+    ).toMatchObject([{ taskId: 'call', needsReview: true }]);
+  });
+
+  test('a task that shares only a generic verb with the note is flagged', () => {
+    expect(
+      proposeItems('Got the keys', { taskChanges: [{ taskId: 'survey' }] })
+        .taskChanges,
+    ).toMatchObject([{ taskId: 'survey', needsReview: true }]);
   });
 
   test("another client's task is never changed", () => {
