@@ -14,12 +14,15 @@ import type { ExtractedFact } from '../ai/NoteExtractor';
 import { applyFactOperation } from './applyFactOperation';
 import { readFactValue } from './readFactValue';
 import { locateSource, type MentionScope } from './sourceChecks';
+import { findPhraseSpan, getSpanContext, splitWords } from './textSearch';
 import { truncateText } from './truncateText';
 
 type ProposedFactChange = Proposal['factChanges'][number];
 
 const DEFAULT_LABEL = 'Detail';
 const MIN_UNFLAGGED_BUDGET_RATIO = 0.25;
+const LIST_EDIT_BEFORE =
+  /\b(?:also|add(?:ed)?|dropped|ruled out|no longer|not)(?: \w+){0,2}$/;
 
 function getLabel({ key, label }: ExtractedFact): string {
   return (
@@ -44,6 +47,20 @@ function isFarBelowBudget(value: FactValue, storedFact?: Fact): boolean {
     value.amountCents <
       (storedFact.amountCents ?? 0) * MIN_UNFLAGGED_BUDGET_RATIO
   );
+}
+
+/** Detects an added or dropped area that the model returned as the whole list. */
+function checkAreaOperation({
+  operation,
+  sourceText,
+  value,
+}: ExtractedFact): string | null {
+  const span = findPhraseSpan(splitWords(sourceText), value);
+  return operation === 'set' &&
+    span &&
+    LIST_EDIT_BEFORE.test(getSpanContext(sourceText, span).before)
+    ? 'Check which areas they want now'
+    : null;
 }
 
 /** `earlierChange` is the note's own earlier statement about the same fact. */
@@ -75,6 +92,7 @@ function buildFactChange(
     isOutdated && 'This note is older than the current value',
     result.reviewReason,
     isFarBelowBudget(result, storedFact) && 'Far below the earlier budget',
+    storedFact?.key === 'area' && checkAreaOperation(fact),
     isRestated && 'Your note gives more than one value',
     earlierChange?.reviewReason,
     result.value.length > FACT_VALUE_MAX_LENGTH && 'Shortened to fit',

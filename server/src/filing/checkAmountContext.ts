@@ -2,6 +2,7 @@ import {
   type FactValue,
   findAmountPhrases,
   isHomePriceFact,
+  parseFactValue,
   RANGE_SEPARATOR,
   type TextSpan,
 } from '@curbnote/common';
@@ -29,9 +30,12 @@ const DIFFERENCE_BEFORE = new RegExp(
 );
 /** "950k more space needed" is two statements with no comma. */
 const DIFFERENCE_AFTER =
-  /^(?:(?:more|less|higher|lower|extra|increase|decrease|off)(?: ?$| (?:than|to|for|in|on|because)\b)|(?:off|over|above|below) (?:her|his|their|the budget)\b)/;
+  /^(?:(?:more|less|higher|lower|extra|increase|decrease|off)(?: ?$| (?:than|to|for|in|on|if|because|a month|per)\b)|(?:off|over|above|below) (?:her|his|their|the budget)\b)/;
 const CHANGE_FROM_BEFORE = new RegExp(
   `\\b(?:went|gone|moved|changed|${INCREASE}|${DECREASE})\\b.* from$`,
+);
+const CHANGE_BY_BEFORE = new RegExp(
+  `\\b(?:${INCREASE}|${DECREASE})\\b.* by\\b`,
 );
 
 const MINIMUM_BEFORE = /\b(?:at least|minimum(?: of)?|starting at) ?\$?$/;
@@ -68,10 +72,11 @@ function checkWholePhrase(
     overlapsSpan(found.span, localSpan),
   );
   if (!stated) {
-    const isPrice =
-      isHomePriceFact(fact) &&
-      ROUND_PRICE.test(text.slice(span.start, span.end));
-    return isPrice ? null : 'This may not be an amount';
+    const quote = text.slice(span.start, span.end);
+    const isAmount = isHomePriceFact(fact)
+      ? ROUND_PRICE.test(quote)
+      : parseFactValue(quote, { ...fact, currency }).amountCents !== null;
+    return isAmount ? null : 'This may not be an amount';
   }
   const mismatchReason = `Your note says “${sentence.slice(stated.span.start, stated.span.end)}”`;
   const { before } = getClause(sentence, stated.span);
@@ -89,12 +94,14 @@ function checkOperation(
   fact: ExtractedFact,
   { before, after }: Clause,
 ): string | null {
-  // "Putting down 200k" states a total.
   const readsAsDifference =
-    !/\bput(?:s|ting)? down\b/.test(before) &&
-    (DIFFERENCE_BEFORE.test(before) || DIFFERENCE_AFTER.test(after));
+    DIFFERENCE_BEFORE.test(before) || DIFFERENCE_AFTER.test(after);
   if (!isDifference(fact)) {
-    return readsAsDifference ? 'This may be the change, not the total' : null;
+    // Unless the fact is a price, "down 200k" and "10k off" are totals.
+    const mayBeChange = isHomePriceFact(fact) || CHANGE_BY_BEFORE.test(before);
+    return readsAsDifference && mayBeChange
+      ? 'This may be the change, not the total'
+      : null;
   }
   if (!readsAsDifference) {
     return 'This may be the total, not the change';

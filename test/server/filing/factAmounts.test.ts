@@ -100,6 +100,16 @@ test.each([
   ).toMatchObject([{ value, reviewReason: null }]);
 });
 
+test.each([
+  ['putting down 200k', 'Down payment', '200k'],
+  ['earnest money 5000', 'Earnest money', '5000'],
+  ['roof quote was $12,000', 'Roof quote', '$12,000'],
+])('"%s" as the fact %s has no flag', (text, label, amountText) => {
+  expect(
+    listFactChanges(text, { key: 'other', label, amountText }),
+  ).toMatchObject([{ reviewReason: null }]);
+});
+
 test('a later amount that another fact quotes does not flag the budget', () => {
   const changes = listFactChanges('budget 900k with 200k down', [
     { amountText: '900k' },

@@ -166,3 +166,16 @@ test("a fact from another client's passage is flagged", () => {
     'May be about someone else',
   );
 });
+
+test.each(['also open to Elm', 'dropped Elm'])(
+  '"%s" misread as the whole area is flagged',
+  text => {
+    expect(
+      listFactChanges(
+        text,
+        { key: 'area', value: 'Elm' },
+        buildStoredFact('area', 'Oakdale'),
+      ),
+    ).toMatchObject([{ reviewReason: 'Check which areas they want now' }]);
+  },
+);
