@@ -19,6 +19,10 @@ import { buildPage, decodeCursor } from '../http/pagination';
 
 type TaskRow = typeof tasks.$inferSelect;
 
+type NewTaskRow = Omit<typeof tasks.$inferInsert, 'searchVector'> & {
+  searchVector: SQL;
+};
+
 type TaskInput = Pick<
   Task,
   'title' | 'dueAt' | 'clientId' | 'sourceNoteId' | 'sourceSpan'
@@ -92,11 +96,7 @@ export async function getTask(
 }
 
 /** Returns the row of an open task, with its reminder at its due time. */
-function buildTaskRow(
-  userId: string,
-  input: TaskInput,
-  now: Date,
-): typeof tasks.$inferInsert {
+function buildTaskRow(userId: string, input: TaskInput, now: Date): NewTaskRow {
   return {
     userId,
     clientId: input.clientId,
