@@ -7,7 +7,11 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { createClient, createFact } from '../../support/recordHelpers';
+import {
+  createClient,
+  mergeClient,
+  createFact,
+} from '../../support/recordHelpers';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const SHARED_NOTE = buildBudgetNote({ Amy: '1.4M', Bob: '850K' });
@@ -167,5 +171,34 @@ describe('an unconfirmed note', () => {
 
     expect((await getNote(note)).body.status).toBe('proposed');
     expect((await user.get('/clients')).body.items).toEqual([bob]);
+  });
+});
+
+describe('a discarded note', () => {
+  let note;
+
+  beforeEach(async () => {
+    note = await proposeNote(context, user, AMY_NOTE);
+    await user.post(`/notes/${note.id}/discard`);
+  });
+
+  test('is deleted with the client that it names', async () => {
+    await deleteClient(amy);
+
+    expect((await getNote(note)).status).toBe(404);
+  });
+
+  test('is deleted with the merge target of the client that it names', async () => {
+    await mergeClient(user, amy, bob);
+
+    await deleteClient(bob);
+
+    expect((await getNote(note)).status).toBe(404);
+  });
+
+  test('stays when another client is deleted', async () => {
+    await deleteClient(bob);
+
+    expect((await getNote(note)).body.status).toBe('discarded');
   });
 });
