@@ -26,19 +26,13 @@ export function ConfirmDialog({
     onClose();
   }
 
-  function handleCancel(): void {
-    if (!isSubmitting) {
-      onClose();
-    }
-  }
-
   return (
     <Dialog
       {...dialogProps}
       errorMessage={error === null ? null : getErrorMessage(error)}
       isLoading={isSubmitting}
       onConfirm={() => submit(confirmAndClose)}
-      onCancel={handleCancel}
+      onCancel={onClose}
     />
   );
 }

@@ -42,13 +42,21 @@ export function Dialog({
     marginTop: insets.top + GUTTER.screen,
     marginBottom: insets.bottom + GUTTER.screen,
   };
+
+  /** Android's back button, which is disabled whenever Cancel is. */
+  function handleRequestClose(): void {
+    if (!isLoading) {
+      onCancel();
+    }
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={handleRequestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, margins]}>

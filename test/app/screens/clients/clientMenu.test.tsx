@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClient } from '../../../fixtures/builders';
 import { renderClientDetail } from '../../../support/clientScreens';
 import {
@@ -41,6 +41,16 @@ describe('rename', () => {
 
     expect(screen.getByText('Try again soon.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amy Park');
+  });
+
+  test('Android’s back button does not close the dialog while it saves', async () => {
+    const { backend } = await selectMenuOption('Rename');
+    backend.delayMs = 1000;
+    await pressButton('Save');
+
+    fireEvent(screen.getByText('Rename client'), 'requestClose');
+
+    expect(screen.getByText('Rename client')).toBeOnTheScreen();
   });
 });
 
