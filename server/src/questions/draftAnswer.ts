@@ -4,7 +4,7 @@ import { buildContext } from './buildContext';
 import { checkClaims } from './claims/checkClaims';
 import type { CheckedClaim } from './claims/CheckedClaim';
 import { correctStaleClaims } from './claims/correctStaleClaims';
-import { traceFactSources } from './claims/traceFactSources';
+import { traceSources } from './claims/traceSources';
 import { describeOmissions } from './describeOmissions';
 import type { SearchPlan } from './planning/SearchPlan';
 import type { ClientsById, Question } from './Question';
@@ -62,7 +62,7 @@ export async function draftAnswer(
   );
   return {
     isOutOfScope: false,
-    claims: await traceFactSources(database, question.userId, claims),
+    claims: await traceSources(database, question.userId, claims),
     clientsById,
     omissionNotice: describeOmissions(
       coverage,

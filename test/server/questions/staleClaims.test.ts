@@ -165,6 +165,16 @@ describe('after the agent removes one of two places', () => {
     expect(answer.answer).toBe("Dana's area is now Oakdale.");
   });
 
+  test('a claim that the place was ruled out is kept', async () => {
+    const answer = await askWithClaim(
+      'Dana has ruled out Maplewood.',
+      selectEarlierFact,
+      question,
+    );
+
+    expect(answer.claims[0].text).toBe('Dana has ruled out Maplewood.');
+  });
+
   test('a claim of the remaining place is kept', async () => {
     const answer = await askWithClaim(
       'Dana wants Oakdale.',

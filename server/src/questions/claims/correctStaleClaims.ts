@@ -15,7 +15,7 @@ import type { CheckedClaim } from './CheckedClaim';
 type Replacement = { earlier: FactRecord; current: FactRecord };
 
 const TENSE_MARKER =
-  /\b(?:(?<past>was|were|had|wanted|needed|started|began|from|before|until|earlier|first|previous(?:ly)?|original(?:ly)?|initial(?:ly)?|used to|no longer(?: \w+)?|instead of|not|dropped(?! to))|is|are|has|have|wants?|needs?|can|now|current(?:ly)?)\b/gi;
+  /\b(?:(?<past>was|were|had|wanted|needed|started|began|from|before|until|earlier|first|previous(?:ly)?|original(?:ly)?|initial(?:ly)?|used to|no longer(?: \w+)?|instead of|not|ruled out|removed|dropped(?! to))|is|are|has|have|wants?|needs?|can|now|current(?:ly)?)\b/gi;
 
 /** Judges by the nearest marker before `index`, or else the first after it. */
 function isInPastTense(text: string, index: number): boolean {

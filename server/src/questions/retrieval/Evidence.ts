@@ -1,12 +1,15 @@
 import type { Citation, FactKey } from '@curbnote/common';
 
-type RecordFields = {
-  clientId: string | null;
-  /** Whether the record holds a search term. */
-  isMatch: boolean;
+export type Statement = {
   /** What a claim that cites the record links to. */
   source: Omit<Citation, 'label'>;
   statedAt: Date;
+};
+
+type RecordFields = Statement & {
+  clientId: string | null;
+  /** Whether the record holds a search term. */
+  isMatch: boolean;
 };
 
 /** One version of a fact. */
@@ -26,6 +29,8 @@ export type TaskRecord = RecordFields & {
   title: string;
   isOpen: boolean;
   dueAt: Date | null;
+  /** The source of `title`, when `source` only moved or completed the task. */
+  titleStatement?: Statement;
 };
 
 /** The passage of a filed note that is about one client. */

@@ -1,70 +1,33 @@
 import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
-import { memoizeByObject } from '../../database/memoizeByObject';
-import { matchIds, USER_ID } from '../../database/placeholders';
-import { notes, taskChanges, tasks } from '../../database/schema';
+import { USER_ID } from '../../database/placeholders';
+import { tasks } from '../../database/schema';
 import { matchQuery, type RecordQueryValues, SEARCH_QUERY } from './conditions';
-import type { RecordList, TaskRecord } from './Evidence';
-
-type Statement = Pick<TaskRecord, 'source' | 'statedAt'> & { savedAt: Date };
+import type { RecordList, Statement, TaskRecord } from './Evidence';
+import { listTaskStatements, type TaskStatement } from './listTaskStatements';
 
 type TaskQueryValues = RecordQueryValues & { limit: number };
 
-const getStatementsQuery = memoizeByObject((executor: QueryExecutor) =>
-  executor
-    .select({
-      taskId: tasks.id,
-      noteId: notes.id,
-      capturedAt: notes.capturedAt,
-      creation: { savedAt: tasks.createdAt, sourceSpan: tasks.sourceSpan },
-      change: {
-        savedAt: taskChanges.createdAt,
-        sourceSpan: taskChanges.sourceSpan,
-      },
-    })
-    .from(tasks)
-    .leftJoin(
-      taskChanges,
-      and(eq(taskChanges.userId, USER_ID), eq(taskChanges.taskId, tasks.id)),
-    )
-    .innerJoin(
-      notes,
-      and(
-        eq(notes.userId, USER_ID),
-        eq(
-          notes.id,
-          sql`coalesce(${taskChanges.noteId}, ${tasks.sourceNoteId})`,
-        ),
-        eq(notes.status, 'filed'),
-      ),
-    )
-    .where(
-      and(
-        eq(tasks.userId, USER_ID),
-        matchIds(tasks.id, sql.placeholder('taskIds')),
-      ),
-    )
-    .orderBy(taskChanges.createdAt)
-    .prepare('list_task_statements'),
-);
-
-/** Maps a task id to the latest filed note that created or changed the task. */
-async function findLatestStatements(
-  executor: QueryExecutor,
-  userId: string,
-  taskIds: string[],
-): Promise<Map<string, Statement>> {
-  if (taskIds.length === 0) {
-    return new Map();
-  }
-  const rows = await getStatementsQuery(executor).execute({ userId, taskIds });
-  return new Map(
-    rows.map(({ taskId, noteId, capturedAt, creation, change }) => {
-      const { savedAt, sourceSpan } = change ?? creation;
-      const source = { type: 'note', id: noteId, sourceSpan } as const;
-      return [taskId, { source, statedAt: capturedAt, savedAt }];
-    }),
+/** Returns the statements that the current state of `task` comes from. */
+function selectStatements(
+  task: { id: string; editedAt: Date | null; createdAt: Date },
+  statements: TaskStatement[],
+): Pick<TaskRecord, 'source' | 'statedAt' | 'titleStatement'> {
+  const { id, editedAt, createdAt } = task;
+  // No note states a task that the agent entered or edited.
+  const manualStatement: Statement = {
+    source: { type: 'task', id, sourceSpan: null },
+    statedAt: editedAt ?? createdAt,
+  };
+  const noteStatements = statements.filter(
+    ({ taskId, savedAt }) =>
+      taskId === id && (editedAt === null || editedAt < savedAt),
   );
+  const titleStatement =
+    noteStatements.find(({ isChange }) => !isChange) ?? manualStatement;
+  const latestChange = noteStatements.findLast(({ isChange }) => isChange);
+  const { source, statedAt } = latestChange ?? titleStatement;
+  return { source, statedAt, titleStatement: latestChange && titleStatement };
 }
 
 /**
@@ -108,29 +71,17 @@ export function prepareTaskRecords(
 
   return async values => {
     const rows = await query.execute(values);
-    const statements = await findLatestStatements(
+    const statements = await listTaskStatements(
       executor,
       values.userId,
       rows.map(row => row.id),
     );
 
-    const records = rows.map(
-      ({ id, editedAt, createdAt, fields }): TaskRecord => {
-        const statement = statements.get(id);
-        if (statement && (editedAt === null || editedAt < statement.savedAt)) {
-          const { source, statedAt } = statement;
-          return { ...fields, kind: 'task', source, statedAt };
-        }
-        // No note states a task that the agent entered or edited.
-        const source = { type: 'task', id, sourceSpan: null } as const;
-        return {
-          ...fields,
-          kind: 'task',
-          source,
-          statedAt: editedAt ?? createdAt,
-        };
-      },
-    );
+    const records = rows.map((row): TaskRecord => ({
+      kind: 'task',
+      ...row.fields,
+      ...selectStatements(row, statements),
+    }));
     return { records, totalCount: rows[0]?.totalCount ?? 0 };
   };
 }

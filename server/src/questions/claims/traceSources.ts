@@ -96,11 +96,24 @@ function isFactFromNote(record: EvidenceRecord): record is FactRecord {
   return record.kind === 'fact' && record.source.type === 'note';
 }
 
+function traceRecord(
+  record: EvidenceRecord,
+  claimText: string,
+  histories: HistoryVersion[],
+): EvidenceRecord[] {
+  if (record.kind === 'task' && record.titleStatement) {
+    return [{ ...record, ...record.titleStatement }, record];
+  }
+  return isFactFromNote(record)
+    ? traceFact(record, claimText, histories)
+    : [record];
+}
+
 /**
- * A note that adds to or removes from a value does not state the rest of that
- * value. This points each cited fact at the sources of what its claim says.
+ * A note that changes part of a fact or task does not state the rest of it. In
+ * the result, a cited record appears once for each source of what its claim says.
  */
-export async function traceFactSources(
+export async function traceSources(
   executor: QueryExecutor,
   userId: string,
   claims: CheckedClaim[],
@@ -111,8 +124,6 @@ export async function traceFactSources(
   const histories = await listFactHistories(executor, userId, factIds);
   return claims.map(({ text, records }) => ({
     text,
-    records: records.flatMap<EvidenceRecord>(record =>
-      isFactFromNote(record) ? traceFact(record, text, histories) : record,
-    ),
+    records: records.flatMap(record => traceRecord(record, text, histories)),
   }));
 }
