@@ -133,6 +133,7 @@ test.each([
     'Text Amy about the lender',
     'tomorrow',
   ],
+  ['Call  Amy Friday\u00a0at\u00a010', 'Call Amy', 'Friday at 10'],
   ['Tomorrow call Amy', 'Call Amy', 'Tomorrow'],
   ['Call Amy, Friday at 10', 'Call Amy', 'Friday at 10'],
   ['Check in next month', 'Check in', 'next month'],

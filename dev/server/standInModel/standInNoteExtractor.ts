@@ -89,7 +89,9 @@ function extractMention(
 
 /** Reads notes by rules, so that development needs no model provider. */
 export const standInNoteExtractor: NoteExtractor = {
-  async extractNote(request) {
+  async extractNote({ text, ...fields }) {
+    // The patterns expect single plain spaces.
+    const request = { ...fields, text: text.replace(/[^\S\n]+/g, ' ') };
     const passages = splitPassages(request);
     const mentions = passages
       .map(passage => ({
