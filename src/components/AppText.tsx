@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   type ColorName,
+  MAX_FONT_SCALE,
   type TextVariant,
   TYPOGRAPHY,
   usePalette,
@@ -18,6 +19,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: palette[color] }, style]}
     />

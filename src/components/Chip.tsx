@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    // Separates wrapped chips when large text makes them exceed minHeight.
+    paddingVertical: 3,
   },
   chip: {
     flexDirection: 'row',

@@ -117,13 +117,13 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.card,
     },
     scrollView: { flexGrow: 0 },
-    content: { gap: 12, padding: 20 },
+    content: { gap: 12, padding: 20, paddingBottom: 8 },
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'flex-end',
       gap: 10,
-      paddingHorizontal: 20,
-      paddingBottom: 20,
+      padding: 20,
+      paddingTop: 12,
     },
   });

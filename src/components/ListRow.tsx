@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GUTTER, type Palette, SIZE, useStyles } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** From this font scale, one line would cut off most names. */
+const TWO_LINE_FONT_SCALE = 1.25;
 
 type Props = {
   title: string;
@@ -24,13 +27,15 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const titleLineCount = fontScale < TWO_LINE_FONT_SCALE ? 1 : 2;
   return (
     <Touchable
       onPress={() => onPress()}
       style={[styles.row, hasSeparator && styles.separator]}
     >
       <View style={styles.textColumn}>
-        <AppText numberOfLines={1}>{title}</AppText>
+        <AppText numberOfLines={titleLineCount}>{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="textMuted" numberOfLines={2}>
             {subtitle}

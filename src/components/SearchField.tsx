@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
+  MAX_FONT_SCALE,
   type Palette,
   RADIUS,
   SIZE,
@@ -43,6 +44,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.textMuted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="words"

@@ -1,6 +1,7 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import {
+  MAX_FONT_SCALE,
   type Palette,
   RADIUS,
   TYPOGRAPHY,
@@ -49,6 +50,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={footnote}
           placeholderTextColor={palette.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

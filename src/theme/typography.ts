@@ -15,5 +15,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** The 200% that WCAG requires. At iOS's 357%, a row fits less than one word. */
+export const MAX_FONT_SCALE = 2;
+
 /** Text in bars of a fixed height scales up to this multiplier. */
 export const BAR_MAX_FONT_SCALE = 1.3;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   createFloatingStyle,
+  MAX_FONT_SCALE,
   type Palette,
   RADIUS,
   SIZE,
@@ -53,6 +54,7 @@ export function Composer({
       editable={!isDisabled}
       placeholder={placeholder}
       placeholderTextColor={palette.textMuted}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       returnKeyType={isTall ? 'default' : 'send'}
       submitBehavior={isTall ? 'newline' : 'submit'}
       value={text}

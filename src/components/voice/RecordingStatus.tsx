@@ -67,8 +67,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
   },
   timer: { paddingLeft: 14, paddingRight: 10, fontVariant: ['tabular-nums'] },
-  hint: { flex: 1, paddingRight: 4 },
+  hint: { flex: 1, minWidth: 48, paddingRight: 4 },
 });

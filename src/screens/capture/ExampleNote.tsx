@@ -11,7 +11,7 @@ export function ExampleNote(): ReactElement {
         No notes yet. Try one like this:
       </AppText>
       <AppText color="textSecondary" style={styles.text}>
-        {'“Amy’s budget went up to 1.4 million,\ncall her Friday at 10.”'}
+        “Amy’s budget went up to 1.4 million, call her Friday at 10.”
       </AppText>
     </View>
   );
@@ -20,9 +20,10 @@ export function ExampleNote(): ReactElement {
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     padding: GUTTER.screen,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 280, textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DetailRow } from '../../components/DetailRow';
 import type { IconName } from '../../components/Icon';
@@ -14,6 +14,7 @@ type Props = {
 };
 
 export function SettingRow({
+  label,
   value,
   warning,
   ...rowProps
@@ -21,17 +22,12 @@ export function SettingRow({
   return (
     <DetailRow
       {...rowProps}
-      accessibilityLabel={[rowProps.label, value, warning]
-        .filter(Boolean)
-        .join(', ')}
-      accessory={
-        value ? (
-          <AppText color="textMuted" style={styles.value}>
-            {value}
-          </AppText>
-        ) : null
-      }
+      accessibilityLabel={[label, value, warning].filter(Boolean).join(', ')}
     >
+      <View style={styles.labelAndValue}>
+        <AppText>{label}</AppText>
+        {value ? <AppText color="textMuted">{value}</AppText> : null}
+      </View>
       {warning ? (
         <AppText variant="caption" color="warning">
           {warning}
@@ -42,5 +38,10 @@ export function SettingRow({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '35%', textAlign: 'right' },
+  labelAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 });
