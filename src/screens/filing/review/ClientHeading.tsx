@@ -70,8 +70,8 @@ export function ClientHeading({
       )}
       {onEditName && (
         <RowIconButton
-          icon="pencil"
-          iconSize={16}
+          icon="create-outline"
+          iconSize={18}
           accessibilityLabel="Edit name"
           onPress={onEditName}
         />

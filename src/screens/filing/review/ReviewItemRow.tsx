@@ -96,7 +96,7 @@ export function ReviewItemRow({
             `Edit ${formatAccessibilityLabel(description)}`,
             ...reasons,
           ].join('. ')}
-          accessory={<Icon name="pencil" size={16} color="textMuted" />}
+          accessory={<Icon name="create-outline" size={18} color="textMuted" />}
           hasChevron={false}
           onPress={onEdit}
         >

@@ -38,7 +38,7 @@ export function TaskDialog({ item, onSave, onCancel }: Props): ReactElement {
       <FormTextField
         control={control}
         name="title"
-        label="Task"
+        label="Title"
         autoFocus={item === undefined}
         multiline
         returnKeyType="done"

@@ -84,7 +84,7 @@ test('an added fact is confirmed', async () => {
 
 test('an edited task is confirmed with its new title and time', async () => {
   await pressButton(/^Edit New task/);
-  await typeText('Task', 'Text Amy');
+  await typeText('Title', 'Text Amy');
   await pickDueTime(NEW_DUE_TIME);
   await pressButton('Save');
 
@@ -103,7 +103,7 @@ test('a task’s due time can be removed', async () => {
 
 test('a task title that is too long is refused', async () => {
   await pressButton('Add a task for Amy');
-  await typeText('Task', 'a'.repeat(201));
+  await typeText('Title', 'a'.repeat(201));
   await pressButton('Add');
 
   expect(
@@ -113,7 +113,7 @@ test('a task title that is too long is refused', async () => {
 
 test('an added task is confirmed', async () => {
   await pressButton('Add a task for Amy');
-  await typeText('Task', 'Send comps');
+  await typeText('Title', 'Send comps');
   await pressButton('Add');
 
   expect((await confirmProposal()).tasks).toMatchObject([
