@@ -1,6 +1,9 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -24,16 +27,34 @@ type Props = {
   children: ReactNode;
 };
 
+// By default, screen readers focus the backdrop, the background and the handle,
+// and announce each as a "Bottom Sheet" control.
+
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <BottomSheetBackdrop
       {...props}
+      accessible={false}
       opacity={1}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       style={[props.style, styles.backdrop]}
     />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(props: BottomSheetHandleProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} indicatorStyle={styles.handle} />
+    </View>
   );
 }
 
@@ -95,14 +116,16 @@ export function Sheet({
       ref={modalRef}
       // The default groups the whole sheet into one element for VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       enableDynamicSizing={sizing === 'content'}
       snapPoints={sizing === 'list' ? LIST_SNAP_POINTS : undefined}
       topInset={insets.top}
       keyboardBehavior="extend"
       onDismiss={handleDismiss}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       {sizing === 'list' ? (
         content
@@ -123,7 +146,7 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     backdrop: { backgroundColor: palette.scrim },
     background: {
-      borderRadius: 0,
+      pointerEvents: 'none',
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: palette.card,
@@ -136,5 +159,5 @@ const createStyles = (palette: Palette) =>
       paddingLeft: GUTTER.row,
       paddingBottom: 4,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
   });
