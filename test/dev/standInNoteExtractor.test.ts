@@ -167,6 +167,14 @@ test.each([
   ]);
 });
 
+test('reads an instruction to move a task as that change alone', async () => {
+  expect(
+    await extractMentions("Move Amy's comps to Jan 18 at 3", ['Amy Chen']),
+  ).toMatchObject([
+    { name: 'Amy', facts: [], taskChanges: [{ dueText: 'Jan 18 at 3' }] },
+  ]);
+});
+
 test('returns no mention for a note with nothing to file', async () => {
   expect(await extractMentions('traffic is terrible')).toEqual([]);
 });

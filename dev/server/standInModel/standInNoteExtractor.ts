@@ -78,7 +78,7 @@ function extractMention(
     } else if (task) {
       mention.tasks.push(task);
     }
-    if (!task) {
+    if (!task && taskChange?.action !== 'move') {
       mention.facts.push(
         ...extractFacts(clause, clientName, isSearch, request.text),
       );
