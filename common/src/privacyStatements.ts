@@ -9,7 +9,7 @@ export const PRIVACY_STATEMENTS: PrivacyStatement[] = [
   {
     id: 'collection',
     title: 'What Curbnote keeps',
-    body: 'Your email address and settings, and the notes, recordings, clients, tasks and questions that you add. Other agents cannot see them, and Curbnote never contacts your clients.',
+    body: 'Your email address and settings, and the notes, recordings, clients, tasks and questions that you add. Other agents can’t see them, and Curbnote never contacts your clients.',
   },
   {
     id: 'provider',
@@ -24,11 +24,11 @@ export const PRIVACY_STATEMENTS: PrivacyStatement[] = [
   {
     id: 'tracking',
     title: 'No ads, no tracking, nothing sold',
-    body: 'Curbnote shows no ads, does not track you and does not sell your data.',
+    body: 'Curbnote shows no ads, doesn’t track you and doesn’t sell your data.',
   },
   {
     id: 'deletion',
     title: 'Delete it all at any time',
-    body: 'Deleting your account erases your email address, clients, notes, tasks, questions and recordings right away, and cannot be undone. Copies in backups are erased when those backups expire.',
+    body: 'Deleting your account erases your email address, clients, notes, tasks, questions and recordings right away, and can’t be undone. Copies in backups are erased when those backups expire.',
   },
 ];

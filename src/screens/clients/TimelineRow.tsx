@@ -23,7 +23,9 @@ export const TimelineRow = memo(function TimelineRowContent({
     <View style={styles.row}>
       <DetailRow
         caption={
-          note.inputMode === 'voice' ? `${captureTime} · Dictated` : captureTime
+          note.inputMode === 'voice'
+            ? `Voice note · ${captureTime}`
+            : captureTime
         }
         onPress={() =>
           navigation.navigate('Note', {

@@ -60,7 +60,7 @@ export function NewTaskScreen({
         control={control}
         name="title"
         label="Title"
-        placeholder="Send the inspection report"
+        placeholder="e.g. Send the inspection report"
         autoFocus
         multiline
         returnKeyType="done"
