@@ -34,10 +34,12 @@ function matchWords(
     return listMatchingClients(`the ${name}`, clients);
   }
   const matches = listMatchingClients(name, clients);
-  // A hurried possessive has no apostrophe: "amys budget".
-  return matches.length > 0
-    ? matches
-    : listMatchingClients(name.replace(/s$/i, ''), clients);
+  const { token } = words[endIndex - 1];
+  if (matches.some(client => normalizeName(client.name).includes(token))) {
+    return matches;
+  }
+  // "jordans" is the plural of a surname, or a possessive with no apostrophe.
+  return [...matches, ...listMatchingClients(name.replace(/s$/i, ''), clients)];
 }
 
 function findLongestMention(
