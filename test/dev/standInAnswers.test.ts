@@ -18,7 +18,12 @@ async function createRecords() {
     Pool: 'Wants a pool',
   });
   await fileNote(context, user, AMY_NOTE);
-  await fileClientNote(context, user, 'Amy', 'Amy loved the house on Elm');
+  await fileClientNote(
+    context,
+    user,
+    'Amy',
+    'Amy loved the house on Elm. Referred by Dr. Singh',
+  );
   await createClientWithFacts(user, 'Will Ortiz', {
     Budget: '3,500 a month',
     Area: 'Midtown',
@@ -59,6 +64,7 @@ test.each([
     'Which house did Amy like?',
     'Amy Chen — You noted “Amy loved the house on Elm”',
   ],
+  ['Who referred Amy?', 'Amy Chen — You noted “Referred by Dr. Singh”'],
   ['What do I owe the Hendersons?', 'Tom and Lisa Henderson — Send comps'],
   ["What's due this week?", AMY_TASK],
   ["What's on Friday?", AMY_TASK],
@@ -93,6 +99,7 @@ test.each([
   "What's Zoe's budget?",
   'Where is Zoe looking?',
   'Who wants a sauna?',
+  'Who wants a guest house?',
   "What's due tomorrow?",
   'How many clients do I have?',
   '???',

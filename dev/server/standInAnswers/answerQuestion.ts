@@ -17,6 +17,7 @@ import {
 type Entry = FactEntry | TaskEntry | NoteEntry;
 
 const NEGATION = /\b(?:no|not|never|without)\b|n['’]t\b/i;
+const SENTENCE_END = /(?<!\b(?:Dr|Mrs?|Ms|St))[.!?]\s+/;
 
 function describeEntry(entry: Entry): string {
   if ('label' in entry) {
@@ -68,7 +69,11 @@ function selectEntries(
   }
   const matchingFacts = selectBestEntries(facts, keywords);
   if (matchingFacts.length === 0) {
-    return selectBestEntries([...openTasks, ...client.notes], keywords).slice(
+    // The server drops a quote that also has a replaced value.
+    const sentences = client.notes.flatMap(note =>
+      note.text.split(SENTENCE_END).map(text => ({ ...note, text })),
+    );
+    return selectBestEntries([...openTasks, ...sentences], keywords).slice(
       0,
       1,
     );

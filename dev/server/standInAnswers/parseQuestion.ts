@@ -19,6 +19,8 @@ const OUT_OF_SCOPE_PATTERNS = [
 ];
 const CROSS_CLIENT =
   /\b(?:whos?|whose|any(?:one|body)|every(?:one|body)|clients|buyers)\b/;
+/** Matches the records of most clients. */
+const PROPERTY_WORD = /^(?:home|house)s?$/;
 const TASKS =
   /\b(?:owe|promised?|due|overdue|tasks?|to-? ?dos?|reminders?|scheduled?|follow[- ]?ups?|coming up|what'?s (?:on|next)|(?<!clients do )i (?:have|need to))\b/;
 const TASK_VERBS = ['call', 'email', 'meet', 'send', 'text'];
@@ -91,7 +93,9 @@ export function parseQuestion(question: string): ParsedQuestion {
     .filter(([, pattern]) => pattern.test(text))
     .map(([word]) => word);
   const topic = getTopic(text, isCrossClient);
-  const keywords = [...listKeywords(text), ...impliedWords];
+  const keywords = [...listKeywords(text), ...impliedWords].filter(
+    word => !(isCrossClient && PROPERTY_WORD.test(word)),
+  );
   return {
     text,
     topic,
