@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import {
+  clientNameKeys,
   clients,
   facts,
   factVersions,
@@ -38,6 +39,9 @@ async function createUserWithClients(clientCount) {
     createdAt: now,
     updatedAt: now,
   }));
+  await database
+    .insert(clientNameKeys)
+    .values(ids.map(clientId => ({ userId: user.id, clientId, key: 'amy' })));
   await insertRows(facts, clientId => ({
     clientId,
     key: 'budget',
