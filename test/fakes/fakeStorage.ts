@@ -1,38 +1,49 @@
 import { Buffer } from 'node:buffer';
+import type {
+  KeyValueDatabase,
+  KeyValueStorage,
+} from '../../src/device/KeyValueStorage';
 
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
+type FakeStorage = KeyValueStorage & {
+  failsReads: boolean;
+  failsWrites: boolean;
+  failsRemovals: boolean;
+  getEntries: (databaseName: string) => Map<string, string>;
+  listAllKeys: () => string[];
+};
+
 /** Like Android, it accepts a value over 2 MB and then cannot read it. */
-export function createFakeStorage() {
-  const databases = new Map();
+export function createFakeStorage(): FakeStorage {
+  const databases = new Map<string, Map<string, string>>();
 
   /** Returns the database's live Map of keys to values. */
-  function getEntries(databaseName) {
-    if (!databases.has(databaseName)) {
-      databases.set(databaseName, new Map());
-    }
-    return databases.get(databaseName);
+  function getEntries(databaseName: string): Map<string, string> {
+    const entries = databases.get(databaseName) ?? new Map();
+    databases.set(databaseName, entries);
+    return entries;
   }
 
-  function assertReadable(value = '') {
+  function assertReadable(value = ''): void {
     if (storage.failsReads || Buffer.byteLength(value) > MAX_READABLE_BYTES) {
       throw new Error('The storage read failed.');
     }
   }
 
-  function openDatabase(databaseName) {
+  function openDatabase(databaseName: string): KeyValueDatabase {
     const entries = getEntries(databaseName);
-    const readValue = key => {
+    const readValue = (key: string): string | null => {
       assertReadable(entries.get(key));
       return entries.get(key) ?? null;
     };
-    const setMany = async values => {
+    const setMany: KeyValueDatabase['setMany'] = async values => {
       if (storage.failsWrites) {
         throw new Error('The disk is full.');
       }
       Object.entries(values).forEach(([key, value]) => entries.set(key, value));
     };
-    const removeMany = async keys => {
+    const removeMany: KeyValueDatabase['removeMany'] = async keys => {
       if (storage.failsRemovals) {
         throw new Error('The database is locked.');
       }
