@@ -54,6 +54,15 @@ test('gives each client of a note its own passage', async () => {
   ]);
 });
 
+test('separates the budgets of two clients in one sentence', async () => {
+  expect(
+    await extractMentions("Lisa's budget is 700k and Tom's budget is 450k"),
+  ).toMatchObject([
+    { name: 'Lisa', facts: [{ amountText: '700k' }] },
+    { name: 'Tom', facts: [{ amountText: '450k' }] },
+  ]);
+});
+
 test('marks a client that the note calls new', async () => {
   expect(await extractMentions('New client: Nora Ito')).toMatchObject([
     { name: 'Nora Ito', isNewClient: true },
@@ -63,6 +72,7 @@ test('marks a client that the note calls new', async () => {
 test.each([
   ['budget is eight fifty', { key: 'budget', amountText: 'eight fifty' }],
   ['can spend between 1 and 2M', { amountText: 'between 1 and 2M' }],
+  ['also open to south orange', { key: 'area', operation: 'append' }],
   ['prefers Maplewood', { key: 'area', value: 'Maplewood' }],
   ['budget went up by 50k', { operation: 'increase', amountText: '50k' }],
   ['budget went from 1.2 to 1.4M', { amountText: '1.4M' }],

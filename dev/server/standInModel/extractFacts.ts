@@ -50,7 +50,7 @@ const TIMING = new RegExp(
   'i',
 );
 const AREA =
-  /(?:^|\b(?<!(?:(?:his|her|their|the) \w+|[Ww]orks?|[Ll]ives?|job) )(?:in|near|around|prefers|[Ll]ikes?|wants?|(?:[Oo]pen|[Ss]witching|mov\w+|relocating) to|looking at|[Dd]ropped|ruled out) )(\p{Lu}\p{Ll}+(?: (?:or |and )?\p{Lu}\p{Ll}+)*)/gu;
+  /(?:^|\b(?<!(?:(?:his|her|their|the) \w+|[Ww]orks?|[Ll]ives?|job) )(?:in|near|around|prefers|[Ll]ikes?|wants?|(?:[Oo]pen|[Ss]witching|mov\w+|relocating) to|looking at|[Dd]ropped|ruled out) )(\p{Lu}\p{Ll}+(?: (?:or |and )?\p{Lu}\p{Ll}+)*|(?<=(?:looking in|open to|switching to) )(?!(?:an?|the|\w+ing|\w+s$)\b)\p{Ll}+(?: (?!now|too)\p{Ll}+)?(?=$| now| too))/gu;
 const NOT_AN_AREA = new RegExp(
   `^(?:${DATES}|\\w+day|cash|buyer|seller)$| (?:St|Ave|Rd)$`,
   'i',

@@ -14,7 +14,7 @@ type Passage = { name: string | null; clauses: string[] };
 const PUNCTUATION =
   /(?<!\b(?:mrs?|ms|dr|st|est|re|[ap]\.m))(?:[.;!?]|:(?! [\d$])|(?<!day|\dth),(?! \w+day| tomorrow)|(?<=day|\dth),(?! \w+ \d))(?:\s|$)|\s[-–—]\s(?<!\d[km]? . (?=[\d$]))|[\n•*]/;
 const CONJUNCTION =
-  /\s(?:and|but|so|then)\s(?=(?:i|we|he|she|they|it|(?:\w+ )?(?:wants|needs)|call|send|text|email|book|order|follow|remind)\b)|\s(?=i(?:['’]ll| told| said| promised| need)\b|remind me|referred (?!by)|(?<!(?:if|whether|what|when|that) )(?:s?he|they) (?:wants?|needs?)|(?<!(?:to|ll|d) )call (?:her|him|them))/;
+  /\s(?:and|but|so|then)\s(?=(?:i|we|he|she|they|it|(?:\S+ )?(?:wants|needs|budget)|call|send|text|email|book|order|follow|remind)\b)|\s(?=i(?:['’]ll| told| said| promised| need)\b|remind me|referred (?!by)|(?<!(?:if|whether|what|when|that) )(?:s?he|they) (?:wants?|needs?)|(?<!(?:to|ll|d) )call (?:her|him|them))/;
 const CLAUSE_BOUNDARY = new RegExp(
   `${PUNCTUATION.source}|${CONJUNCTION.source}`,
   'i',

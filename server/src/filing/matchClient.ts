@@ -79,11 +79,11 @@ function hasUnconfirmedTitle(
   );
 }
 
-/** Capitalizes a name that was typed in lower case, up to its possessive. */
+/** Capitalizes a leading "the", or a lower-case name up to its possessive. */
 function capitalizeName(name: string): string {
   return name === name.toLowerCase()
     ? name.replace(NAME_INITIAL, initial => initial.toUpperCase())
-    : name;
+    : name.replace(/^the /, 'The ');
 }
 
 function createMatched(mention: ParsedName, names: IndexedName[]): ClientMatch {

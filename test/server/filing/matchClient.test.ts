@@ -193,3 +193,7 @@ describe('findMentionedClients', () => {
     ).toBe('Nora Ito');
   });
 });
+
+test('a new family name starts with a capital', () => {
+  expect(matchName('the Garcias', []).name).toBe('The Garcias');
+});
