@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -22,6 +22,9 @@ import {
 import type { TabParamList } from './routes';
 
 const SLIDE_DURATION_MS = 160;
+
+/** iOS has no trait for the `tab` role, so VoiceOver would read plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const ICONS_BY_TAB: Record<keyof TabParamList, IconName> = {
   Capture: 'create-outline',
@@ -69,7 +72,8 @@ export function TabBar({
             return (
               <Touchable
                 key={route.key}
-                role="tab"
+                testID={`tab-${route.name}`}
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 aria-label={tabBarAccessibilityLabel ?? route.name}
                 accessibilityShowsLargeContentViewer

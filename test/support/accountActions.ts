@@ -12,7 +12,7 @@ export const PASSWORD = 'a long password';
 export const CODE_LABEL = '6-digit code';
 
 export function queryCaptureTab() {
-  return screen.queryByRole('tab', { name: /^Capture/ });
+  return screen.queryByTestId('tab-Capture');
 }
 
 export async function fillCredentials(email = EMAIL, password = PASSWORD) {

@@ -50,10 +50,12 @@ export function pressButton(name) {
   return pressElement(screen.getByRole('button', { name }));
 }
 
+export function getTab(name) {
+  return screen.getByTestId(`tab-${name}`);
+}
+
 export function openTab(name) {
-  return pressElement(
-    screen.getByRole('tab', { name: new RegExp(`^${name}`) }),
-  );
+  return pressElement(getTab(name));
 }
 
 export async function typeText(label, text) {

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { openTab, renderApp } from '../../support/renderApp';
+import { getTab, openTab, renderApp } from '../../support/renderApp';
 
 test('a stored session opens on the Capture tab', async () => {
   await renderApp();
 
-  expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });
 
 test.each(['Ask', 'Tasks', 'Clients', 'Me'])(
@@ -24,4 +24,10 @@ test('the header shows an offline mark without a network', async () => {
   await act(async () => device.networkMonitor.setOnline(false));
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+test('VoiceOver announces a tab as a control', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('button', { name: 'Tasks' })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildNote, buildTask } from '../../fixtures/builders';
 import { createTestSession } from '../../support/createTestSession';
 import {
+  getTab,
   launchApp,
   pressButton,
   renderApp,
@@ -48,7 +49,7 @@ test('Back leads to the tabs after a launch from a reminder', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: /^Capture/ })).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });
 
 test('a reminder of the task on screen adds no second screen', async () => {
@@ -57,7 +58,7 @@ test('a reminder of the task on screen adds no second screen', async () => {
   await tapNotification(device, taskTarget);
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: 'Tasks' })).toBeSelected();
+  expect(getTab('Tasks')).toBeSelected();
 });
 
 test('a reminder keeps the unsaved edit of another task', async () => {

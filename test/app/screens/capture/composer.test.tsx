@@ -8,6 +8,7 @@ import {
 import { silenceWarnings } from '../../../support/headlessApp';
 import {
   advanceAppTime,
+  getTab,
   pressButton,
   renderApp,
   restartApp,
@@ -99,7 +100,7 @@ test('typing re-renders nothing outside the composer', async () => {
     [
       screen.getByRole('heading', { name: /^Good / }),
       screen.getByRole('heading', { name: 'Recent notes' }),
-      screen.getByRole('tab', { name: 'Ask' }),
+      getTab('Ask'),
       getMicButton(),
     ].map(element => element.props);
   const initialProps = listProps();

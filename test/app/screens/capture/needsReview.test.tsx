@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildNote, getInstantAfter } from '../../../fixtures/builders';
 import { queryFilingResult } from '../../../support/captureHelpers';
-import { pressButton, renderApp } from '../../../support/renderApp';
+import { getTab, pressButton, renderApp } from '../../../support/renderApp';
 
 /** Oldest first, with the texts "Visitor 1", "Visitor 2" and so on. */
 function buildNotes(statuses) {
@@ -28,9 +28,7 @@ test('there is no count or badge while nothing needs review', async () => {
   await renderApp({ notes: buildNotes(['filed']) });
 
   expect(screen.queryByText(/needs? review/)).toBeNull();
-  expect(screen.getByRole('tab', { name: 'Capture' })).not.toHaveTextContent(
-    /\d/,
-  );
+  expect(getTab('Capture')).not.toHaveTextContent(/\d/);
 });
 
 test.each([
@@ -41,7 +39,7 @@ test.each([
   async (noteCount, expectedBadge, expectedLabel) => {
     await renderApp({ notes: buildNotes(Array(noteCount).fill('proposed')) });
 
-    const tab = screen.getByRole('tab', { name: expectedLabel });
+    const tab = screen.getByLabelText(expectedLabel);
     expect(within(tab).getByText(expectedBadge)).toBeOnTheScreen();
   },
 );
@@ -83,6 +81,6 @@ describe('after the last note is confirmed', () => {
   test('the empty state leads back to Capture', async () => {
     await pressButton('Capture a note');
 
-    expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 });

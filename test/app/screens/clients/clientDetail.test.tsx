@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildClient, buildFact, buildTask } from '../../../fixtures/builders';
 import { openClient, renderClientDetail } from '../../../support/clientScreens';
-import { pressButton, renderApp, setOnline } from '../../../support/renderApp';
+import {
+  getTab,
+  pressButton,
+  renderApp,
+  setOnline,
+} from '../../../support/renderApp';
 
 function listFactRowLabels() {
   return screen
@@ -73,7 +78,7 @@ test('"Brief me" asks about this client on the Ask tab', async () => {
 
   await pressButton('Brief me');
 
-  expect(screen.getByRole('tab', { name: 'Ask' })).toBeSelected();
+  expect(getTab('Ask')).toBeSelected();
   expect(backend.getRequests('POST /questions')).toMatchObject([
     { body: { text: 'Brief me on Amy Chen', clientId: client.id } },
   ]);

@@ -8,6 +8,7 @@ import {
 import { createTestSession } from '../../../support/createTestSession';
 import {
   advanceAppTime,
+  getTab,
   launchApp,
   openTab,
   pressButton,
@@ -30,7 +31,7 @@ describe('the list', () => {
 
     await pressButton('Capture your first note');
 
-    expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
   test('shows a skeleton, not the empty state, while it loads', async () => {

@@ -3,6 +3,7 @@ import { buildClient } from '../../../fixtures/builders';
 import { renderClientDetail } from '../../../support/clientScreens';
 import {
   advanceAppTime,
+  getTab,
   pressButton,
   typeText,
 } from '../../../support/renderApp';
@@ -101,7 +102,7 @@ describe('delete', () => {
 
     await pressButton('Delete');
 
-    expect(screen.getByRole('tab', { name: 'Clients' })).toBeSelected();
+    expect(getTab('Clients')).toBeSelected();
     expect(screen.queryByRole('button', { name: /^Amy Chen/ })).toBeNull();
   });
 

@@ -7,6 +7,7 @@ import {
 } from '../../../support/filingHelpers';
 import {
   advanceAppTime,
+  getTab,
   pressButton,
   pressElement,
   typeText,
@@ -174,5 +175,5 @@ test('leaving after Confirm does not ask', async () => {
 
   await pressButton('Done');
 
-  expect(screen.getByRole('tab', { name: /^Capture/ })).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });

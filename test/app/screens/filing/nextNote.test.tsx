@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildNote, getInstantAfter } from '../../../fixtures/builders';
 import { openNote, pressConfirm } from '../../../support/filingHelpers';
-import { pressButton } from '../../../support/renderApp';
+import { getTab, pressButton } from '../../../support/renderApp';
 
 const notes = ['First visitor', 'Second visitor', 'Third visitor'].map(
   (text, index) => buildNote({ text, capturedAt: getInstantAfter(index - 10) }),
@@ -70,5 +70,5 @@ test('Done returns to Capture after several notes', async () => {
 
   await pressButton('Done');
 
-  expect(screen.getByRole('tab', { name: /^Capture/ })).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });
