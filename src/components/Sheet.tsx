@@ -15,7 +15,8 @@ import { GUTTER, type Palette, RADIUS, useStyles } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-const LIST_SNAP_POINTS = ['50%', '90%'];
+/** The first is in dp, so that a small phone also shows several rows. */
+const LIST_SNAP_POINTS = [420, '90%'];
 
 type Props = {
   title: string;
