@@ -52,7 +52,7 @@ export function ClientMenu({ client, onMerge, onDelete }: Props): ReactElement {
         options={[
           {
             label: 'Rename',
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             onSelect: () => setOverlay('rename'),
           },
           {
