@@ -1,4 +1,6 @@
-import { addDays, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/DeviceContext';

@@ -1,9 +1,7 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameYear,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
 type DateInput = Date | string | number;
 
@@ -12,6 +10,10 @@ const DAY_NAMES_BY_OFFSET = new Map([
   [0, 'Today'],
   [1, 'Tomorrow'],
 ]);
+
+export function hasPassed(instant: string | null, now: Date): boolean {
+  return instant !== null && Date.parse(instant) <= now.getTime();
+}
 
 /** Calendar days from `now` to `date`. Grouping and display both use it. */
 export function getDayOffset(date: DateInput, now: DateInput): number {
@@ -34,6 +36,10 @@ export function formatTime(date: DateInput): string {
 /** "Fri, Jan 15 at 10:00 AM" */
 export function formatDayAndTime(date: DateInput, now: DateInput): string {
   return `${formatDay(date, now)} at ${formatTime(date)}`;
+}
+
+export function formatDueTime(dueAt: string | null, now: Date): string {
+  return dueAt === null ? 'No date' : formatDayAndTime(dueAt, now);
 }
 
 /** "just now", "5 min ago", "3 hr ago", "yesterday" or "Fri, Jan 8". */

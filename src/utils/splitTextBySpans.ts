@@ -8,8 +8,11 @@ export function splitTextBySpans(
   spans: TextSpan[],
 ): TextSegment[] {
   const segments: TextSegment[] = [];
+  const sortedSpans = [...spans].sort(
+    (first, second) => first.start - second.start,
+  );
   let offset = 0;
-  for (const span of [...spans].sort((a, b) => a.start - b.start)) {
+  for (const span of sortedSpans) {
     const start = Math.max(span.start, offset);
     const end = Math.max(span.end, start);
     segments.push(

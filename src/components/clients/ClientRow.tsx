@@ -1,6 +1,7 @@
 import type { Client } from '@curbnote/common';
 import { memo, type ReactElement } from 'react';
 import { BAR_MAX_FONT_SCALE } from '../../theme';
+import { capitalizeText } from '../../utils/capitalizeText';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { formatClientSummary } from './formatClientSummary';
@@ -14,10 +15,6 @@ type Props = {
   timeSinceUpdate: string;
   onPress: (client: Client) => void;
 };
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 export const ClientRow = memo(function ClientRowContent({
   client,

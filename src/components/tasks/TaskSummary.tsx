@@ -1,10 +1,9 @@
 import type { Task } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDayAndTime, hasPassed } from '../../utils/dates';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { hasPassed } from './taskTiming';
 
 type Props = {
   task: Task;

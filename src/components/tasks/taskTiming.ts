@@ -1,18 +1,13 @@
 import type { Task } from '@curbnote/common';
-import {
-  addDays,
-  addHours,
-  addWeeks,
-  max,
-  startOfHour,
-  startOfMinute,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
+import { max } from 'date-fns/max';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { hasPassed } from '../../utils/dates';
 
 type SnoozeOption = { label: string; dueTime: Date };
-
-export function hasPassed(instant: string | null, now: Date): boolean {
-  return instant !== null && Date.parse(instant) <= now.getTime();
-}
 
 /** A task is overdue once its due time or its reminder time has passed. */
 export function isOverdue(task: Task, now: Date): boolean {

@@ -5,7 +5,7 @@ import type {
   TaskStatus,
 } from '@curbnote/common';
 import type { ColorName } from '../../theme';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDueTime } from '../../utils/dates';
 
 /** The text of a fact, task or task change, proposed or filed. */
 export type ItemDescription = {
@@ -25,10 +25,6 @@ const CAPTION_COLORS: Partial<Record<TaskStatus, ColorName>> = {
   done: 'success',
   deleted: 'danger',
 };
-
-export function formatDueTime(dueAt: string | null, now: Date): string {
-  return dueAt === null ? 'No date' : formatDayAndTime(dueAt, now);
-}
 
 export function describeFactChange(change: FactChange): ItemDescription {
   return {

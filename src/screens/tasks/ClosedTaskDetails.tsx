@@ -10,7 +10,7 @@ import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';
 import { updateTask } from '../../store';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDayAndTime, formatDueTime } from '../../utils/dates';
 import { TaskLinksCard } from './TaskLinksCard';
 
 type Props = { task: Task };
@@ -45,10 +45,7 @@ export function ClosedTaskDetails({ task }: Props): ReactElement {
             {task.title}
           </AppText>
         </DetailRow>
-        <DetailRow
-          caption="Due"
-          label={task.dueAt ? formatDayAndTime(task.dueAt, now) : 'No date'}
-        />
+        <DetailRow caption="Due" label={formatDueTime(task.dueAt, now)} />
       </DetailCard>
       <TaskLinksCard task={task} />
       {error !== null && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { InlineBanner } from '../../components/InlineBanner';
-import { hasPassed } from '../../components/tasks/taskTiming';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
+import { hasPassed } from '../../utils/dates';
 import { ReminderPermissionBanner } from './ReminderPermissionBanner';
 
 type Props = { reminderAt: string };

@@ -1,4 +1,5 @@
 import { applyTaskUpdate, type Task } from '@curbnote/common';
+import { hasPassed } from '../../utils/dates';
 import { enqueueItems } from '../outbox/enqueueItems';
 import type { QueuedTaskChange } from '../outbox/outboxItem';
 import { selectQueuedTaskChange } from '../outbox/outboxSelectors';
@@ -41,11 +42,10 @@ export function snoozeTask(task: Task, dueTime: Date): AppThunk<TaskUndo> {
     const now = new Date();
     const dueAt = dueTime.toISOString();
     const { reminderAt } = applyTaskUpdate(task, { dueAt }, now);
-    const isReminderPast = reminderAt !== null && new Date(reminderAt) <= now;
     await dispatch(
       enqueueTaskChange(task, {
         dueAt,
-        reminderAt: isReminderPast ? dueAt : reminderAt,
+        reminderAt: hasPassed(reminderAt, now) ? dueAt : reminderAt,
       }),
     );
     return { task, update: { dueAt: task.dueAt, reminderAt: task.reminderAt } };

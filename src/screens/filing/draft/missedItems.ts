@@ -3,6 +3,7 @@ import {
   type MissedItem,
   type TextSpan,
 } from '@curbnote/common';
+import { capitalizeText } from '../../../utils/capitalizeText';
 import type { ReviewCard } from './reviewCards';
 import {
   createFactItem,
@@ -34,7 +35,7 @@ function findSubject(noteText: string, span: TextSpan): string | null {
     TRAILING_LINKING_WORDS,
     '',
   );
-  return subject === '' ? null : subject[0].toUpperCase() + subject.slice(1);
+  return subject === '' ? null : capitalizeText(subject);
 }
 
 /** Numbers `baseLabel` where necessary, so that a guessed label overwrites no fact. */

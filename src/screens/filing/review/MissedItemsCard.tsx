@@ -5,10 +5,10 @@ import { DetailCard } from '../../../components/DetailCard';
 import { DetailRow } from '../../../components/DetailRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
+import { formatDueTime } from '../../../utils/dates';
 import type { CardAction } from '../draft/filingDraft';
 import { convertMissedItem, quoteSpan } from '../draft/missedItems';
 import { getCardName, type ReviewCard } from '../draft/reviewCards';
-import { formatDueTime } from '../itemDescription';
 import { ItemSummary } from '../ItemSummary';
 import { ReviewReason } from './ReviewReason';
 

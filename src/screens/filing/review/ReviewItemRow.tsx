@@ -1,10 +1,10 @@
-import { isAfter } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { DetailRow } from '../../../components/DetailRow';
 import { Icon } from '../../../components/Icon';
+import { hasPassed } from '../../../utils/dates';
 import type { ReviewItem } from '../draft/reviewItem';
 import {
   type CaptionsByStatus,
@@ -48,7 +48,7 @@ function setsPastDueTime({ kind, change }: ReviewItem, now: Date): boolean {
   if (kind === 'fact' || (kind === 'task_change' && change.status !== 'open')) {
     return false;
   }
-  return change.dueAt !== null && !isAfter(change.dueAt, now);
+  return hasPassed(change.dueAt, now);
 }
 
 export function ReviewItemRow({
