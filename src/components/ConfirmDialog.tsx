@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../api/errors';
 import { useSubmission } from '../hooks/useSubmission';
 import { Dialog } from './Dialog';
 
@@ -19,7 +18,7 @@ export function ConfirmDialog({
   onClose,
   ...dialogProps
 }: Props): ReactElement {
-  const { isSubmitting, error, submit } = useSubmission();
+  const { isSubmitting, errorMessage, runAction } = useSubmission();
 
   async function confirmAndClose(): Promise<void> {
     await onConfirm();
@@ -29,9 +28,9 @@ export function ConfirmDialog({
   return (
     <Dialog
       {...dialogProps}
-      errorMessage={error === null ? null : getErrorMessage(error)}
+      errorMessage={errorMessage}
       isLoading={isSubmitting}
-      onConfirm={() => submit(confirmAndClose)}
+      onConfirm={() => runAction(confirmAndClose)}
       onCancel={onClose}
     />
   );

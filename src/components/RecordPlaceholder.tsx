@@ -38,7 +38,7 @@ export function RecordPlaceholder({
     <ErrorState
       title={`Couldn’t load this ${recordName}`}
       message={request.errorMessage}
-      onRetry={request.reload}
+      onRetry={request.reloadData}
     />
   );
 }

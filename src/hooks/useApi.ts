@@ -16,7 +16,7 @@ export type RequestState = {
   errorMessage: string | null;
   isNotFound: boolean;
   /** Never rejects. */
-  reload: () => Promise<void>;
+  reloadData: () => Promise<void>;
 };
 
 export type ApiResult<Data> = RequestState & {
@@ -60,7 +60,7 @@ export function useApi<Data>(
     [fetchData],
   );
 
-  const reload = useCallback(async (): Promise<void> => {
+  const reloadData = useCallback(async (): Promise<void> => {
     if (fetchData === null) {
       return;
     }
@@ -88,13 +88,13 @@ export function useApi<Data>(
 
   useFocusEffect(
     useCallback(() => {
-      reload();
+      reloadData();
       return subscribeToSelector(store, selectIsOnline, () => {
         if (selectIsOnline(store.getState())) {
-          reload();
+          reloadData();
         }
       });
-    }, [reload, store]),
+    }, [reloadData, store]),
   );
 
   const { data, error, isLoading }: Snapshot<Data> =
@@ -106,7 +106,7 @@ export function useApi<Data>(
     isLoading,
     errorMessage: error === undefined ? null : getErrorMessage(error),
     isNotFound: hasErrorCode(error, 'not_found'),
-    reload,
+    reloadData,
     setData,
   };
 }

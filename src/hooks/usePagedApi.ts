@@ -13,7 +13,7 @@ export type PagedApiResult<Item> = RequestState & {
   hasMore: boolean;
   isLoadingMore: boolean;
   /** Never rejects. Does nothing at the end of the list or while a page is loading. */
-  loadMore: () => Promise<void>;
+  loadNextPage: () => Promise<void>;
 };
 
 /** The request for the page after `list`. It is in flight until it has an error. */
@@ -49,7 +49,7 @@ export function usePagedApi<Item>(
   const request = lastRequest?.list === list ? lastRequest : undefined;
   const isLoadingMore = request?.errorMessage === null;
 
-  async function loadMore(): Promise<void> {
+  async function loadNextPage(): Promise<void> {
     if (!list?.nextCursor || isLoadingMore || requestState.isLoading) {
       return;
     }
@@ -72,6 +72,6 @@ export function usePagedApi<Item>(
     items: list?.items,
     hasMore: Boolean(list?.nextCursor),
     isLoadingMore,
-    loadMore,
+    loadNextPage,
   };
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { getErrorMessage } from '../api/errors';
 
 type Action = () => Promise<unknown>;
 
@@ -6,8 +7,10 @@ export type Submission = {
   isSubmitting: boolean;
   /** What the last action threw, or null. */
   error: unknown;
+  /** The message of `error` for the agent, or null. */
+  errorMessage: string | null;
   /** Runs `action`, unless one is running. Never rejects. */
-  submit: (action: Action) => Promise<void>;
+  runAction: (action: Action) => Promise<void>;
   clearError: () => void;
 };
 
@@ -18,7 +21,7 @@ export function useSubmission(): Submission {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  async function submit(action: Action): Promise<void> {
+  async function runAction(action: Action): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -35,5 +38,11 @@ export function useSubmission(): Submission {
     }
   }
 
-  return { isSubmitting, error, submit, clearError: () => setError(null) };
+  return {
+    isSubmitting,
+    error,
+    errorMessage: error === null ? null : getErrorMessage(error),
+    runAction,
+    clearError: () => setError(null),
+  };
 }

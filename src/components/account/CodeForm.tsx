@@ -30,7 +30,7 @@ export function CodeForm({ codeRequest, onSubmit }: Props): ReactElement {
   function verifyCode(completeCode: string): void {
     setIsResent(false);
     resend.clearError();
-    verification.submit(async () => {
+    verification.runAction(async () => {
       try {
         await onSubmit(completeCode);
       } catch (error) {
@@ -55,7 +55,7 @@ export function CodeForm({ codeRequest, onSubmit }: Props): ReactElement {
 
   function resendCode(): void {
     verification.clearError();
-    resend.submit(async () => {
+    resend.runAction(async () => {
       setIsResent(false);
       await requestCode(email);
       setCode('');

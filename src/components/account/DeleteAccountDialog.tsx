@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import { useSessionManager } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { Dialog } from '../Dialog';
@@ -12,33 +11,27 @@ type Props = { onClose: () => void };
 
 export function DeleteAccountDialog({ onClose }: Props): ReactElement {
   const sessionManager = useSessionManager();
-  const { isSubmitting, error, submit } = useSubmission();
+  const { isSubmitting, errorMessage, runAction } = useSubmission();
   const [text, setText] = useState('');
   const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
 
   function deleteAccount(): void {
     // On a small phone the keyboard leaves no room for an error message.
     Keyboard.dismiss();
-    submit(sessionManager.deleteAccount);
-  }
-
-  function handleCancel(): void {
-    if (!isSubmitting) {
-      onClose();
-    }
+    runAction(sessionManager.deleteAccount);
   }
 
   return (
     <Dialog
       title="Delete your account?"
       message="This erases all your clients, notes, tasks and recordings. It can’t be undone."
-      errorMessage={error === null ? null : getErrorMessage(error)}
-      confirmLabel={error === null ? 'Delete' : 'Try again'}
+      errorMessage={errorMessage}
+      confirmLabel={errorMessage === null ? 'Delete' : 'Try again'}
       isDestructive
       isConfirmDisabled={!isConfirmed}
       isLoading={isSubmitting}
       onConfirm={deleteAccount}
-      onCancel={handleCancel}
+      onCancel={onClose}
     >
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}

@@ -54,7 +54,7 @@ export function usePasswordReset(
   async function submitCode(code: string): Promise<void> {
     // `dispatch` belongs to the session that this call closes.
     const store = await sessionManager.reauthenticateSession({ email, code });
-    await submission.submit(async () => {
+    await submission.runAction(async () => {
       try {
         await store.dispatch(setPassword(getValues()));
         onSaved();
@@ -71,7 +71,7 @@ export function usePasswordReset(
     submission,
     codeRequest: isCodeRequired ? codeRequest : null,
     submitPassword: handleSubmit(() =>
-      submission.submit(savePasswordOrRequestCode),
+      submission.runAction(savePasswordOrRequestCode),
     ),
     submitCode,
   };

@@ -7,9 +7,9 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { getErrorMessage } from '../../api/errors';
 import { useAppSelector } from '../../hooks/useStore';
 import { searchClients, selectClients } from '../../store';
+import { createSubmitHandler } from '../createSubmitHandler';
 import { Dialog } from '../Dialog';
 import { FormTextField } from '../FormTextField';
 
@@ -38,24 +38,20 @@ export function ClientNameDialog({
 }: Props): ReactElement {
   const clients = useAppSelector(selectClients);
   const initialName = client?.name ?? proposedName;
-  const { control, handleSubmit, setError, formState } =
-    useForm<ClientNameBody>({
-      resolver: zodResolver(clientNameBodySchema),
-      defaultValues: { name: initialName ?? '' },
-    });
+  const form = useForm<ClientNameBody>({
+    resolver: zodResolver(clientNameBodySchema),
+    defaultValues: { name: initialName ?? '' },
+  });
+  const { control, formState } = form;
   const { errors, isSubmitting } = formState;
   const typedName = useWatch({ control, name: 'name' });
   const isDuplicateName =
     !isSubmitting &&
     listClientsByName(clients, typedName).some(({ id }) => id !== client?.id);
 
-  const submitName = handleSubmit(async ({ name }) => {
-    try {
-      await onSubmit(name);
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submitName = createSubmitHandler(form, async ({ name }) => {
+    await onSubmit(name);
+    onClose();
   });
 
   return (

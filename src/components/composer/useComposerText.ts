@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { ZodString } from 'zod';
-import { getErrorMessage } from '../../api/errors';
 import { useDraft } from '../../hooks/useDraft';
 import { useSubmission } from '../../hooks/useSubmission';
 
@@ -36,8 +35,11 @@ export function useComposerText({
   onSend,
 }: ComposerTextOptions): ComposerText {
   const [text, setText] = useDraft(draftKey);
-  const { error, submit, clearError } = useSubmission();
-  const sendErrorMessage = error === null ? null : getErrorMessage(error);
+  const {
+    errorMessage: sendErrorMessage,
+    runAction,
+    clearError,
+  } = useSubmission();
   const limitMessage = getLimitMessage(schema, text);
   const errorMessage = limitMessage ?? sendErrorMessage;
 
@@ -55,7 +57,7 @@ export function useComposerText({
   async function sendText(): Promise<void> {
     const result = schema.safeParse(text);
     if (result.success) {
-      await submit(async () => {
+      await runAction(async () => {
         await onSend(result.data);
         setText('');
       });

@@ -80,7 +80,7 @@ export function ClientDetailScreen({
             onAddNote={() => navigation.navigate('ClientNote', { clientId })}
           />
         }
-        onRefresh={request.reload}
+        onRefresh={request.reloadData}
         onScroll={({ nativeEvent }) =>
           setIsNameCovered(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
         }

@@ -75,7 +75,7 @@ export function ClientRecordList({
     ),
   );
   const refreshControl = useRefreshControl(() =>
-    Promise.all([onRefresh(), timeline.reload(), dispatch(refreshTasks())]),
+    Promise.all([onRefresh(), timeline.reloadData(), dispatch(refreshTasks())]),
   );
 
   const sections = [
@@ -118,10 +118,10 @@ export function ClientRecordList({
     );
   }
 
-  function loadNextPage(): void {
+  function handleEndReached(): void {
     // An error changes the footer's height, which fires onEndReached again.
     if (timeline.errorMessage === null) {
-      timeline.loadMore();
+      timeline.loadNextPage();
     }
   }
 
@@ -134,7 +134,7 @@ export function ClientRecordList({
         renderSectionFooter={({ section }) => section.footer}
         ListHeaderComponent={header}
         stickySectionHeadersEnabled={false}
-        onEndReached={loadNextPage}
+        onEndReached={handleEndReached}
         onEndReachedThreshold={0.5}
         onScroll={onScroll}
         refreshControl={refreshControl}

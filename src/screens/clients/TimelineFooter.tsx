@@ -17,7 +17,7 @@ export function TimelineFooter({ timeline }: Props): ReactElement | null {
       <LoadErrorBanner
         subject="the notes"
         errorMessage={errorMessage}
-        onRetry={timeline.reload}
+        onRetry={timeline.reloadData}
         style={styles.banner}
       />
     );
@@ -34,7 +34,7 @@ export function TimelineFooter({ timeline }: Props): ReactElement | null {
       variant="text"
       shape="pill"
       isLoading={isLoading || isLoadingMore}
-      onPress={timeline.loadMore}
+      onPress={timeline.loadNextPage}
     />
   ) : null;
 }

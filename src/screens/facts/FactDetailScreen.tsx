@@ -33,7 +33,7 @@ export function FactDetailScreen({
   const request = useApi(
     useCallback((api: Api) => api.getFact(factId), [factId]),
   );
-  const { data: factDetail, errorMessage, reload, setData } = request;
+  const { data: factDetail, errorMessage, reloadData, setData } = request;
   // The store holds the current value, so it shows at once and offline.
   const fact = factDetail ?? client?.facts.find(({ id }) => id === factId);
   const currentVersion = factDetail?.versions.find(
@@ -54,7 +54,7 @@ export function FactDetailScreen({
       <ScrollScreen
         title="Detail"
         onBack={navigation.goBack}
-        onRefresh={reload}
+        onRefresh={reloadData}
       >
         <RecordPlaceholder
           request={request}
@@ -70,7 +70,7 @@ export function FactDetailScreen({
     <ScrollScreen
       title={client?.name ?? 'Detail'}
       onBack={navigation.goBack}
-      onRefresh={reload}
+      onRefresh={reloadData}
     >
       <DetailCard caption={fact.label}>
         {isEditing ? (
@@ -90,7 +90,7 @@ export function FactDetailScreen({
         <LoadErrorBanner
           subject="the source and history"
           errorMessage={errorMessage}
-          onRetry={reload}
+          onRetry={reloadData}
         />
       )}
       {!factDetail && errorMessage === null && <SkeletonRows rowCount={1} />}

@@ -1,8 +1,8 @@
 import type { Fact } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
+import { createSubmitHandler } from '../../components/createSubmitHandler';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { FactValueField } from '../../components/facts/FactValueField';
 import { useFactForm } from '../../components/facts/useFactForm';
@@ -16,18 +16,15 @@ type Props = {
 };
 
 export function FactEditor({ fact, onSave, onClose }: Props): ReactElement {
-  const { control, handleSubmit, setError, formState } = useFactForm(fact);
+  const form = useFactForm(fact);
+  const { control, formState } = form;
   const { errors, isDirty, isSubmitting } = formState;
 
-  const saveValue = handleSubmit(async ({ value }) => {
-    try {
-      if (value !== fact.value) {
-        await onSave(value);
-      }
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
+  const saveValue = createSubmitHandler(form, async ({ value }) => {
+    if (value !== fact.value) {
+      await onSave(value);
     }
+    onClose();
   });
 
   return (

@@ -1,8 +1,8 @@
 import { getFactIdentity } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { getErrorMessage } from '../../api/errors';
 import { AppText } from '../../components/AppText';
+import { createSubmitHandler } from '../../components/createSubmitHandler';
 import { FactFields } from '../../components/facts/FactFields';
 import { useFactForm } from '../../components/facts/useFactForm';
 import { FormScreen } from '../../components/FormScreen';
@@ -17,9 +17,10 @@ export function NewFactScreen({
   const { clientId, factKey } = route.params;
   const dispatch = useAppDispatch();
   const client = useAppSelector(state => selectClient(state, clientId));
-  const { control, handleSubmit, setError, formState } = useFactForm({
+  const form = useFactForm({
     key: factKey,
   });
+  const { control, formState } = form;
   const { isSubmitting, isSubmitSuccessful } = formState;
   const [key, label, value] = useWatch({
     control,
@@ -31,13 +32,9 @@ export function NewFactScreen({
     fact => getFactIdentity(fact) === getFactIdentity({ key, label }),
   );
 
-  const saveFact = handleSubmit(async fact => {
-    try {
-      await dispatch(createFact(clientId, fact));
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+  const saveFact = createSubmitHandler(form, fact =>
+    dispatch(createFact(clientId, fact)),
+  );
 
   return (
     <FormScreen

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
+import { createSubmitHandler } from '../../components/createSubmitHandler';
 import { Dialog } from '../../components/Dialog';
 import { FormTextField } from '../../components/FormTextField';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -24,17 +24,14 @@ export function EditNoteDialog({
   onClose,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: note.text },
   });
+  const { control, formState } = form;
 
-  const submitText = handleSubmit(async ({ text }) => {
-    try {
-      onReplaced(await dispatch(editNote(note.id, text)));
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submitText = createSubmitHandler(form, async ({ text }) => {
+    onReplaced(await dispatch(editNote(note.id, text)));
   });
 
   return (

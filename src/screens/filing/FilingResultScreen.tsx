@@ -47,7 +47,7 @@ function FilingResult({ noteId, onReplaced }: Props): ReactElement {
     };
     switch (note.status) {
       case 'pending':
-        return <PendingView {...noteProps} onReload={request.reload} />;
+        return <PendingView {...noteProps} onReload={request.reloadData} />;
       case 'failed':
         return <FailedView {...noteProps} />;
       case 'proposed':

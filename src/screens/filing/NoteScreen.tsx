@@ -49,7 +49,7 @@ export function NoteScreen({
     <ScrollScreen
       title="Note"
       onBack={navigation.goBack}
-      onRefresh={request.reload}
+      onRefresh={request.reloadData}
     >
       {note ? (
         <>

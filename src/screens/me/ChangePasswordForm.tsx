@@ -50,7 +50,7 @@ export function ChangePasswordForm({
   }
 
   const submitForm = handleSubmit(body =>
-    submission.submit(() => savePassword(body)),
+    submission.runAction(() => savePassword(body)),
   );
 
   return (

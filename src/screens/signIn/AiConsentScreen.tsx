@@ -15,12 +15,12 @@ type DialogName = 'signOut' | 'deleteAccount';
 /** An agent who declines cannot reach Me, so sign-out and deletion are here too. */
 export function AiConsentScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { isSubmitting, error, submit } = useSubmission();
+  const { isSubmitting, error, runAction } = useSubmission();
   const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
   function acknowledgeNotice(): void {
-    submit(() => dispatch(acknowledgeAiNotice()));
+    runAction(() => dispatch(acknowledgeAiNotice()));
   }
 
   return (

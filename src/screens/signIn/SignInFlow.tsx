@@ -20,7 +20,7 @@ import { TextLink } from './TextLink';
 export function SignInFlow(): ReactElement {
   const sessionManager = useSessionManager();
   const codeRequest = useCodeRequest();
-  const { isSubmitting, error, submit, clearError } = useSubmission();
+  const { isSubmitting, error, runAction, clearError } = useSubmission();
   const [mode, setMode] = useState<SignInMode>('password');
   const [isAwaitingCode, setIsAwaitingCode] = useState(false);
   const { title, description, submitLabel, passwordKind, schema } =
@@ -42,7 +42,7 @@ export function SignInFlow(): ReactElement {
   }
 
   const submitForm = form.handleSubmit(values =>
-    submit(() => sendForm(values)),
+    runAction(() => sendForm(values)),
   );
 
   function signInWithCode(code: string): Promise<void> {

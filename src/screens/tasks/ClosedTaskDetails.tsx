@@ -1,6 +1,5 @@
 import type { Task } from '@curbnote/common';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DetailCard } from '../../components/DetailCard';
@@ -19,10 +18,10 @@ type Props = { task: Task };
 export function ClosedTaskDetails({ task }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const now = useMinuteClock();
-  const { isSubmitting, error, submit } = useSubmission();
+  const { isSubmitting, errorMessage, runAction } = useSubmission();
 
   function reopenTask(): Promise<void> {
-    return submit(() => dispatch(updateTask(task.id, { status: 'open' })));
+    return runAction(() => dispatch(updateTask(task.id, { status: 'open' })));
   }
 
   return (
@@ -48,8 +47,8 @@ export function ClosedTaskDetails({ task }: Props): ReactElement {
         <DetailRow caption="Due" label={formatDueTime(task.dueAt, now)} />
       </DetailCard>
       <TaskLinksCard task={task} />
-      {error !== null && (
-        <InlineBanner tone="danger" message={getErrorMessage(error)} />
+      {errorMessage !== null && (
+        <InlineBanner tone="danger" message={errorMessage} />
       )}
       <Button
         label="Reopen task"

@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
-import { getErrorMessage } from '../../api/errors';
 import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
+import { createSubmitHandler } from '../../components/createSubmitHandler';
 import { DetailCard } from '../../components/DetailCard';
 import { DetailRow } from '../../components/DetailRow';
 import { FormScreen } from '../../components/FormScreen';
@@ -23,9 +23,7 @@ export function NewTaskScreen({
   const dispatch = useAppDispatch();
   const [taskId] = useState(() => createUuid());
   const [isChooserVisible, setIsChooserVisible] = useState(false);
-  const { control, handleSubmit, setError, formState } = useForm<
-    Required<CreateTaskBody>
-  >({
+  const form = useForm<Required<CreateTaskBody>>({
     resolver: zodResolver(newTaskFormSchema),
     defaultValues: {
       id: taskId,
@@ -34,6 +32,7 @@ export function NewTaskScreen({
       clientId: route.params?.clientId ?? null,
     },
   });
+  const { control, formState } = form;
   const title = useWatch({ control, name: 'title' });
   const { field: dueAtField } = useController({ control, name: 'dueAt' });
   const { field: clientIdField } = useController({ control, name: 'clientId' });
@@ -41,13 +40,9 @@ export function NewTaskScreen({
     selectClient(state, clientIdField.value),
   );
 
-  const saveTask = handleSubmit(async body => {
-    try {
-      await dispatch(createTask(body));
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+  const saveTask = createSubmitHandler(form, body =>
+    dispatch(createTask(body)),
+  );
 
   return (
     <FormScreen

@@ -89,7 +89,7 @@ export function TaskEditor({ task, runRemoval, onClose }: Props): ReactElement {
       <Button
         label="Complete"
         icon="checkmark"
-        onPress={() => completion.submit(() => runRemoval(completeAndClose))}
+        onPress={() => completion.runAction(() => runRemoval(completeAndClose))}
         style={styles.button}
       />
     </View>

@@ -13,7 +13,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
+import { createSubmitHandler } from '../../components/createSubmitHandler';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateTask } from '../../store';
 
@@ -50,12 +50,12 @@ function buildUpdate(task: Task, values: TaskFormValues): UpdateTaskBody {
 /** The unsaved edits of `task`. Unedited fields follow changes of `task`. */
 export function useTaskForm(task: Task): TaskForm {
   const dispatch = useAppDispatch();
-  const { control, formState, handleSubmit, reset, setError, setValue } =
-    useForm<TaskFormValues>({
-      resolver: zodResolver(taskFormSchema),
-      values: getFormValues(task),
-      resetOptions: { keepDirtyValues: true },
-    });
+  const form = useForm<TaskFormValues>({
+    resolver: zodResolver(taskFormSchema),
+    values: getFormValues(task),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control, formState, reset, setValue } = form;
   // Not `isSubmitSuccessful`, which resets when the saved `task` arrives.
   const [isSaved, setIsSaved] = useState(false);
   const [dueAt, reminderAt] = useWatch({
@@ -85,13 +85,9 @@ export function useTaskForm(task: Task): TaskForm {
     reset(getFormValues(task), { keepDirtyValues: false });
   }
 
-  const saveChanges = handleSubmit(async values => {
-    try {
-      await dispatch(updateTask(task.id, buildUpdate(task, values)));
-      setIsSaved(true);
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const saveChanges = createSubmitHandler(form, async values => {
+    await dispatch(updateTask(task.id, buildUpdate(task, values)));
+    setIsSaved(true);
   });
 
   return {

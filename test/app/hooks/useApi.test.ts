@@ -61,7 +61,7 @@ describe('useApi', () => {
     const { result } = await renderFact();
     app.backend.failOnce('GET /facts/:id', code, 'Failed.');
 
-    await act(() => result.current.reload());
+    await act(() => result.current.reloadData());
 
     expect(result.current).toMatchObject({
       ...expected,
@@ -108,8 +108,8 @@ describe('usePagedApi', () => {
   it('appends pages until the end of the list', async () => {
     const { result } = await renderTimeline();
 
-    await act(() => result.current.loadMore());
-    await act(() => result.current.loadMore());
+    await act(() => result.current.loadNextPage());
+    await act(() => result.current.loadNextPage());
 
     expect(result.current).toMatchObject({ items: notes, hasMore: false });
   });
@@ -118,7 +118,10 @@ describe('usePagedApi', () => {
     const { result } = await renderTimeline();
 
     await act(() =>
-      Promise.all([result.current.loadMore(), result.current.loadMore()]),
+      Promise.all([
+        result.current.loadNextPage(),
+        result.current.loadNextPage(),
+      ]),
     );
 
     expect(result.current.items).toEqual(notes.slice(0, 4));
@@ -126,7 +129,7 @@ describe('usePagedApi', () => {
 
   it('reloads as many items as it was showing', async () => {
     const { result, refocusScreen } = await renderTimeline();
-    await act(() => result.current.loadMore());
+    await act(() => result.current.loadNextPage());
     app.backend.records.notes.shift();
 
     await refocusScreen();
@@ -138,7 +141,7 @@ describe('usePagedApi', () => {
     const { result } = await renderTimeline();
     app.backend.isReachable = false;
 
-    await act(() => result.current.loadMore());
+    await act(() => result.current.loadNextPage());
 
     expect(result.current).toMatchObject({
       items: notes.slice(0, 2),

@@ -60,7 +60,7 @@ export function ConfirmFooter({
           message={errorMessage}
           action={
             hasLoadFailed
-              ? { label: 'Retry', onPress: request.reload }
+              ? { label: 'Retry', onPress: request.reloadData }
               : undefined
           }
         />
@@ -78,7 +78,7 @@ export function ConfirmFooter({
       )}
       <Button
         label={getConfirmLabel(cards)}
-        isLoading={confirmation.isPending || request.isLoading}
+        isLoading={confirmation.isSubmitting || request.isLoading}
         isDisabled={isBlocked || hasLoadFailed || isAssigningClient}
         onPress={confirmation.confirmCards}
       />

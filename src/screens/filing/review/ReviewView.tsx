@@ -29,7 +29,7 @@ export function ReviewView({ request, ...noteProps }: Props): ReactElement {
     includedCards,
   );
   const confirmation = useConfirmation(note.id, cards, () =>
-    Promise.all([request.reload(), draft.refreshCards()]),
+    Promise.all([request.reloadData(), draft.refreshCards()]),
   );
   return (
     <FilingLayout
@@ -45,7 +45,9 @@ export function ReviewView({ request, ...noteProps }: Props): ReactElement {
       }
     >
       {/* An edit made while Confirm is in flight would not be filed. */}
-      <View style={[styles.content, confirmation.isPending && styles.locked]}>
+      <View
+        style={[styles.content, confirmation.isSubmitting && styles.locked]}
+      >
         <NoteCard note={note} spans={listIncludedSpans(cards)} />
         {cards.map(card => (
           <ProposalCard

@@ -1,8 +1,4 @@
-import {
-  getErrorMessage,
-  hasErrorCode,
-  UserFacingError,
-} from '../../../api/errors';
+import { hasErrorCode, UserFacingError } from '../../../api/errors';
 import { useDevice } from '../../../device/DeviceContext';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useSubmission } from '../../../hooks/useSubmission';
@@ -14,7 +10,7 @@ const CONFLICT_MESSAGE =
   'Not saved yet: your records changed while you were reviewing. Your edits are kept. Check it and confirm again.';
 
 export type Confirmation = {
-  isPending: boolean;
+  isSubmitting: boolean;
   errorMessage: string | null;
   /** Never rejects. */
   confirmCards: () => Promise<void>;
@@ -44,9 +40,8 @@ export function useConfirmation(
   }
 
   return {
-    isPending: submission.isSubmitting,
-    errorMessage:
-      submission.error === null ? null : getErrorMessage(submission.error),
-    confirmCards: () => submission.submit(sendCards),
+    isSubmitting: submission.isSubmitting,
+    errorMessage: submission.errorMessage,
+    confirmCards: () => submission.runAction(sendCards),
   };
 }
