@@ -3,8 +3,7 @@ import type { ErrorCode } from '@curbnote/common';
 const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 /** `gateway_error` is an error response that our server did not write. */
-export type ApiErrorCode =
-  ErrorCode | 'no_network' | 'timeout' | 'gateway_error';
+type ApiErrorCode = ErrorCode | 'no_network' | 'timeout' | 'gateway_error';
 
 /** An error whose `message` is written for the agent. */
 export class UserFacingError extends Error {}

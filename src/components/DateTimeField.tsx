@@ -4,10 +4,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
-import { SIZE } from '../theme';
 import { Chip } from './Chip';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { IconButton } from './IconButton';
 
 const DEFAULT_HOUR = 9;
 
@@ -59,13 +57,12 @@ export function DateTimeField({
         />
       ))}
       {onClear && (
-        <Touchable
-          aria-label={`Remove ${label.toLowerCase()} date`}
-          onPress={() => onClear()}
+        <IconButton
+          icon="close-circle"
+          accessibilityLabel={`Remove ${label.toLowerCase()} date`}
+          onPress={onClear}
           style={styles.clearButton}
-        >
-          <Icon name="close-circle" color="textMuted" />
-        </Touchable>
+        />
       )}
     </View>
   );
@@ -78,11 +75,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  clearButton: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    marginHorizontal: -6,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  clearButton: { marginHorizontal: -6 },
 });

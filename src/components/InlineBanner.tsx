@@ -1,11 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SIZE, TONES, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -37,11 +32,7 @@ export function InlineBanner({
   const palette = usePalette();
   const { foreground, background } = TONES[tone];
 
-  useEffect(() => {
-    if (tone === 'danger') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [tone, message]);
+  useAnnouncement(tone === 'danger' ? message : null);
 
   return (
     <View

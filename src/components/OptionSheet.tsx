@@ -6,7 +6,7 @@ import { DetailRow } from './DetailRow';
 import { Icon, type IconName } from './Icon';
 import { Sheet } from './Sheet';
 
-export type SheetOption = {
+type SheetOption = {
   label: string;
   description?: string;
   icon?: IconName;

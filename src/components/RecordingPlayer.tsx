@@ -1,10 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePlayback } from '../hooks/usePlayback';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsOnline } from '../store';
@@ -21,7 +17,6 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const CIRCLE_DIAMETER = 38;
 const FAILURE_MESSAGE = 'Couldn’t play it. Tap to try again.';
 
 type Props = { recordingId: string };
@@ -57,11 +52,7 @@ export function RecordingPlayer({ recordingId }: Props): ReactElement {
   const isActive = status === 'loading' || status === 'playing';
   const needsConnection = !isOnline && !isActive;
 
-  useEffect(() => {
-    if (status === 'failed') {
-      AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
-    }
-  }, [status]);
+  useAnnouncement(status === 'failed' ? FAILURE_MESSAGE : null);
 
   return (
     <Touchable
@@ -110,8 +101,8 @@ const createStyles = (palette: Palette) =>
       gap: 12,
     },
     circle: {
-      width: CIRCLE_DIAMETER,
-      height: CIRCLE_DIAMETER,
+      width: SIZE.inlineButton,
+      height: SIZE.inlineButton,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.capsule,

@@ -17,7 +17,7 @@ import {
   useStyles,
 } from '../theme';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { IconButton } from './IconButton';
 
 type Props = {
   label: string;
@@ -53,13 +53,12 @@ export function SearchField({
         style={styles.input}
       />
       {value !== '' && (
-        <Touchable
-          aria-label="Clear search"
+        <IconButton
+          icon="close-circle"
+          iconSize={18}
+          accessibilityLabel="Clear search"
           onPress={() => onChangeText('')}
-          style={styles.clearButton}
-        >
-          <Icon name="close-circle" size={18} color="textMuted" />
-        </Touchable>
+        />
       )}
     </View>
   );
@@ -83,11 +82,5 @@ const createStyles = (palette: Palette) =>
       minHeight: SIZE.touchTarget,
       fontSize: TYPOGRAPHY.body.fontSize,
       color: palette.text,
-    },
-    clearButton: {
-      width: SIZE.touchTarget,
-      height: SIZE.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
     },
   });

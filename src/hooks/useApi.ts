@@ -19,7 +19,7 @@ export type RequestState = {
   reloadData: () => Promise<void>;
 };
 
-export type ApiResult<Data> = RequestState & {
+type ApiResult<Data> = RequestState & {
   /** Survives a failed reload, unless the server answered `not_found`. */
   data: Data | undefined;
   /** Stores the result of a mutation, and ignores the request in flight. */

@@ -13,7 +13,7 @@ export type LoadState = {
   errorMessage: string | null;
 };
 
-export type CollectionState<Item> = {
+type CollectionState<Item> = {
   entities: Record<string, Item>;
   /** By id. An entry outlives its entity, so a stale read cannot restore it. */
   revisions: Record<string, number>;

@@ -16,6 +16,7 @@ export const RADIUS = {
 };
 
 export const SIZE = {
+  inlineButton: 38,
   touchTarget: 44,
   circleButton: 48,
   floatingButton: 52,

@@ -1,12 +1,9 @@
 import { PASSWORD_MIN_LENGTH } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { SIZE } from '../../theme';
 import { FormTextField } from '../FormTextField';
-import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import type { TextFieldProps } from '../TextField';
-import { Touchable } from '../Touchable';
 
 const FIELD_PROPS_BY_KIND = {
   current: { autoComplete: 'current-password' },
@@ -39,26 +36,12 @@ export function PasswordField<Values extends FieldValues>({
       autoCapitalize="none"
       autoCorrect={false}
       accessory={
-        <Touchable
-          aria-label={`${isRevealed ? 'Hide' : 'Show'} ${fieldProps.label.toLowerCase()}`}
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          accessibilityLabel={`${isRevealed ? 'Hide' : 'Show'} ${fieldProps.label.toLowerCase()}`}
           onPress={() => setIsRevealed(!isRevealed)}
-          style={styles.toggle}
-        >
-          <Icon
-            name={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            color="textMuted"
-          />
-        </Touchable>
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

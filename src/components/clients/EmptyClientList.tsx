@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { refreshClients, selectClientsLoadState } from '../../store';
-import { ErrorState } from '../ErrorState';
+import { ListPlaceholder } from '../ListPlaceholder';
 import { SkeletonRows } from '../SkeletonRows';
 
 type Props = {
@@ -11,16 +11,14 @@ type Props = {
 
 export function EmptyClientList({ children }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { isComplete, errorMessage } = useAppSelector(selectClientsLoadState);
-  if (isComplete) {
-    return children;
-  }
-  return errorMessage === null ? (
-    <SkeletonRows />
-  ) : (
-    <ErrorState
-      title="Couldn’t load your clients"
-      message={errorMessage}
+  const loadState = useAppSelector(selectClientsLoadState);
+
+  return (
+    <ListPlaceholder
+      loadState={loadState}
+      listName="clients"
+      skeleton={<SkeletonRows />}
+      emptyState={children}
       onRetry={() => dispatch(refreshClients())}
     />
   );

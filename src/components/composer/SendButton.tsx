@@ -4,8 +4,6 @@ import { type Palette, RADIUS, SIZE, useStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-const CIRCLE_DIAMETER = 38;
-
 type Props = {
   accessibilityLabel: string;
   isDisabled: boolean;
@@ -41,8 +39,8 @@ const createStyles = (palette: Palette) =>
       justifyContent: 'center',
     },
     circle: {
-      width: CIRCLE_DIAMETER,
-      height: CIRCLE_DIAMETER,
+      width: SIZE.inlineButton,
+      height: SIZE.inlineButton,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.capsule,

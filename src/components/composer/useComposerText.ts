@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { ZodString } from 'zod';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft } from '../../hooks/useDraft';
 import { useSubmission } from '../../hooks/useSubmission';
 
@@ -43,11 +42,7 @@ export function useComposerText({
   const limitMessage = getLimitMessage(schema, text);
   const errorMessage = limitMessage ?? sendErrorMessage;
 
-  useEffect(() => {
-    if (errorMessage !== null) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   function changeText(nextText: string): void {
     clearError();

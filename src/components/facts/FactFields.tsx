@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { FormTextField } from '../FormTextField';
 import { FactValueField } from './FactValueField';
 
@@ -38,7 +39,7 @@ export function FactFields({
   const hasFixedLabel = keyField.value in FIXED_FACT_LABELS;
   return (
     <View style={styles.fields}>
-      <View role="radiogroup" aria-label="Kind of detail" style={styles.chips}>
+      <ChipRow role="radiogroup" aria-label="Kind of detail">
         {FACT_KEYS.map(key => (
           <Chip
             key={key}
@@ -47,7 +48,7 @@ export function FactFields({
             onPress={() => keyField.onChange(key)}
           />
         ))}
-      </View>
+      </ChipRow>
       {!hasFixedLabel && (
         <FormTextField
           control={control}
@@ -70,5 +71,4 @@ export function FactFields({
 
 const styles = StyleSheet.create({
   fields: { gap: 12 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

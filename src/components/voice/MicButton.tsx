@@ -33,7 +33,11 @@ const RECORDING_COLORS: ColorPair = {
 
 const APPEARANCE_BY_SIZE = {
   large: { diameter: 72, iconSize: 30, idleColors: TONES.primary },
-  compact: { diameter: 38, iconSize: 20, idleColors: TONES.neutral },
+  compact: {
+    diameter: SIZE.inlineButton,
+    iconSize: 20,
+    idleColors: TONES.neutral,
+  },
 };
 
 const ICONS_BY_MODE: Record<RecordingMode, IconName> = {

@@ -1,7 +1,8 @@
 import type { Answer } from '@curbnote/common';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER } from '../../theme';
 import { CitationChip } from './CitationChip';
 
@@ -10,9 +11,7 @@ type Props = { answer: Answer };
 export function AnswerView({ answer }: Props): ReactElement {
   const { outcome, answer: fullText, claims, omissionNotice } = answer;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(fullText);
-  }, [fullText]);
+  useAnnouncement(fullText);
 
   if (outcome !== 'answered') {
     return <AppText style={styles.text}>{fullText}</AppText>;

@@ -20,7 +20,10 @@ import {
 
 type Props = { note: NoteView; now: Date };
 
-function NoteRowContent({ note, now }: Props): ReactElement {
+export const NoteRow = memo(function NoteRowContent({
+  note,
+  now,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const detail = useAppSelector(state =>
     note.status === 'pending'
@@ -51,6 +54,4 @@ function NoteRowContent({ note, now }: Props): ReactElement {
       {note.failureMessage !== null && <NoteFailure note={note} />}
     </View>
   );
-}
-
-export const NoteRow = memo(NoteRowContent);
+});

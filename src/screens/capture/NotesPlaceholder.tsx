@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../components/ErrorState';
+import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { refreshNotes, selectNotesLoadState } from '../../store';
@@ -9,17 +9,14 @@ type Props = { emptyState: ReactElement };
 /** What a list of notes shows while it has no rows. */
 export function NotesPlaceholder({ emptyState }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { isComplete, errorMessage } = useAppSelector(selectNotesLoadState);
-  if (isComplete) {
-    return emptyState;
-  }
-  if (errorMessage === null) {
-    return <SkeletonRows rowCount={3} />;
-  }
+  const loadState = useAppSelector(selectNotesLoadState);
+
   return (
-    <ErrorState
-      title="Couldn’t load your notes"
-      message={errorMessage}
+    <ListPlaceholder
+      loadState={loadState}
+      listName="notes"
+      skeleton={<SkeletonRows rowCount={3} />}
+      emptyState={emptyState}
       onRetry={() => dispatch(refreshNotes())}
     />
   );

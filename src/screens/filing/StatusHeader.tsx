@@ -1,12 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type ColorName, usePalette } from '../../theme';
 
 const ICON_SIZE = 32;
@@ -28,9 +24,7 @@ export function StatusHeader({
 }: Props): ReactElement {
   const palette = usePalette();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${description}`);
-  }, [title, description]);
+  useAnnouncement(`${title} ${description}`);
 
   return (
     <View style={styles.header}>

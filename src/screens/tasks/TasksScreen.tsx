@@ -3,8 +3,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
+import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { LoadErrorBanner } from '../../components/LoadErrorBanner';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -42,7 +42,8 @@ export function TasksScreen({
   const dispatch = useAppDispatch();
   const now = useMinuteClock();
   const tasks = useAppSelector(selectOpenTasks);
-  const { isComplete, errorMessage } = useAppSelector(selectTasksLoadState);
+  const loadState = useAppSelector(selectTasksLoadState);
+  const { isComplete, errorMessage } = loadState;
   const isOnline = useAppSelector(selectIsOnline);
   const groups = useMemo(() => groupTasks(tasks, now), [tasks, now]);
   const [taskToSnooze, setTaskToSnooze] = useState<Task | null>(null);
@@ -54,27 +55,6 @@ export function TasksScreen({
 
   function reloadTasks(): Promise<void> {
     return dispatch(refreshTasks());
-  }
-
-  function renderEmptyList(): ReactElement {
-    if (isComplete) {
-      return (
-        <EmptyState
-          icon="checkmark-circle-outline"
-          title="No open tasks."
-          description="Mention a follow-up in a note, like “call Amy Friday at 10”, or tap + to add one."
-        />
-      );
-    }
-    return errorMessage ? (
-      <ErrorState
-        title="Couldn’t load your tasks"
-        message={errorMessage}
-        onRetry={reloadTasks}
-      />
-    ) : (
-      <SkeletonRows rowHeight={TASK_ROW_MIN_HEIGHT} />
-    );
   }
 
   return (
@@ -110,7 +90,21 @@ export function TasksScreen({
             )}
           </>
         }
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={
+          <ListPlaceholder
+            loadState={loadState}
+            listName="tasks"
+            skeleton={<SkeletonRows rowHeight={TASK_ROW_MIN_HEIGHT} />}
+            emptyState={
+              <EmptyState
+                icon="checkmark-circle-outline"
+                title="No open tasks."
+                description="Mention a follow-up in a note, like “call Amy Friday at 10”, or tap + to add one."
+              />
+            }
+            onRetry={reloadTasks}
+          />
+        }
       />
       <FloatingAddButton
         accessibilityLabel="New task"

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
 import { SIZE, usePalette } from '../../../theme';
 import type { ReviewCard } from '../draft/reviewCards';
 import { ReviewReason } from './ReviewReason';
-import { RowIconButton } from './RowIconButton';
 
 type Props = {
   card: ReviewCard;
@@ -69,11 +69,12 @@ export function ClientHeading({
         />
       )}
       {onEditName && (
-        <RowIconButton
+        <IconButton
           icon="create-outline"
           iconSize={18}
           accessibilityLabel="Edit name"
           onPress={onEditName}
+          style={styles.editButton}
         />
       )}
     </View>
@@ -88,4 +89,5 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   textColumn: { flex: 1, paddingVertical: 8 },
+  editButton: { marginRight: -12 },
 });

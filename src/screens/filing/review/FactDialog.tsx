@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { Dialog } from '../../../components/Dialog';
 import { FactFields } from '../../../components/facts/FactFields';
 import { FactValueField } from '../../../components/facts/FactValueField';
@@ -8,7 +9,6 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectCurrency } from '../../../store';
 import { applyFactInput } from '../draft/itemEdits';
 import type { FactItem } from '../draft/reviewItem';
-import { ChipRow } from './ChipRow';
 
 type Props = {
   /** Without one, the dialog adds a fact. */

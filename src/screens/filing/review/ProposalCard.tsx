@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { DetailCard } from '../../../components/DetailCard';
 import { DetailRow } from '../../../components/DetailRow';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import type { FilingClient } from '../draft/filingClient';
 import type { CardAction } from '../draft/filingDraft';
 import { getCardName, type ReviewCard } from '../draft/reviewCards';
-import { ChipRow } from './ChipRow';
 import { ClientSection } from './ClientSection';
 import { ItemDialog, type ItemDialogTarget } from './ItemDialog';
 import { ReviewItemRow } from './ReviewItemRow';

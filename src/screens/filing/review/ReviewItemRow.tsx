@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { DetailRow } from '../../../components/DetailRow';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { hasPassed } from '../../../utils/dates';
 import type { ReviewItem } from '../draft/reviewItem';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../itemDescription';
 import { ItemSummary } from '../ItemSummary';
 import { ReviewReason } from './ReviewReason';
-import { RowIconButton } from './RowIconButton';
 
 const TASK_CHANGE_CAPTIONS: CaptionsByStatus = {
   open: 'Move task',
@@ -109,10 +109,11 @@ export function ReviewItemRow({
           ))}
         </DetailRow>
       </View>
-      <RowIconButton
+      <IconButton
         icon="close"
         accessibilityLabel={`Remove ${itemName}`}
         onPress={onRemove}
+        style={styles.removeButton}
       />
     </View>
   );
@@ -121,5 +122,6 @@ export function ReviewItemRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   editButton: { flex: 1 },
+  removeButton: { marginRight: -12 },
   removedText: { textDecorationLine: 'line-through' },
 });

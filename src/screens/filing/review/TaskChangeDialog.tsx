@@ -7,10 +7,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { Dialog } from '../../../components/Dialog';
 import { applyTaskChangeInput } from '../draft/itemEdits';
 import type { TaskChangeItem } from '../draft/reviewItem';
-import { ChipRow } from './ChipRow';
 import { DueTimeField } from './DueTimeField';
 
 const ACTION_LABELS: Record<TaskStatus, string> = {

@@ -1,28 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { SIZE } from '../../../theme';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { SIZE } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type Props = {
   icon: IconName;
-  iconSize?: number;
   accessibilityLabel: string;
   onPress: () => void;
+  iconSize?: number;
+  style?: StyleProp<ViewStyle>;
 };
 
-/** An icon at the right edge of a card's row. Its touch target extends into the card's padding. */
-export function RowIconButton({
+/** A muted icon in a full touch target, for use inside a field or a row. */
+export function IconButton({
   icon,
-  iconSize,
   accessibilityLabel,
   onPress,
+  iconSize,
+  style,
 }: Props): ReactElement {
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPress={onPress}
-      style={styles.button}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
     >
       <Icon name={icon} size={iconSize} color="textMuted" />
     </Touchable>
@@ -33,7 +35,6 @@ const styles = StyleSheet.create({
   button: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,
-    marginRight: -12,
     alignItems: 'center',
     justifyContent: 'center',
   },
