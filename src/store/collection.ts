@@ -1,8 +1,10 @@
 import {
-  original,
   type CaseReducerActions,
+  original,
   type PayloadAction,
+  type UnknownAction,
 } from '@reduxjs/toolkit';
+import { createRevision } from './revision';
 
 type Entity = { id: string };
 
@@ -103,4 +105,12 @@ export function createCollectionReducers<
       state.loadState.errorMessage = errorMessage;
     },
   };
+}
+
+/** Returns the action that stores `item`, the response to a write, at a new revision. */
+export function storeItem<Item>(
+  actions: CollectionActions<Item>,
+  item: Item,
+): UnknownAction {
+  return actions.itemsReceived({ items: [item], revision: createRevision() });
 }

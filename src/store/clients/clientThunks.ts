@@ -1,6 +1,6 @@
 import type { Client, CreateClientBody } from '@curbnote/common';
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { ignoreNotFound } from '../../api/errors';
+import { storeItem } from '../collection';
 import { noteActions } from '../notes/notesSlice';
 import { refreshNotes } from '../notes/refreshNotes';
 import { fetchItem } from '../refreshCollection';
@@ -10,13 +10,6 @@ import { taskActions } from '../tasks/tasksSlice';
 import { removeTasks } from '../tasks/taskThunks';
 import type { AppThunk } from '../types';
 import { clientActions } from './clientsSlice';
-
-export function storeClient(client: Client): UnknownAction {
-  return clientActions.itemsReceived({
-    items: [client],
-    revision: createRevision(),
-  });
-}
 
 function filterByClient<Item extends { clientId: string | null }>(
   itemsById: Record<string, Item>,
@@ -33,7 +26,7 @@ export function fetchClient(clientId: string): AppThunk<Client> {
 export function createClient(body: CreateClientBody): AppThunk<Client> {
   return async (dispatch, _getState, { api }) => {
     const client = await api.createClient(body);
-    dispatch(storeClient(client));
+    dispatch(storeItem(clientActions, client));
     return client;
   };
 }
@@ -41,7 +34,7 @@ export function createClient(body: CreateClientBody): AppThunk<Client> {
 export function renameClient(clientId: string, name: string): AppThunk<Client> {
   return async (dispatch, _getState, { api }) => {
     const client = await api.renameClient(clientId, { name });
-    dispatch(storeClient(client));
+    dispatch(storeItem(clientActions, client));
     // Filings and proposals hold the client's name.
     dispatch(refreshNotes());
     return client;
@@ -59,7 +52,7 @@ export function mergeClient(
     const movedTasks = filterByClient(getState().tasks.entities, clientId).map(
       task => ({ ...task, clientId: targetClientId }),
     );
-    dispatch(storeClient(target));
+    dispatch(storeItem(clientActions, target));
     dispatch(taskActions.itemsReceived({ items: movedTasks, revision }));
     dispatch(clientActions.itemsRemoved({ ids: [clientId], revision }));
     dispatch(refreshTasks());

@@ -5,9 +5,10 @@ import {
   type FactDetail,
 } from '@curbnote/common';
 import { ignoreNotFound } from '../../api/errors';
+import { storeItem } from '../collection';
 import type { AppThunk } from '../types';
 import { selectClient, selectClientOfFact } from './clientSelectors';
-import { storeClient } from './clientThunks';
+import { clientActions } from './clientsSlice';
 import { refreshClients } from './refreshClients';
 
 function upsertFact(facts: Fact[], fact: Fact): Fact[] {
@@ -24,7 +25,13 @@ function storeFact(detail: FactDetail): AppThunk<FactDetail> {
     } else {
       // Parsing strips the history, which the store does not hold.
       const facts = upsertFact(client.facts, factSchema.parse(detail));
-      dispatch(storeClient({ ...client, facts, updatedAt: detail.updatedAt }));
+      dispatch(
+        storeItem(clientActions, {
+          ...client,
+          facts,
+          updatedAt: detail.updatedAt,
+        }),
+      );
     }
     return detail;
   };
@@ -53,7 +60,7 @@ export function deleteFact(factId: string): AppThunk {
     if (client !== undefined) {
       const facts = client.facts.filter(fact => fact.id !== factId);
       const updatedAt = new Date().toISOString();
-      dispatch(storeClient({ ...client, facts, updatedAt }));
+      dispatch(storeItem(clientActions, { ...client, facts, updatedAt }));
     }
   };
 }

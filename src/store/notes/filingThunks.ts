@@ -1,6 +1,7 @@
 import type { ConfirmedProposal, FilingResult, Note } from '@curbnote/common';
 import { isOutcomeUnknown } from '../../api/errors';
 import { clientActions } from '../clients/clientsSlice';
+import { storeItem } from '../collection';
 import { refreshAll } from '../refreshAll';
 import { createRevision } from '../revision';
 import { taskActions } from '../tasks/tasksSlice';
@@ -36,9 +37,7 @@ export function confirmNote(
 export function revertNote(noteId: string): AppThunk<Note> {
   return async (dispatch, _getState, { api }) => {
     const note = await api.revertNote(noteId);
-    dispatch(
-      noteActions.itemsReceived({ items: [note], revision: createRevision() }),
-    );
+    dispatch(storeItem(noteActions, note));
     await dispatch(removeTasks(task => task.sourceNoteId === noteId));
     // The response has neither the restored facts nor the restored tasks.
     dispatch(refreshAll());

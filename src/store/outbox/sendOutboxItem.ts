@@ -1,9 +1,9 @@
 import type { Note } from '@curbnote/common';
 import type { Api } from '../../api/createApi';
 import { hasErrorCode } from '../../api/errors';
+import { storeItem } from '../collection';
 import { noteActions } from '../notes/notesSlice';
 import { refreshNotes } from '../notes/refreshNotes';
-import { createRevision } from '../revision';
 import { updateTask } from '../tasks/taskThunks';
 import type { AppThunk } from '../types';
 import type { OutboxItem, QueuedDiscard, QueuedNote } from './outboxItem';
@@ -36,12 +36,7 @@ function sendNote(item: QueuedNote): AppThunk {
     // A pending note stays queued: sending it again polls for the result, and
     // restarts an extraction that the server abandoned.
     if (note.status !== 'pending' && isCurrentItem(getState(), item)) {
-      dispatch(
-        noteActions.itemsReceived({
-          items: [note],
-          revision: createRevision(),
-        }),
-      );
+      dispatch(storeItem(noteActions, note));
       await dispatch(removeOutboxItem(item));
     }
   };
@@ -56,9 +51,7 @@ function sendDiscard(item: QueuedDiscard): AppThunk {
       }
       throw error;
     });
-    dispatch(
-      noteActions.itemsReceived({ items: [note], revision: createRevision() }),
-    );
+    dispatch(storeItem(noteActions, note));
     await dispatch(removeOutboxItem(item));
   };
 }

@@ -104,14 +104,14 @@ export function createSessionManager({
   }
 
   function signIn(
-    authenticate: (timezone: string) => Promise<AuthResult>,
+    sendAuthRequest: (timezone: string) => Promise<AuthResult>,
     isPasswordForgotten: boolean = false,
   ): Promise<void> {
     return runTransition(async currentSession => {
       if (currentSession !== null) {
         return;
       }
-      const { token, user, passwordRemoved } = await authenticate(
+      const { token, user, passwordRemoved } = await sendAuthRequest(
         device.systemSettings.getTimeZone(),
       );
       const revision = createRevision();

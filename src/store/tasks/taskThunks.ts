@@ -4,8 +4,8 @@ import {
   type Task,
   type UpdateTaskBody,
 } from '@curbnote/common';
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { hasErrorCode } from '../../api/errors';
+import { storeItem } from '../collection';
 import {
   selectOutboxItems,
   selectQueuedTaskChange,
@@ -14,13 +14,6 @@ import { removeOutboxItem } from '../outbox/outboxWrites';
 import { createRevision } from '../revision';
 import type { AppThunk } from '../types';
 import { taskActions } from './tasksSlice';
-
-function storeTask(task: Task): UnknownAction {
-  return taskActions.itemsReceived({
-    items: [task],
-    revision: createRevision(),
-  });
-}
 
 /** Adds the `reminderAt` that follows from a `dueAt` in `update`. */
 function resolveReminder(task: Task, update: UpdateTaskBody): UpdateTaskBody {
@@ -34,7 +27,7 @@ function resolveReminder(task: Task, update: UpdateTaskBody): UpdateTaskBody {
 export function createTask(body: CreateTaskBody): AppThunk<Task> {
   return async (dispatch, _getState, { api }) => {
     const task = await api.createTask(body);
-    dispatch(storeTask(task));
+    dispatch(storeItem(taskActions, task));
     return task;
   };
 }
@@ -58,7 +51,7 @@ export function updateTask(
         : update;
       try {
         const task = await api.updateTask(taskId, body);
-        dispatch(storeTask(task));
+        dispatch(storeItem(taskActions, task));
         if (queuedChange) {
           await dispatch(removeOutboxItem(queuedChange));
         }
