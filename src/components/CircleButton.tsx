@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import {
-  createFloatingStyle,
-  type Palette,
-  RADIUS,
-  SIZE,
-  useStyles,
-} from '../theme';
+import { createFloatingStyle, createThemedHook, RADIUS, SIZE } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -25,7 +19,7 @@ export function CircleButton({
   iconSize = 22,
   style,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -37,7 +31,7 @@ export function CircleButton({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     circle: {
       ...createFloatingStyle(palette),
@@ -47,4 +41,5 @@ const createStyles = (palette: Palette) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
-  });
+  }),
+);

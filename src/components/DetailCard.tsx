@@ -7,10 +7,9 @@ import {
 import { StyleSheet, View } from 'react-native';
 import {
   createFloatingStyle,
+  createThemedHook,
   GUTTER,
-  type Palette,
   RADIUS,
-  useStyles,
 } from '../theme';
 import { AppText } from './AppText';
 
@@ -27,7 +26,7 @@ export function DetailCard({
   shape = 'detail',
   children,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View>
@@ -52,7 +51,7 @@ export function DetailCard({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     caption: { paddingHorizontal: GUTTER.row, paddingBottom: 6 },
     card: { ...createFloatingStyle(palette), paddingHorizontal: GUTTER.row },
@@ -62,4 +61,5 @@ const createStyles = (palette: Palette) =>
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: palette.border,
     },
-  });
+  }),
+);

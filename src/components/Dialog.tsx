@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, type Palette, RADIUS, useStyles } from '../theme';
+import { createThemedHook, GUTTER, RADIUS } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { InlineBanner } from './InlineBanner';
@@ -36,7 +36,7 @@ export function Dialog({
   onConfirm,
   onCancel,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margins = {
     marginTop: insets.top + GUTTER.screen,
@@ -100,7 +100,7 @@ export function Dialog({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     scrim: {
       flex: 1,
@@ -126,4 +126,5 @@ const createStyles = (palette: Palette) =>
       padding: 20,
       paddingTop: 12,
     },
-  });
+  }),
+);

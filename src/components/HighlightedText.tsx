@@ -1,7 +1,7 @@
 import type { TextSpan } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { type Palette, useStyles } from '../theme';
+import { createThemedHook } from '../theme';
 import { splitTextBySpans } from '../utils/splitTextBySpans';
 import { AppText } from './AppText';
 
@@ -9,7 +9,7 @@ type Props = { text: string; spans: TextSpan[] };
 
 /** A note's text with its source spans marked. */
 export function HighlightedText({ text, spans }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <AppText selectable variant="detail">
       {splitTextBySpans(text, spans).map((segment, index) =>
@@ -25,7 +25,8 @@ export function HighlightedText({ text, spans }: Props): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     highlight: { backgroundColor: palette.warningFill },
-  });
+  }),
+);

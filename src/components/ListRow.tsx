@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GUTTER, type Palette, SIZE, useStyles } from '../theme';
+import { createThemedHook, GUTTER, SIZE } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,7 +26,7 @@ export function ListRow({
   hasSeparator = true,
   onPress,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const titleLineCount = fontScale < TWO_LINE_FONT_SCALE ? 1 : 2;
   return (
@@ -48,7 +48,7 @@ export function ListRow({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     row: {
       minHeight: SIZE.row,
@@ -63,4 +63,5 @@ const createStyles = (palette: Palette) =>
       borderBottomColor: palette.separator,
     },
     textColumn: { flex: 1, gap: 2 },
-  });
+  }),
+);

@@ -5,12 +5,11 @@ import { usePlayback } from '../hooks/usePlayback';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsOnline } from '../store';
 import {
+  createThemedHook,
   DISABLED_OPACITY,
-  type Palette,
   RADIUS,
   SIZE,
   usePalette,
-  useStyles,
 } from '../theme';
 import { formatDuration } from '../utils/formatDuration';
 import { AppText } from './AppText';
@@ -26,7 +25,7 @@ function PlaybackProgress({
   positionMs,
   durationMs,
 }: ProgressProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const hasDuration = durationMs > 0;
   const playedPercent = hasDuration ? (100 * positionMs) / durationMs : 0;
   return (
@@ -45,7 +44,7 @@ function PlaybackProgress({
 /** A row of a DetailCard that plays a stored recording. */
 export function RecordingPlayer({ recordingId }: Props): ReactElement {
   const palette = usePalette();
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const isOnline = useAppSelector(selectIsOnline);
   const { status, positionMs, durationMs, startPlayback, stopPlayback } =
     usePlayback(recordingId);
@@ -92,7 +91,7 @@ export function RecordingPlayer({ recordingId }: Props): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     row: {
       minHeight: SIZE.row,
@@ -119,4 +118,5 @@ const createStyles = (palette: Palette) =>
     },
     playedTrack: { height: '100%', backgroundColor: palette.primary },
     time: { fontVariant: ['tabular-nums'] },
-  });
+  }),
+);

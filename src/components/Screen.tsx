@@ -4,10 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   BAR_MAX_FONT_SCALE,
   CONTENT_COLUMN,
+  createThemedHook,
   GUTTER,
-  type Palette,
   SIZE,
-  useStyles,
 } from '../theme';
 import { AppText } from './AppText';
 import { CanvasGradient } from './CanvasGradient';
@@ -33,7 +32,7 @@ export function Screen({
   headerAction,
   children,
 }: ScreenProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
@@ -69,7 +68,7 @@ export function Screen({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.canvas },
     header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
@@ -84,4 +83,5 @@ const createStyles = (palette: Palette) =>
     buttonSlot: { width: SIZE.circleButton },
     titleSlot: { flex: 1 },
     title: { textAlign: 'center' },
-  });
+  }),
+);

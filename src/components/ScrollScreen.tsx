@@ -6,7 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useContentInsets } from '../hooks/useContentInsets';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { CONTENT_COLUMN, GUTTER, type Palette, useStyles } from '../theme';
+import { CONTENT_COLUMN, createThemedHook, GUTTER } from '../theme';
 import { Screen, type ScreenProps } from './Screen';
 
 const FOOTER_PADDING = 12;
@@ -25,7 +25,7 @@ export function ScrollScreen({
   children,
   ...screenProps
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const { paddingTop, paddingBottom } = useContentInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -61,7 +61,7 @@ export function ScrollScreen({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     scrollContent: { flexGrow: 1 },
     content: {
@@ -77,4 +77,5 @@ const createStyles = (palette: Palette) =>
       gap: 8,
       paddingHorizontal: GUTTER.screen,
     },
-  });
+  }),
+);

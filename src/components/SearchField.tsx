@@ -8,13 +8,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
+  createThemedHook,
   MAX_FONT_SCALE,
-  type Palette,
   RADIUS,
   SIZE,
   TYPOGRAPHY,
   usePalette,
-  useStyles,
 } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -36,7 +35,7 @@ export function SearchField({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <View style={[styles.capsule, style]}>
       <Icon name="search-outline" size={18} color="textMuted" />
@@ -64,7 +63,7 @@ export function SearchField({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     capsule: {
       flexDirection: 'row',
@@ -83,4 +82,5 @@ const createStyles = (palette: Palette) =>
       fontSize: TYPOGRAPHY.body.fontSize,
       color: palette.text,
     },
-  });
+  }),
+);

@@ -11,7 +11,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
-import { GUTTER, type Palette, RADIUS, useStyles } from '../theme';
+import { createThemedHook, GUTTER, RADIUS } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -32,7 +32,7 @@ type Props = {
 // and announce each as a "Bottom Sheet" control.
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -46,12 +46,12 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }
 
 function SheetHandle(props: BottomSheetHandleProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <View aria-hidden>
       <BottomSheetHandle {...props} indicatorStyle={styles.handle} />
@@ -66,7 +66,7 @@ export function Sheet({
   sizing = 'content',
   children,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   // dismiss() on a closed modal makes the next present() show nothing.
@@ -143,7 +143,7 @@ export function Sheet({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     backdrop: { backgroundColor: palette.scrim },
     background: {
@@ -161,4 +161,5 @@ const createStyles = (palette: Palette) =>
       paddingBottom: 4,
     },
     title: { flex: 1, minWidth: 0 },
-  });
+  }),
+);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, type Palette, RADIUS, SIZE, useStyles } from '../theme';
+import { createThemedHook, GUTTER, RADIUS, SIZE } from '../theme';
 
 type Props = { rowCount?: number; rowHeight?: number };
 
@@ -8,7 +8,7 @@ export function SkeletonRows({
   rowCount = 6,
   rowHeight = SIZE.row,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_, index) => (
@@ -21,7 +21,7 @@ export function SkeletonRows({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     row: { justifyContent: 'center', gap: 10, paddingHorizontal: GUTTER.row },
     bar: {
@@ -30,4 +30,5 @@ const createStyles = (palette: Palette) =>
     },
     titleBar: { width: '62%', height: 13 },
     subtitleBar: { width: '38%', height: 10 },
-  });
+  }),
+);

@@ -1,12 +1,11 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import {
+  createThemedHook,
   MAX_FONT_SCALE,
-  type Palette,
   RADIUS,
   TYPOGRAPHY,
   usePalette,
-  useStyles,
 } from '../theme';
 import { AppText } from './AppText';
 
@@ -31,7 +30,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const footnote = errorMessage ?? hint;
   return (
@@ -81,7 +80,7 @@ export function TextField({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     field: { gap: 6 },
     frame: {
@@ -104,4 +103,5 @@ const createStyles = (palette: Palette) =>
       color: palette.text,
     },
     multilineInput: { minHeight: 68, textAlignVertical: 'top' },
-  });
+  }),
+);

@@ -14,10 +14,9 @@ import { useContentInsets } from '../hooks/useContentInsets';
 import {
   CONTENT_COLUMN,
   createFloatingStyle,
-  type Palette,
+  createThemedHook,
   RADIUS,
   SIZE,
-  useStyles,
 } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -39,7 +38,7 @@ export function TabBar({
   descriptors,
   navigation,
 }: BottomTabBarProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const { paddingBottom } = useContentInsets();
   const tabWidthPercent = 100 / state.routes.length;
   const indicatorLeft = `${state.index * tabWidthPercent}%` as const;
@@ -105,7 +104,7 @@ export function TabBar({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     container: {
       position: 'absolute',
@@ -137,4 +136,5 @@ const createStyles = (palette: Palette) =>
       paddingHorizontal: 5,
       paddingVertical: 1,
     },
-  });
+  }),
+);

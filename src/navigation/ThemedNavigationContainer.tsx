@@ -5,7 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { darkPalette, type Palette, useStyles } from '../theme';
+import { createThemedHook, darkPalette } from '../theme';
 import type { RootStackParamList } from './routes';
 
 type Props = Pick<
@@ -17,7 +17,7 @@ export function ThemedNavigationContainer({
   children,
   ...containerProps
 }: Props): ReactElement {
-  const theme = useStyles(createNavigationTheme);
+  const theme = useNavigationTheme();
   return (
     <NavigationContainer {...containerProps} theme={theme}>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
@@ -25,7 +25,7 @@ export function ThemedNavigationContainer({
   );
 }
 
-function createNavigationTheme(palette: Palette): Theme {
+const useNavigationTheme = createThemedHook((palette): Theme => {
   const { primary, canvas, card, text, border, danger } = palette;
   return {
     dark: palette === darkPalette,
@@ -39,4 +39,4 @@ function createNavigationTheme(palette: Palette): Theme {
       notification: danger,
     },
   };
-}
+});

@@ -7,10 +7,12 @@ export function usePalette(): Palette {
   return useContext(PaletteContext);
 }
 
-/** `createStyles` must be declared at module level. */
-export function useStyles<Styles>(
-  createStyles: (palette: Palette) => Styles,
-): Styles {
-  const palette = usePalette();
-  return useMemo(() => createStyles(palette), [createStyles, palette]);
+/** Returns a hook that gives the result of `createValue` for the current palette. */
+export function createThemedHook<Value>(
+  createValue: (palette: Palette) => Value,
+): () => Value {
+  return function useThemedValue(): Value {
+    const palette = usePalette();
+    return useMemo(() => createValue(palette), [palette]);
+  };
 }

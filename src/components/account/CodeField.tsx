@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import {
   BAR_MAX_FONT_SCALE,
-  type Palette,
+  createThemedHook,
   RADIUS,
   TYPOGRAPHY,
-  useStyles,
 } from '../../theme';
 
 type Props = { code: string; onChangeCode: (code: string) => void };
@@ -22,7 +21,7 @@ function parseCode(text: string, previousCode: string): string {
 
 /** A controlled OtpInput. On its own it rejects a pasted "123 456". */
 export function CodeField({ code, onChangeCode }: Props): ReactElement {
-  const theme = useStyles(createTheme);
+  const theme = useInputTheme();
   const inputRef = useRef<OtpInputRef>(null);
 
   useLayoutEffect(() => inputRef.current?.setValue(code), [code]);
@@ -53,7 +52,7 @@ export function CodeField({ code, onChangeCode }: Props): ReactElement {
   );
 }
 
-const createTheme = (palette: Palette) =>
+const useInputTheme = createThemedHook(palette =>
   StyleSheet.create({
     containerStyle: { gap: 8 },
     pinCodeContainerStyle: {
@@ -68,4 +67,5 @@ const createTheme = (palette: Palette) =>
       borderColor: palette.primary,
     },
     pinCodeTextStyle: { ...TYPOGRAPHY.greeting, color: palette.text },
-  });
+  }),
+);

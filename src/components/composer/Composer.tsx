@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   createFloatingStyle,
+  createThemedHook,
   MAX_FONT_SCALE,
-  type Palette,
   RADIUS,
   SIZE,
   TYPOGRAPHY,
   usePalette,
-  useStyles,
 } from '../../theme';
 import { AppText } from '../AppText';
 import { MicButton } from '../voice/MicButton';
@@ -40,7 +39,7 @@ export function Composer({
   ...textOptions
 }: Props): ReactElement {
   const palette = usePalette();
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const { text, isValid, errorMessage, changeText, sendText } =
     useComposerText(textOptions);
   const isTall = size === 'tall';
@@ -113,7 +112,7 @@ export function Composer({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     compactContainer: { gap: 8 },
     card: {
@@ -146,4 +145,5 @@ const createStyles = (palette: Palette) =>
     },
     // Unmounting the input would close the keyboard and move the held MicButton.
     hiddenInput: { position: 'absolute', width: 1, opacity: 0 },
-  });
+  }),
+);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Palette, RADIUS, SIZE, useStyles } from '../../theme';
+import { createThemedHook, RADIUS, SIZE } from '../../theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
@@ -15,7 +15,7 @@ export function SendButton({
   isDisabled,
   onPress,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -30,7 +30,7 @@ export function SendButton({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     touchTarget: {
       width: SIZE.touchTarget,
@@ -47,4 +47,5 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.primary,
     },
     disabledCircle: { backgroundColor: palette.selectedFill },
-  });
+  }),
+);

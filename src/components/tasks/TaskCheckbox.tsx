@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, type Palette, RADIUS, useStyles } from '../../theme';
+import { createThemedHook, GUTTER, RADIUS } from '../../theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
@@ -11,7 +11,7 @@ export function TaskCheckbox({
   isChecked,
   onPress,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
@@ -27,7 +27,7 @@ export function TaskCheckbox({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     touchTarget: {
       justifyContent: 'center',
@@ -47,4 +47,5 @@ const createStyles = (palette: Palette) =>
       borderColor: palette.success,
       backgroundColor: palette.success,
     },
-  });
+  }),
+);

@@ -5,7 +5,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectClient } from '../../store';
-import { GUTTER, type Palette, TONES, useStyles } from '../../theme';
+import { createThemedHook, GUTTER, TONES } from '../../theme';
 import { Touchable } from '../Touchable';
 import { type SwipeAction, SwipeableRow } from './SwipeableRow';
 import { TaskCheckbox } from './TaskCheckbox';
@@ -32,7 +32,7 @@ export const TaskRow = memo(function TaskRowContent({
   showsClientName = true,
   onSnooze,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const { completeWithUndo } = useTaskActions();
@@ -115,7 +115,7 @@ export const TaskRow = memo(function TaskRowContent({
   );
 });
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     row: {
       minHeight: TASK_ROW_MIN_HEIGHT,
@@ -131,4 +131,5 @@ const createStyles = (palette: Palette) =>
       paddingRight: GUTTER.row,
       paddingVertical: 12,
     },
-  });
+  }),
+);

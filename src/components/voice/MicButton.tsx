@@ -8,13 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import {
   type ColorPair,
+  createThemedHook,
   DISABLED_OPACITY,
-  type Palette,
   RADIUS,
   SIZE,
   TONES,
   usePalette,
-  useStyles,
 } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { useMicGesture } from './useMicGesture';
@@ -54,7 +53,7 @@ type Props = {
 };
 
 function LevelHalo({ level }: { level: SharedValue<number> }): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const scaleRange = useReducedMotion() ? 0 : HALO_SCALE_RANGE;
   const animatedStyle = useAnimatedStyle(() => {
     const opacity = HALO_MIN_OPACITY + HALO_OPACITY_RANGE * level.get();
@@ -75,7 +74,7 @@ export function MicButton({
   isDisabled = false,
 }: Props): ReactElement {
   const palette = usePalette();
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const { mode, isBusy, level } = voiceRecorder;
   const isRecording = mode !== null;
   const isDimmed = isDisabled && !isRecording;
@@ -119,7 +118,7 @@ export function MicButton({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     touchTarget: {
       minWidth: SIZE.touchTarget,
@@ -141,4 +140,5 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.danger,
     },
     dimmed: { opacity: DISABLED_OPACITY },
-  });
+  }),
+);

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { InlineBanner } from '../../components/InlineBanner';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store';
-import { type Palette, RADIUS, useStyles } from '../../theme';
+import { createThemedHook, RADIUS } from '../../theme';
 import { AnswerView } from './AnswerView';
 import type { Exchange } from './conversation';
 import { PendingReply } from './PendingReply';
@@ -44,7 +44,7 @@ export const ExchangeView = memo(function ExchangeViewContent({
   exchange,
   onRetry,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <View style={styles.exchange}>
       <View testID="question" style={styles.bubble}>
@@ -57,7 +57,7 @@ export const ExchangeView = memo(function ExchangeViewContent({
   );
 });
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     exchange: { gap: 16, paddingTop: 8, paddingBottom: 16 },
     bubble: {
@@ -68,4 +68,5 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.chip,
       backgroundColor: palette.primary,
     },
-  });
+  }),
+);

@@ -13,10 +13,9 @@ import {
   BAR_MAX_FONT_SCALE,
   CONTENT_COLUMN,
   createFloatingStyle,
+  createThemedHook,
   GUTTER,
-  type Palette,
   RADIUS,
-  useStyles,
 } from '../../theme';
 
 type GestureHintProps = {
@@ -31,7 +30,7 @@ function GestureHint({
   result,
   textAlign,
 }: GestureHintProps): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const textProps = {
     maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
     style: { textAlign },
@@ -50,7 +49,7 @@ function GestureHint({
 
 /** The large MicButton. Its status is above it, where the thumb covers nothing. */
 export function DictationBar(handlers: RecordingHandlers): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const voiceRecorder = useVoiceRecorder(handlers);
   const isRecording = voiceRecorder.mode !== null;
   // Back sends the recording, and its Filing Result then replaces the screen.
@@ -87,7 +86,7 @@ export function DictationBar(handlers: RecordingHandlers): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     bar: {
       ...CONTENT_COLUMN,
@@ -108,4 +107,5 @@ const createStyles = (palette: Palette) =>
       gap: 14,
     },
     hint: { flex: 1 },
-  });
+  }),
+);

@@ -5,13 +5,13 @@ import { Button } from '../../components/Button';
 import { showErrorToast } from '../../components/toast';
 import { useAppDispatch } from '../../hooks/useStore';
 import { type NoteView, retryNote } from '../../store';
-import { GUTTER, type Palette, useStyles } from '../../theme';
+import { createThemedHook, GUTTER } from '../../theme';
 
 type Props = { note: NoteView };
 
 /** Continues the NoteRow of a failed note. */
 export function NoteFailure({ note }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   return (
     <View style={styles.row}>
@@ -31,7 +31,7 @@ export function NoteFailure({ note }: Props): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
@@ -43,4 +43,5 @@ const createStyles = (palette: Palette) =>
       borderBottomColor: palette.separator,
     },
     message: { flex: 1 },
-  });
+  }),
+);

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DetailRow } from '../../components/DetailRow';
-import { GUTTER, type Palette, useStyles } from '../../theme';
+import { createThemedHook, GUTTER } from '../../theme';
 import { formatDayAndTime } from '../../utils/dates';
 import { getClientExcerpt } from './getClientExcerpt';
 
@@ -15,7 +15,7 @@ export const TimelineRow = memo(function TimelineRowContent({
   clientId,
   now,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const navigation = useNavigation();
   const excerpt = getClientExcerpt(note, clientId);
   const captureTime = formatDayAndTime(note.capturedAt, now);
@@ -42,11 +42,12 @@ export const TimelineRow = memo(function TimelineRowContent({
   );
 });
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     row: {
       paddingHorizontal: GUTTER.row,
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderBottomColor: palette.separator,
     },
-  });
+  }),
+);

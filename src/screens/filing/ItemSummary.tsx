@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { type Palette, RADIUS, useStyles } from '../../theme';
+import { createThemedHook, RADIUS } from '../../theme';
 import type { ItemDescription } from './itemDescription';
 
 type Props = {
@@ -21,7 +21,7 @@ export function ItemSummary({
   },
   isHighlighted = false,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const isFact = title === null;
   return (
     <>
@@ -57,7 +57,7 @@ export function ItemSummary({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     values: {
       flexDirection: 'row',
@@ -73,4 +73,5 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADIUS.input,
       backgroundColor: palette.warningFill,
     },
-  });
+  }),
+);

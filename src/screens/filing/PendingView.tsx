@@ -8,7 +8,7 @@ import {
   selectIsOutboxRetrying,
   selectUploadProgress,
 } from '../../store';
-import { GUTTER, type Palette, RADIUS, useStyles } from '../../theme';
+import { createThemedHook, GUTTER, RADIUS } from '../../theme';
 import { DoneFooter } from './DoneFooter';
 import { FilingLayout } from './FilingLayout';
 import { NoteActions, type UnconfirmedNoteProps } from './NoteActions';
@@ -27,7 +27,7 @@ function getActivityTitle(note: NoteView, progress: number | null): string {
 }
 
 function UploadProgressBar({ progress }: { progress: number }): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const percentage = Math.round(progress * 100);
   return (
     <View
@@ -91,7 +91,7 @@ export function PendingView({ onReload, ...noteProps }: Props): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     track: {
       marginHorizontal: GUTTER.row,
@@ -100,4 +100,5 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.selectedFill,
     },
     fill: { height: 6, backgroundColor: palette.primary },
-  });
+  }),
+);

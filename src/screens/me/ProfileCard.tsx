@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DetailCard } from '../../components/DetailCard';
-import { type Palette, RADIUS, useStyles } from '../../theme';
+import { createThemedHook, RADIUS } from '../../theme';
 
 const AVATAR_SIZE = 72;
 
 type Props = { user: User };
 
 export function ProfileCard({ user }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   return (
     <DetailCard shape="settings">
       <View style={styles.profile}>
@@ -35,7 +35,7 @@ export function ProfileCard({ user }: Props): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     profile: { gap: 2, paddingVertical: 18 },
     avatar: {
@@ -50,4 +50,5 @@ const createStyles = (palette: Palette) =>
     },
     initial: { fontSize: 28, lineHeight: 34, fontWeight: '600' },
     text: { textAlign: 'center' },
-  });
+  }),
+);

@@ -6,7 +6,7 @@ import logo from '../../assets/logo.png';
 import { AppText } from '../../components/AppText';
 import { CircleButton } from '../../components/CircleButton';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { GUTTER, type Palette, useStyles } from '../../theme';
+import { createThemedHook, GUTTER } from '../../theme';
 
 const LOGO_SIZE = 56;
 /** Keeps the button under the focused field above the keyboard. */
@@ -27,7 +27,7 @@ export function SignInLayout({
   onBack,
   children,
 }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   useHardwareBack(onBack);
   return (
@@ -68,7 +68,7 @@ export function SignInLayout({
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     screen: { flex: 1 },
     scrollContent: { flexGrow: 1, justifyContent: 'center' },
@@ -97,4 +97,5 @@ const createStyles = (palette: Palette) =>
       borderRadius: 13,
     },
     text: { textAlign: 'center' },
-  });
+  }),
+);

@@ -7,14 +7,14 @@ import { Touchable } from '../../../components/Touchable';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectClient } from '../../../store';
-import { type Palette, RADIUS, SIZE, useStyles } from '../../../theme';
+import { createThemedHook, RADIUS, SIZE } from '../../../theme';
 import { formatTimeSince } from '../../../utils/dates';
 
 type Props = { candidate: ClientReference; onPress: () => void };
 
 /** A client that the note may be about, with the values that distinguish namesakes. */
 export function CandidateButton({ candidate, onPress }: Props): ReactElement {
-  const styles = useStyles(createStyles);
+  const styles = useStyles();
   const now = useMinuteClock();
   const client = useAppSelector(state => selectClient(state, candidate.id));
   return (
@@ -34,7 +34,7 @@ export function CandidateButton({ candidate, onPress }: Props): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
+const useStyles = createThemedHook(palette =>
   StyleSheet.create({
     button: {
       minHeight: SIZE.touchTarget,
@@ -46,4 +46,5 @@ const createStyles = (palette: Palette) =>
       borderColor: palette.border,
       borderRadius: RADIUS.tile,
     },
-  });
+  }),
+);
