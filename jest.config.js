@@ -38,7 +38,7 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppLibraries.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpAppLibraries.ts'],
       transformIgnorePatterns: ignoreAllPackagesExcept(
         APP_PACKAGES_TO_TRANSFORM,
       ),

@@ -2,10 +2,7 @@ import axios, { AxiosError } from 'axios';
 import { createApi } from '../../../src/api/createApi';
 import { getErrorMessage } from '../../../src/api/errors';
 import { createFakeBackend } from '../../fakes/fakeBackend';
-import {
-  advanceTime,
-  installFakeTimers,
-} from '../../support/createTestSession';
+import { advanceTime, installFakeTimers } from '../support/createTestSession';
 
 const BASE_URL = 'https://api.curbnote.test';
 let backend;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildNote, createId } from '../../fixtures/builders';
-import { openNote } from '../../support/filingHelpers';
-import { pressButton, setForeground, setOnline } from '../../support/renderApp';
+import { openNote } from '../support/filingHelpers';
+import { pressButton, setForeground, setOnline } from '../support/renderApp';
 
 const note = buildNote({
   status: 'filed',

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, renderApp } from '../../support/renderApp';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
 
 test('a screen reader finds no decorative control in an open sheet', async () => {
   await renderApp();

@@ -4,9 +4,9 @@ import { useNote } from '../../../src/hooks/useNote';
 import { useTask } from '../../../src/hooks/useTask';
 import { captureTypedNote } from '../../../src/store';
 import { buildClient, buildNote, buildTask } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
-import { renderScreenHook } from '../../support/renderScreenHook';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
+import { renderScreenHook } from '../support/renderScreenHook';
 
 const client = buildClient();
 const note = buildNote();

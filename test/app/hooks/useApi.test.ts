@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { useApi } from '../../../src/hooks/useApi';
 import { usePagedApi } from '../../../src/hooks/usePagedApi';
 import { buildFactDetail, buildNote } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
-import { renderScreenHook } from '../../support/renderScreenHook';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
+import { renderScreenHook } from '../support/renderScreenHook';
 
 const fact = buildFactDetail();
 const otherFact = buildFactDetail({ value: '900K' });

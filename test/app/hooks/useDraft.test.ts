@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 import { useDraft } from '../../../src/hooks/useDraft';
 import { useAppSelector } from '../../../src/hooks/useStore';
 import { selectRecentNotes } from '../../../src/store';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp, silenceWarnings } from '../../support/headlessApp';
-import { renderScreenHook } from '../../support/renderScreenHook';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp, silenceWarnings } from '../support/headlessApp';
+import { renderScreenHook } from '../support/renderScreenHook';
 
 let app;
 let draft;

@@ -1,5 +1,5 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { setUpNativeReminders } from '../../support/setUpNativeReminders';
+import { setUpNativeReminders } from '../support/setUpNativeReminders';
 
 const TASK_TARGET = { type: 'task', taskId: 'task-1' };
 

@@ -1,4 +1,4 @@
-import { setUpNativeReminders } from '../../support/setUpNativeReminders';
+import { setUpNativeReminders } from '../support/setUpNativeReminders';
 
 const NOW = '2027-01-08T15:00:00.000Z';
 const TASK = {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getTab, openTab, renderApp } from '../../support/renderApp';
+import { getTab, openTab, renderApp } from '../support/renderApp';
 
 test('a stored session opens on the Capture tab', async () => {
   await renderApp();

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildNote, buildTask } from '../../fixtures/builders';
-import { createTestSession } from '../../support/createTestSession';
+import { createTestSession } from '../support/createTestSession';
 import {
   getTab,
   launchApp,
   pressButton,
   renderApp,
   typeText,
-} from '../../support/renderApp';
-import { openTaskDetail, tapNotification } from '../../support/taskHelpers';
+} from '../support/renderApp';
+import { openTaskDetail, tapNotification } from '../support/taskHelpers';
 
 const task = buildTask({ title: 'Call Amy' });
 const taskTarget = { type: 'task', taskId: task.id };

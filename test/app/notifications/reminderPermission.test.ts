@@ -4,7 +4,7 @@ import {
   selectReminderPermission,
 } from '../../../src/store';
 import { buildTask, getInstantAfter } from '../../fixtures/builders';
-import { createHeadlessApp } from '../../support/headlessApp';
+import { createHeadlessApp } from '../support/headlessApp';
 
 let app;
 

@@ -1,7 +1,7 @@
 import { captureTypedNote, confirmNote } from '../../../src/store';
 import { getInstantAfter } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
 
 const MINUTE_MS = 60_000;
 let app;

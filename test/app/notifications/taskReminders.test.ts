@@ -16,7 +16,7 @@ import {
   createHeadlessApp,
   launchHeadlessApp,
   silenceWarnings,
-} from '../../support/headlessApp';
+} from '../support/headlessApp';
 
 let app;
 

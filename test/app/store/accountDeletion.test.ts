@@ -1,10 +1,10 @@
-import { advanceTime } from '../../support/createTestSession';
+import { advanceTime } from '../support/createTestSession';
 import {
   EMPTY_PHONE,
   expireSession,
   getPhoneContents,
   launchPopulatedApp,
-} from '../../support/populatedApp';
+} from '../support/populatedApp';
 
 let app;
 

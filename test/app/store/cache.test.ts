@@ -13,12 +13,12 @@ import {
   buildNote,
   buildTask,
 } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
+import { advanceTime } from '../support/createTestSession';
 import {
   createHeadlessApp,
   launchHeadlessApp,
   silenceWarnings,
-} from '../../support/headlessApp';
+} from '../support/headlessApp';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -20,11 +20,8 @@ import {
   buildNote,
   buildTask,
 } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import {
-  createHeadlessApp,
-  launchHeadlessApp,
-} from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { createHeadlessApp, launchHeadlessApp } from '../support/headlessApp';
 
 let app;
 

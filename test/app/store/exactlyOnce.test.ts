@@ -6,8 +6,8 @@ import {
   retryNote,
   selectNotesNeedingReview,
 } from '../../../src/store';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
 
 const ROUTES = ['POST /notes', 'POST /recordings'];
 const MAX_EVENT_COUNT = 40;

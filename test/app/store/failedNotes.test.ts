@@ -10,8 +10,8 @@ import {
 } from '../../../src/store';
 import { TEST_NOW } from '../../fakes/fakeClock';
 import { buildNote, createId, getInstantAfter } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
 
 const TEXT = 'Call Amy tomorrow';
 let app;

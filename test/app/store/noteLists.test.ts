@@ -16,8 +16,8 @@ import {
   buildTask,
   getInstantAfter,
 } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
 
 /** Returns notes captured an hour apart, newest first. */
 function buildNotes(statuses) {

@@ -2,7 +2,7 @@ import { captureTypedNote, selectUnsentNoteCount } from '../../../src/store';
 import { selectDraft } from '../../../src/store/drafts/draftsSlice';
 import { selectOutboxItems } from '../../../src/store/outbox/outboxSelectors';
 import storedEntries from '../../fixtures/outboxFormat1.json';
-import { createHeadlessApp } from '../../support/headlessApp';
+import { createHeadlessApp } from '../support/headlessApp';
 
 let app;
 

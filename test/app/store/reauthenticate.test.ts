@@ -2,8 +2,8 @@ import { captureTypedNote, captureVoiceNote } from '../../../src/store';
 import { selectDraft } from '../../../src/store/drafts/draftsSlice';
 import { saveDraft } from '../../../src/store/drafts/draftStorage';
 import { buildUser } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
 
 const VERIFY_ROUTE = 'POST /auth/code/verify';
 const CODE_TOKEN = 'code-token';

@@ -6,14 +6,14 @@ import {
 } from '../../../src/store';
 import { selectDraft } from '../../../src/store/drafts/draftsSlice';
 import { buildTask, buildUser } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { silenceWarnings } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { silenceWarnings } from '../support/headlessApp';
 import {
   EMPTY_PHONE,
   expireSession,
   getPhoneContents,
   launchPopulatedApp,
-} from '../../support/populatedApp';
+} from '../support/populatedApp';
 
 let app;
 

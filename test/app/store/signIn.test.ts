@@ -11,11 +11,8 @@ import {
 } from '../../../src/store';
 import { TEST_TIME_ZONE } from '../../fakes/fakeClock';
 import { buildUser } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import {
-  createHeadlessApp,
-  launchHeadlessApp,
-} from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { createHeadlessApp, launchHeadlessApp } from '../support/headlessApp';
 
 const EMAIL = 'agent@example.com';
 let app;

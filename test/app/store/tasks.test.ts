@@ -9,8 +9,8 @@ import {
   updateTask,
 } from '../../../src/store';
 import { buildTask, createId, getInstantAfter } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp } from '../support/headlessApp';
 
 const task = buildTask({
   dueAt: getInstantAfter(60),

@@ -5,8 +5,8 @@ import {
 } from '../../../src/store';
 import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
 import { buildNote } from '../../fixtures/builders';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp, silenceWarnings } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp, silenceWarnings } from '../support/headlessApp';
 
 let app;
 

@@ -7,8 +7,8 @@ import {
   selectNote,
   selectUploadProgress,
 } from '../../../src/store';
-import { advanceTime } from '../../support/createTestSession';
-import { launchHeadlessApp, silenceWarnings } from '../../support/headlessApp';
+import { advanceTime } from '../support/createTestSession';
+import { launchHeadlessApp, silenceWarnings } from '../support/headlessApp';
 
 const LONG_TRANSCRIPT = Array.from(
   { length: 500 },

@@ -13,15 +13,15 @@ import {
   listSentQuestions,
   renderAskScreen,
   submitQuestion,
-} from '../../../support/askHelpers';
-import { buildFactRecords, openClient } from '../../../support/clientScreens';
-import { pressSheetButton } from '../../../support/filingHelpers';
+} from '../../support/askHelpers';
+import { buildFactRecords, openClient } from '../../support/clientHelpers';
+import { pressSheetButton } from '../../support/filingHelpers';
 import {
   advanceAppTime,
   openTab,
   pressButton,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const ANSWER_TEXT = buildAnswer().answer;
 

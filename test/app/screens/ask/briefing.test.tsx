@@ -4,15 +4,15 @@ import {
   getQuestionField,
   listSentQuestions,
   renderAskScreen,
-} from '../../../support/askHelpers';
-import { openClient } from '../../../support/clientScreens';
+} from '../../support/askHelpers';
+import { openClient } from '../../support/clientHelpers';
 import {
   openTab,
   pressButton,
   renderApp,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const client = buildClient();
 const BRIEF_QUESTION = { text: 'Brief me on Amy Chen', clientId: client.id };

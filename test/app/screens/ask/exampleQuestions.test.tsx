@@ -4,11 +4,8 @@ import {
   buildFact,
   getInstantAfter,
 } from '../../../fixtures/builders';
-import {
-  listSentQuestions,
-  renderAskScreen,
-} from '../../../support/askHelpers';
-import { pressButton } from '../../../support/renderApp';
+import { listSentQuestions, renderAskScreen } from '../../support/askHelpers';
+import { pressButton } from '../../support/renderApp';
 
 const amy = buildClient({
   name: 'Amy Chen',

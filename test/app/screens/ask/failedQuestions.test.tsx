@@ -6,13 +6,13 @@ import {
   getQuestionField,
   renderAskScreen,
   submitQuestion,
-} from '../../../support/askHelpers';
+} from '../../support/askHelpers';
 import {
   advanceAppTime,
   pressButton,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const ANSWER_TEXT = buildAnswer().answer;
 const PROVIDER_MESSAGE = 'The assistant is not available right now. Try again.';

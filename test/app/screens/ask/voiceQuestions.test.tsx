@@ -4,9 +4,9 @@ import {
   getQuestionField,
   listSentQuestions,
   renderAskScreen,
-} from '../../../support/askHelpers';
-import { pressButton, typeText } from '../../../support/renderApp';
-import { dictateHandsFree } from '../../../support/voiceHelpers';
+} from '../../support/askHelpers';
+import { pressButton, typeText } from '../../support/renderApp';
+import { dictateHandsFree } from '../../support/voiceHelpers';
 
 const LONG_TRANSCRIPT = 'Who wants a pool? '.repeat(60).trim();
 

@@ -4,19 +4,19 @@ import {
   listSentNotes,
   queryFilingResult,
   submitNote,
-} from '../../../support/captureHelpers';
+} from '../../support/captureHelpers';
 import {
   openTab,
   pressButton,
   renderApp,
   setForeground,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   dictateHandsFree,
   recordAudio,
   tapMic,
-} from '../../../support/voiceHelpers';
+} from '../../support/voiceHelpers';
 
 const client = buildClient({ name: 'Amy Chen' });
 

@@ -4,8 +4,8 @@ import {
   listSentNotes,
   queryFilingResult,
   submitNote,
-} from '../../../support/captureHelpers';
-import { silenceWarnings } from '../../../support/headlessApp';
+} from '../../support/captureHelpers';
+import { silenceWarnings } from '../../support/headlessApp';
 import {
   advanceAppTime,
   getTab,
@@ -13,8 +13,8 @@ import {
   renderApp,
   restartApp,
   typeText,
-} from '../../../support/renderApp';
-import { getMicButton } from '../../../support/voiceHelpers';
+} from '../../support/renderApp';
+import { getMicButton } from '../../support/voiceHelpers';
 
 const NOTE_TEXT = 'Marcus wants a big garage';
 

@@ -1,15 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import {
-  listSentNotes,
-  queryFilingResult,
-} from '../../../support/captureHelpers';
+import { listSentNotes, queryFilingResult } from '../../support/captureHelpers';
 import {
   advanceAppTime,
   pressButton,
   renderApp,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   dictateHandsFree,
   fireMicEvent,
@@ -18,7 +15,7 @@ import {
   recordAudio,
   releaseMic,
   tapMic,
-} from '../../../support/voiceHelpers';
+} from '../../support/voiceHelpers';
 
 const SLIDE_DISTANCE_DP = 120;
 

@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import {
-  listSentNotes,
-  queryFilingResult,
-} from '../../../support/captureHelpers';
-import { silenceWarnings } from '../../../support/headlessApp';
+import { listSentNotes, queryFilingResult } from '../../support/captureHelpers';
+import { silenceWarnings } from '../../support/headlessApp';
 import {
   advanceAppTime,
   openTab,
   pressButton,
   renderApp,
   setForeground,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   dictateHandsFree,
   recordAudio,
   tapMic,
-} from '../../../support/voiceHelpers';
+} from '../../support/voiceHelpers';
 
 async function renderWhileRecording() {
   const testSession = await renderApp();

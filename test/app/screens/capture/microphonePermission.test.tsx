@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { listSentNotes } from '../../../support/captureHelpers';
-import { createTestSession } from '../../../support/createTestSession';
+import { listSentNotes } from '../../support/captureHelpers';
+import { createTestSession } from '../../support/createTestSession';
 import {
   launchApp,
   openTab,
   pressButton,
   setForeground,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   dictateHandsFree,
   fireMicEvent,
   holdMic,
-} from '../../../support/voiceHelpers';
+} from '../../support/voiceHelpers';
 
 const TYPING_HINT = 'The microphone is off, so type instead.';
 

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildNote, getInstantAfter } from '../../../fixtures/builders';
-import { queryFilingResult } from '../../../support/captureHelpers';
-import { getTab, pressButton, renderApp } from '../../../support/renderApp';
+import { queryFilingResult } from '../../support/captureHelpers';
+import { getTab, pressButton, renderApp } from '../../support/renderApp';
 
 /** Oldest first, with the texts "Visitor 1", "Visitor 2" and so on. */
 function buildNotes(statuses) {

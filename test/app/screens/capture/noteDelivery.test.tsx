@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getNoteRow, submitNote } from '../../../support/captureHelpers';
+import { getNoteRow, submitNote } from '../../support/captureHelpers';
 import {
   advanceAppTime,
   pressButton,
@@ -7,12 +7,12 @@ import {
   restartApp,
   setForeground,
   setOnline,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   dictateHandsFree,
   recordAudio,
   tapMic,
-} from '../../../support/voiceHelpers';
+} from '../../support/voiceHelpers';
 
 const NOTE_TEXT = 'Marcus wants a big garage';
 

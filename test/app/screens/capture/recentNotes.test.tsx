@@ -5,14 +5,14 @@ import {
   buildProposal,
   getInstantAfter,
 } from '../../../fixtures/builders';
-import { getNoteRow } from '../../../support/captureHelpers';
-import { createTestSession } from '../../../support/createTestSession';
+import { getNoteRow } from '../../support/captureHelpers';
+import { createTestSession } from '../../support/createTestSession';
 import {
   launchApp,
   pressButton,
   pressElement,
   renderApp,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 test('a new account shows an example note', async () => {
   await renderApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildClient } from '../../../fixtures/builders';
-import { getNoteRow, listSentNotes } from '../../../support/captureHelpers';
+import { getNoteRow, listSentNotes } from '../../support/captureHelpers';
 import {
   openTab,
   pressButton,
@@ -8,12 +8,12 @@ import {
   renderApp,
   restartApp,
   setOnline,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   dictateHandsFree,
   recordAudio,
   tapMic,
-} from '../../../support/voiceHelpers';
+} from '../../support/voiceHelpers';
 
 const CUT_OFF_MESSAGE = /^This recording was cut off/;
 

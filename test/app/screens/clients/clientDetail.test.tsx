@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildClient, buildFact, buildTask } from '../../../fixtures/builders';
-import { openClient, renderClientDetail } from '../../../support/clientScreens';
+import { openClient, renderClientDetail } from '../../support/clientHelpers';
 import {
   getTab,
   pressButton,
   renderApp,
   setOnline,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 function listFactRowLabels() {
   return screen

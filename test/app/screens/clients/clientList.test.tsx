@@ -5,7 +5,7 @@ import {
   buildFact,
   getInstantAfter,
 } from '../../../fixtures/builders';
-import { createTestSession } from '../../../support/createTestSession';
+import { createTestSession } from '../../support/createTestSession';
 import {
   advanceAppTime,
   getTab,
@@ -15,7 +15,7 @@ import {
   renderApp,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 async function renderClients(clients) {
   const testSession = await renderApp({ clients });

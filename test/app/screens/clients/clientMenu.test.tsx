@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClient } from '../../../fixtures/builders';
-import { renderClientDetail } from '../../../support/clientScreens';
+import { renderClientDetail } from '../../support/clientHelpers';
 import {
   advanceAppTime,
   getTab,
   pressButton,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const SHEET_ANIMATION_MS = 500;
 

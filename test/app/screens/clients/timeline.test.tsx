@@ -4,8 +4,8 @@ import {
   buildNote,
   getInstantAfter,
 } from '../../../fixtures/builders';
-import { openClient, renderClientDetail } from '../../../support/clientScreens';
-import { pressButton, renderApp, setOnline } from '../../../support/renderApp';
+import { openClient, renderClientDetail } from '../../support/clientHelpers';
+import { pressButton, renderApp, setOnline } from '../../support/renderApp';
 
 const amy = buildClient();
 const ben = buildClient({ name: 'Ben Ortiz' });

@@ -8,8 +8,8 @@ import {
   buildFactRecords,
   renderClientDetail,
   renderFactDetail,
-} from '../../../support/clientScreens';
-import { pressButton, setOnline, typeText } from '../../../support/renderApp';
+} from '../../support/clientHelpers';
+import { pressButton, setOnline, typeText } from '../../support/renderApp';
 
 describe('source and history', () => {
   const note = buildNote({

@@ -3,13 +3,13 @@ import { buildUser } from '../../../fixtures/builders';
 import {
   buildFactRecords,
   renderClientDetail,
-} from '../../../support/clientScreens';
+} from '../../support/clientHelpers';
 import {
   advanceAppTime,
   pressButton,
   pressElement,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const CREATE_ROUTE = 'POST /clients/:id/facts';
 

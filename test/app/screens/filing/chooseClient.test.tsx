@@ -16,12 +16,8 @@ import {
   getConfirmButton,
   openProposals,
   pressSheetButton,
-} from '../../../support/filingHelpers';
-import {
-  pressButton,
-  pressElement,
-  typeText,
-} from '../../../support/renderApp';
+} from '../../support/filingHelpers';
+import { pressButton, pressElement, typeText } from '../../support/renderApp';
 
 const amyChen = buildClient({ name: 'Amy Chen' });
 const amyPark = buildClient({

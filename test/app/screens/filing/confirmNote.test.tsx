@@ -15,13 +15,13 @@ import {
   openProposals,
   pressConfirm,
   pressSheetButton,
-} from '../../../support/filingHelpers';
+} from '../../support/filingHelpers';
 import {
   pressButton,
   pressElement,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const CONFIRM_ROUTE = 'POST /notes/:id/confirm';
 const NEWER_VERSION = { previousValue: '1.3M', previousVersionId: createId() };

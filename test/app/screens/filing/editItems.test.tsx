@@ -1,17 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProposal } from '../../../fixtures/builders';
 import { buildTaskChange } from '../../../fixtures/filingBuilders';
-import {
-  confirmProposals,
-  openProposals,
-} from '../../../support/filingHelpers';
+import { confirmProposals, openProposals } from '../../support/filingHelpers';
 import {
   advanceAppTime,
   getTab,
   pressButton,
   pressElement,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const NEW_DUE_TIME = new Date(2027, 0, 20, 15);
 

@@ -12,8 +12,8 @@ import {
   listHighlightedTexts,
   openNote,
   pressConfirm,
-} from '../../../support/filingHelpers';
-import { pressButton, setOnline } from '../../../support/renderApp';
+} from '../../support/filingHelpers';
+import { pressButton, setOnline } from '../../support/renderApp';
 
 const BUDGET_PHRASE = 'budget went up to 1.4 million';
 const TASK_PHRASE = 'call her Friday at 10';

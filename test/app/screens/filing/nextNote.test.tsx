@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildNote, getInstantAfter } from '../../../fixtures/builders';
-import { openNote, pressConfirm } from '../../../support/filingHelpers';
-import { getTab, pressButton } from '../../../support/renderApp';
+import { openNote, pressConfirm } from '../../support/filingHelpers';
+import { getTab, pressButton } from '../../support/renderApp';
 
 const notes = ['First visitor', 'Second visitor', 'Third visitor'].map(
   (text, index) => buildNote({ text, capturedAt: getInstantAfter(index - 10) }),

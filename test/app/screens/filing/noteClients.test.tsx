@@ -7,8 +7,8 @@ import {
   confirmProposals,
   openProposals,
   pressSheetButton,
-} from '../../../support/filingHelpers';
-import { pressButton } from '../../../support/renderApp';
+} from '../../support/filingHelpers';
+import { pressButton } from '../../support/renderApp';
 
 const amyChen = buildClient({ name: 'Amy Chen' });
 const amyPark = buildClient({ name: 'Amy Park' });

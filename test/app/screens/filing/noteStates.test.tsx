@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { buildNote } from '../../../fixtures/builders';
-import { submitNote } from '../../../support/captureHelpers';
-import { getConfirmButton, openNote } from '../../../support/filingHelpers';
+import { submitNote } from '../../support/captureHelpers';
+import { getConfirmButton, openNote } from '../../support/filingHelpers';
 import {
   advanceAppTime,
   pressButton,
   renderApp,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
-import { dictateHandsFree } from '../../../support/voiceHelpers';
+} from '../../support/renderApp';
+import { dictateHandsFree } from '../../support/voiceHelpers';
 
 const NOTE_TEXT = 'Amy wants a pool';
 

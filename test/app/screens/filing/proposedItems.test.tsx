@@ -21,8 +21,8 @@ import {
   openNote,
   openProposals,
   pressSheetButton,
-} from '../../../support/filingHelpers';
-import { pressButton } from '../../../support/renderApp';
+} from '../../support/filingHelpers';
+import { pressButton } from '../../support/renderApp';
 
 function openItems(items) {
   return openProposals([buildProposal(items)]);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp, restartApp } from '../../../support/renderApp';
-import { recordAudio, tapMic } from '../../../support/voiceHelpers';
+import { pressButton, renderApp, restartApp } from '../../support/renderApp';
+import { recordAudio, tapMic } from '../../support/voiceHelpers';
 
 test('Filing Result offers no Retry for a recording that was cut off', async () => {
   const testSession = await renderApp();

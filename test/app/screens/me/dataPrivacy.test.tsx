@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildTask } from '../../../fixtures/builders';
-import { renderMeTab } from '../../../support/accountActions';
-import { pressButton, typeText } from '../../../support/renderApp';
+import { renderMeTab } from '../../support/accountHelpers';
+import { pressButton, typeText } from '../../support/renderApp';
 
 const DELETE_ROUTE = 'DELETE /account';
 const FIELD_LABEL = 'Type DELETE to confirm';

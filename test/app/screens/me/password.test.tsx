@@ -5,8 +5,8 @@ import {
   PASSWORD,
   renderMeTab,
   saveNewPassword,
-} from '../../../support/accountActions';
-import { pressButton, typeText } from '../../../support/renderApp';
+} from '../../support/accountHelpers';
+import { pressButton, typeText } from '../../support/renderApp';
 
 const PASSWORD_ROUTE = 'PUT /account/password';
 const VERIFY_ROUTE = 'POST /auth/code/verify';

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { version } from '../../../../package.json';
-import { EMAIL, renderMeTab } from '../../../support/accountActions';
-import { createTestSession } from '../../../support/createTestSession';
+import { EMAIL, renderMeTab } from '../../support/accountHelpers';
+import { createTestSession } from '../../support/createTestSession';
 import {
   advanceAppTime,
   launchApp,
   openTab,
   pressButton,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const SHEET_ANIMATION_MS = 500;
 

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { captureTypedNote, completeTask } from '../../../../src/store';
 import { saveDraft } from '../../../../src/store/drafts/draftStorage';
 import { buildTask } from '../../../fixtures/builders';
-import { confirmSignOut, renderMeTab } from '../../../support/accountActions';
-import { silenceWarnings } from '../../../support/headlessApp';
-import { advanceAppTime, pressButton } from '../../../support/renderApp';
+import { confirmSignOut, renderMeTab } from '../../support/accountHelpers';
+import { silenceWarnings } from '../../support/headlessApp';
+import { advanceAppTime, pressButton } from '../../support/renderApp';
 
 const task = buildTask();
 let backend;

@@ -1,16 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../fixtures/builders';
-import {
-  confirmSignOut,
-  queryCaptureTab,
-} from '../../../support/accountActions';
-import { connectSessionManager } from '../../../support/createTestSession';
+import { confirmSignOut, queryCaptureTab } from '../../support/accountHelpers';
+import { connectSessionManager } from '../../support/createTestSession';
 import {
   launchApp,
   pressButton,
   renderApp,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 let backend;
 let device;

@@ -4,13 +4,13 @@ import {
   EMAIL,
   queryCaptureTab,
   requestCode,
-} from '../../../support/accountActions';
+} from '../../support/accountHelpers';
 import {
   advanceAppTime,
   pressButton,
   renderApp,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 const REQUEST_ROUTE = 'POST /auth/code/request';
 const VERIFY_ROUTE = 'POST /auth/code/verify';

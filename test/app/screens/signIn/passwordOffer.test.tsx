@@ -5,8 +5,8 @@ import {
   queryCaptureTab,
   requestCode,
   saveNewPassword,
-} from '../../../support/accountActions';
-import { pressButton, renderApp, typeText } from '../../../support/renderApp';
+} from '../../support/accountHelpers';
+import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 const PASSWORD_ROUTE = 'PUT /account/password';
 let backend;

@@ -5,12 +5,12 @@ import {
   fillCredentials,
   PASSWORD,
   queryCaptureTab,
-} from '../../../support/accountActions';
+} from '../../support/accountHelpers';
 import {
   advanceAppTime,
   pressButton,
   renderApp,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 let backend;
 

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { queryCaptureTab } from '../../../support/accountActions';
-import { createTestSession } from '../../../support/createTestSession';
+import { queryCaptureTab } from '../../support/accountHelpers';
+import { createTestSession } from '../../support/createTestSession';
 import {
   advanceAppTime,
   launchApp,
   pressButton,
   renderApp,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 
 test('an expired session leads to sign-in with an explanation', async () => {
   const { backend, device } = await renderApp();

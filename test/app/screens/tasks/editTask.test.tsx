@@ -6,12 +6,12 @@ import {
   setForeground,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   getTaskRow,
   openTaskDetail,
   pickInstant,
-} from '../../../support/taskHelpers';
+} from '../../support/taskHelpers';
 
 const task = buildTask({
   title: 'Call Amy',

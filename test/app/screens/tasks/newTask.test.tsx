@@ -5,13 +5,13 @@ import {
   pressButton,
   setOnline,
   typeText,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   getTaskRow,
   openTaskList,
   pickInstant,
   TRANSITION_MS,
-} from '../../../support/taskHelpers';
+} from '../../support/taskHelpers';
 
 const client = buildClient({ name: 'Amy Chen' });
 

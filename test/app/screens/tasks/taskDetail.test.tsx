@@ -12,13 +12,13 @@ import {
   pressButton,
   renderApp,
   setOnline,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   getTaskRow,
   openTaskDetail,
   tapNotification,
   TRANSITION_MS,
-} from '../../../support/taskHelpers';
+} from '../../support/taskHelpers';
 
 const doneTask = buildTask({ status: 'done', completedAt: TEST_NOW });
 const deletedTask = buildTask({ status: 'deleted' });

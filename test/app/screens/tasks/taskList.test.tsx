@@ -5,19 +5,19 @@ import {
   buildTask,
   getInstantAfter,
 } from '../../../fixtures/builders';
-import { createTestSession } from '../../../support/createTestSession';
+import { createTestSession } from '../../support/createTestSession';
 import {
   advanceAppTime,
   launchApp,
   openTab,
   pressButton,
   setForeground,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   completeTaskRow,
   getTaskRow,
   openTaskList,
-} from '../../../support/taskHelpers';
+} from '../../support/taskHelpers';
 
 const DENIED_MESSAGE = 'Notifications are off, so you won’t get reminders.';
 

@@ -5,14 +5,14 @@ import {
   pressButton,
   pressElement,
   setOnline,
-} from '../../../support/renderApp';
+} from '../../support/renderApp';
 import {
   completeTaskRow,
   getTaskCheckbox,
   openTaskList,
   runRowAction,
   TRANSITION_MS,
-} from '../../../support/taskHelpers';
+} from '../../support/taskHelpers';
 
 const task = buildTask({
   title: 'Call Amy',

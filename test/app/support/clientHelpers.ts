@@ -1,4 +1,4 @@
-import { buildClient, buildFactDetail } from '../fixtures/builders';
+import { buildClient, buildFactDetail } from '../../fixtures/builders';
 import { openTab, pressButton, renderApp } from './renderApp';
 
 export async function openClient(name) {

@@ -1,6 +1,6 @@
-import { captureTypedNote, captureVoiceNote } from '../../src/store';
-import { saveDraft } from '../../src/store/drafts/draftStorage';
-import { buildClient, buildTask } from '../fixtures/builders';
+import { captureTypedNote, captureVoiceNote } from '../../../src/store';
+import { saveDraft } from '../../../src/store/drafts/draftStorage';
+import { buildClient, buildTask } from '../../fixtures/builders';
 import { launchHeadlessApp } from './headlessApp';
 
 export const EMPTY_PHONE = {

@@ -1,4 +1,4 @@
-import { createId } from '../fixtures/builders';
+import { createId } from '../../fixtures/builders';
 import {
   advanceTime,
   connectSessionManager,

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderHook } from '@testing-library/react-native';
-import { SessionProvider } from '../../src/hooks/useSession';
+import { SessionProvider } from '../../../src/hooks/useSession';
 import { advanceTime } from './createTestSession';
 
 const Stack = createNativeStackNavigator();

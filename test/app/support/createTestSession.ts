@@ -1,7 +1,7 @@
-import { createSessionManager } from '../../src/store/session/createSessionManager';
-import { createFakeBackend } from '../fakes/fakeBackend';
-import { TEST_NOW } from '../fakes/fakeClock';
-import { createFakeDevice } from '../fakes/fakeDevice';
+import { createSessionManager } from '../../../src/store/session/createSessionManager';
+import { createFakeBackend } from '../../fakes/fakeBackend';
+import { TEST_NOW } from '../../fakes/fakeClock';
+import { createFakeDevice } from '../../fakes/fakeDevice';
 
 /** Installs Jest's fake timers at TEST_NOW, which discards the previous test's timers. */
 export function installFakeTimers() {

@@ -1,4 +1,4 @@
-import { createFakeInstallationFlags } from '../fakes/native/fakeInstallationFlags';
+import { createFakeInstallationFlags } from '../../fakes/native/fakeInstallationFlags';
 
 /**
  * Loads the adapter with notifee's real JavaScript, validators included, on a
@@ -34,7 +34,7 @@ export function setUpNativeReminders(platform, androidApiLevel = 34) {
   };
   NativeModules.NotifeeApiModule = nativeModule;
 
-  const { createReminders } = require('../../src/device/native/reminders');
+  const { createReminders } = require('../../../src/device/native/reminders');
   return {
     reminders: createReminders(createFakeInstallationFlags()),
     notifee: require('@notifee/react-native'),

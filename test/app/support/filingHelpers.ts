@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildNote } from '../fixtures/builders';
+import { buildNote } from '../../fixtures/builders';
 import {
   advanceAppTime,
   pressButton,
