@@ -23,13 +23,13 @@ function createTestApi(adapter = backend.adapter) {
 }
 
 describe('requests', () => {
-  it('carry the bearer token', async () => {
+  test('carry the bearer token', async () => {
     await createTestApi().getAccount();
 
     expect(backend.requests[0].token).toBe('secret');
   });
 
-  it('repeat a list parameter without brackets', async () => {
+  test('repeat a list parameter without brackets', async () => {
     const adapter = jest.fn(backend.adapter);
 
     await createTestApi(adapter).listNotes({ status: ['proposed', 'failed'] });
@@ -39,14 +39,14 @@ describe('requests', () => {
     );
   });
 
-  it('send an upload as a form with the id before the file', async () => {
+  test('send an upload as a form with the id before the file', async () => {
     await createTestApi().uploadRecording('recording-id', new Blob(['audio']));
 
     expect(Object.keys(backend.requests[0].body)).toEqual(['id', 'file']);
     expect(backend.requests[0].body.file).toBeInstanceOf(Blob);
   });
 
-  it.each([
+  test.each([
     ['getAccount', 15_000, []],
     ['createNote', 30_000, [{}]],
     ['askQuestion', 30_000, [{}]],
@@ -65,7 +65,7 @@ describe('requests', () => {
   });
 });
 
-it('gives the player an authenticated audio source', () => {
+test('gives the player an authenticated audio source', () => {
   expect(createTestApi().getAudioSource('abc')).toEqual({
     url: `${BASE_URL}/recordings/abc/audio`,
     headers: { Authorization: 'Bearer secret' },
@@ -73,7 +73,7 @@ it('gives the player an authenticated audio source', () => {
 });
 
 describe('errors', () => {
-  it('say "No network" when the server is unreachable', async () => {
+  test('say "No network" when the server is unreachable', async () => {
     backend.isReachable = false;
 
     await expect(createTestApi().getAccount()).rejects.toMatchObject({
@@ -82,7 +82,7 @@ describe('errors', () => {
     });
   });
 
-  it("carry the server's code and message", async () => {
+  test("carry the server's code and message", async () => {
     backend.failOnce('POST /clients', 'invalid_input', 'Enter a name.');
 
     await expect(
@@ -93,7 +93,7 @@ describe('errors', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['session_expired', 1],
     ['wrong_credentials', 0],
   ])('with code %s report an expiry %i times', async (code, callCount) => {
@@ -103,7 +103,7 @@ describe('errors', () => {
     expect(onExpired).toHaveBeenCalledTimes(callCount);
   });
 
-  it.each([
+  test.each([
     [401, 'gateway_error'],
     [429, 'rate_limited'],
     [502, 'gateway_error'],
@@ -116,7 +116,7 @@ describe('errors', () => {
     await expect(api.getAccount()).rejects.toMatchObject({ code });
   });
 
-  it("treat a captive portal's page as no network", async () => {
+  test("treat a captive portal's page as no network", async () => {
     const api = createTestApi(async () => ({
       status: 200,
       data: '<html></html>',
@@ -128,7 +128,7 @@ describe('errors', () => {
     });
   });
 
-  it('never show the agent a technical message', () => {
+  test('never show the agent a technical message', () => {
     expect(getErrorMessage(new TypeError('x is undefined'))).toBe(
       'Something went wrong. Try again.',
     );

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 describe('useNote', () => {
-  it('follows a queued note until it is proposed', async () => {
+  test('follows a queued note until it is proposed', async () => {
     app.backend.delayMs = 1000;
     const noteId = await app.dispatch(captureTypedNote({ text: 'Call Amy' }));
     const { result } = await renderScreenHook(app, useNote, noteId);
@@ -34,7 +34,7 @@ describe('useNote', () => {
     expect(result.current.note.status).toBe('proposed');
   });
 
-  it('fetches the current proposals when it opens', async () => {
+  test('fetches the current proposals when it opens', async () => {
     const currentNote = buildNote({ id: note.id });
     app.backend.records.notes = [currentNote];
 
@@ -43,7 +43,7 @@ describe('useNote', () => {
     expect(result.current.note.proposals).toEqual(currentNote.proposals);
   });
 
-  it('reports a note that the server has deleted', async () => {
+  test('reports a note that the server has deleted', async () => {
     app.backend.records.notes = [];
 
     const { result } = await renderScreenHook(app, useNote, note.id);
@@ -53,14 +53,14 @@ describe('useNote', () => {
 });
 
 describe('useTask', () => {
-  it('returns an open task without a request', async () => {
+  test('returns an open task without a request', async () => {
     const { result } = await renderScreenHook(app, useTask, openTask.id);
 
     expect(result.current.task).toEqual(openTask);
     expect(app.backend.getRequests('GET /tasks/:id')).toEqual([]);
   });
 
-  it('fetches a closed task', async () => {
+  test('fetches a closed task', async () => {
     const { result } = await renderScreenHook(app, useTask, closedTask.id);
 
     expect(result.current.task).toEqual(closedTask);
@@ -68,7 +68,7 @@ describe('useTask', () => {
 });
 
 describe('useClient', () => {
-  it('returns the stored client offline', async () => {
+  test('returns the stored client offline', async () => {
     await app.setOnline(false);
 
     const { result } = await renderScreenHook(app, useClient, client.id);
@@ -76,7 +76,7 @@ describe('useClient', () => {
     expect(result.current.client).toEqual(client);
   });
 
-  it('reports a client that the server has deleted', async () => {
+  test('reports a client that the server has deleted', async () => {
     app.backend.records.clients = [];
 
     const { result } = await renderScreenHook(app, useClient, client.id);

@@ -25,7 +25,7 @@ const fetchNotePage = (api, cursor) => api.listNotes({ limit: 2, cursor });
 describe('useApi', () => {
   const renderFact = () => renderScreenHook(app, useFact, fact.id);
 
-  it('is loading until the data arrives', async () => {
+  test('is loading until the data arrives', async () => {
     app.backend.delayMs = 1000;
     const { result } = await renderFact();
     expect(result.current).toMatchObject({ isLoading: true, data: undefined });
@@ -35,7 +35,7 @@ describe('useApi', () => {
     expect(result.current).toMatchObject({ isLoading: false, data: fact });
   });
 
-  it('reloads when its screen regains focus', async () => {
+  test('reloads when its screen regains focus', async () => {
     const { result, refocusScreen } = await renderFact();
     app.backend.records.facts = [{ ...fact, value: '1.5M' }];
 
@@ -44,7 +44,7 @@ describe('useApi', () => {
     expect(result.current.data.value).toBe('1.5M');
   });
 
-  it('reloads when the connection returns', async () => {
+  test('reloads when the connection returns', async () => {
     await app.setOnline(false);
     const { result } = await renderFact();
     expect(result.current.errorMessage).toMatch('Needs connection');
@@ -54,7 +54,7 @@ describe('useApi', () => {
     expect(result.current).toMatchObject({ data: fact, errorMessage: null });
   });
 
-  it.each([
+  test.each([
     ['unavailable', { data: fact, isNotFound: false }],
     ['not_found', { data: undefined, isNotFound: true }],
   ])('handles a reload that fails with %s', async (code, expected) => {
@@ -69,7 +69,7 @@ describe('useApi', () => {
     });
   });
 
-  it('shows no data of the previous request while the next one loads', async () => {
+  test('shows no data of the previous request while the next one loads', async () => {
     const { result, rerender } = await renderFact();
     app.backend.deferResponseOnce('GET /facts/:id');
 
@@ -78,7 +78,7 @@ describe('useApi', () => {
     expect(result.current).toMatchObject({ data: undefined, isLoading: true });
   });
 
-  it('ignores a late response to the previous request', async () => {
+  test('ignores a late response to the previous request', async () => {
     const releaseResponse = app.backend.deferResponseOnce('GET /facts/:id');
     const { result, rerender } = await renderFact();
     rerender(otherFact.id);
@@ -90,7 +90,7 @@ describe('useApi', () => {
     expect(result.current.data).toEqual(otherFact);
   });
 
-  it('ignores a response that setData has overtaken', async () => {
+  test('ignores a response that setData has overtaken', async () => {
     app.backend.delayMs = 1000;
     const { result } = await renderFact();
 
@@ -105,7 +105,7 @@ describe('usePagedApi', () => {
   const renderTimeline = () =>
     renderScreenHook(app, usePagedApi, fetchNotePage);
 
-  it('appends pages until the end of the list', async () => {
+  test('appends pages until the end of the list', async () => {
     const { result } = await renderTimeline();
 
     await act(() => result.current.loadNextPage());
@@ -114,7 +114,7 @@ describe('usePagedApi', () => {
     expect(result.current).toMatchObject({ items: notes, hasMore: false });
   });
 
-  it('appends a page once when it is requested twice', async () => {
+  test('appends a page once when it is requested twice', async () => {
     const { result } = await renderTimeline();
 
     await act(() =>
@@ -127,7 +127,7 @@ describe('usePagedApi', () => {
     expect(result.current.items).toEqual(notes.slice(0, 4));
   });
 
-  it('reloads as many items as it was showing', async () => {
+  test('reloads as many items as it was showing', async () => {
     const { result, refocusScreen } = await renderTimeline();
     await act(() => result.current.loadNextPage());
     app.backend.records.notes.shift();
@@ -137,7 +137,7 @@ describe('usePagedApi', () => {
     expect(result.current.items).toEqual(notes.slice(1));
   });
 
-  it('keeps its items when the next page fails', async () => {
+  test('keeps its items when the next page fails', async () => {
     const { result } = await renderTimeline();
     app.backend.isReachable = false;
 

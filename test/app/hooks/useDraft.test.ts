@@ -3,8 +3,9 @@ import { useDraft } from '../../../src/hooks/useDraft';
 import { useAppSelector } from '../../../src/hooks/useStore';
 import { selectRecentNotes } from '../../../src/store';
 import { advanceTime } from '../support/createTestSession';
-import { launchHeadlessApp, silenceWarnings } from '../support/headlessApp';
+import { launchHeadlessApp } from '../support/headlessApp';
 import { renderScreenHook } from '../support/renderScreenHook';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 let app;
 let draft;
@@ -14,13 +15,15 @@ beforeEach(async () => {
   draft = await renderScreenHook(app, useDraft, 'capture');
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function typeText(text) {
   const [, setText] = draft.result.current;
   act(() => setText(text));
   await advanceTime();
 }
 
-it('restores the text after the app is killed', async () => {
+test('restores the text after the app is killed', async () => {
   await typeText('Amy wants a');
   draft.unmount();
 
@@ -30,7 +33,7 @@ it('restores the text after the app is killed', async () => {
   expect(result.current[0]).toBe('Amy wants a');
 });
 
-it('removes a cleared draft from disk', async () => {
+test('removes a cleared draft from disk', async () => {
   await typeText('Amy');
 
   await typeText('');
@@ -38,17 +41,16 @@ it('removes a cleared draft from disk', async () => {
   expect(app.outboxEntries.size).toBe(0);
 });
 
-it('keeps the text on screen when storage fails on write', async () => {
-  const warnSpy = silenceWarnings();
+test('keeps the text on screen when storage fails on write', async () => {
+  silenceWarnings();
   app.device.storage.failsWrites = true;
 
   await typeText('Amy');
 
   expect(draft.result.current[0]).toBe('Amy');
-  warnSpy.mockRestore();
 });
 
-it('re-renders neither another draft nor the recent notes', async () => {
+test('re-renders neither another draft nor the recent notes', async () => {
   const onRender = jest.fn();
   await renderScreenHook(app, function useOtherState() {
     onRender(useDraft('question'), useAppSelector(selectRecentNotes));

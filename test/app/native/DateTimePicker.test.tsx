@@ -29,25 +29,25 @@ function openAndroidDialog() {
 }
 
 describe('on Android', () => {
-  it('opens the dialog at the current value', () => {
+  test('opens the dialog at the current value', () => {
     renderTimePicker('android');
     expect(openAndroidDialog()).toMatchObject({ mode: 'time', value: VALUE });
   });
 
-  it('reports the picked value', () => {
+  test('reports the picked value', () => {
     const onValueChange = renderTimePicker('android');
     openAndroidDialog().onValueChange({}, PICKED_VALUE);
     expect(onValueChange).toHaveBeenCalledWith(PICKED_VALUE);
   });
 
-  it('does not use onChange, which also fires on cancel', () => {
+  test('does not use onChange, which also fires on cancel', () => {
     renderTimePicker('android');
     expect(openAndroidDialog()).not.toHaveProperty('onChange');
   });
 });
 
 describe('on iOS', () => {
-  it('reports the picked value', () => {
+  test('reports the picked value', () => {
     const onValueChange = renderTimePicker('ios');
     fireEvent(screen.getByLabelText('Due time'), 'change', {
       nativeEvent: { timestamp: PICKED_VALUE.getTime() },
@@ -55,7 +55,7 @@ describe('on iOS', () => {
     expect(onValueChange).toHaveBeenCalledWith(PICKED_VALUE);
   });
 
-  it('reports nothing when the popover is dismissed', () => {
+  test('reports nothing when the popover is dismissed', () => {
     const onValueChange = renderTimePicker('ios');
     screen.getByLabelText('Due time').props.onPickerDismiss();
     expect(onValueChange).not.toHaveBeenCalled();

@@ -9,12 +9,12 @@ function collectForegroundValues(appStates) {
   return values;
 }
 
-it('reports leaving and entering the foreground once each', () => {
+test('reports leaving and entering the foreground once each', () => {
   expect(
     collectForegroundValues(['inactive', 'background', 'inactive', 'active']),
   ).toEqual([false, true]);
 });
 
-it('reports nothing for a system dialog on iOS', () => {
+test('reports nothing for a system dialog on iOS', () => {
   expect(collectForegroundValues(['inactive', 'active'])).toEqual([]);
 });

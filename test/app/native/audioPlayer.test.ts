@@ -31,37 +31,37 @@ beforeEach(() => {
   player = createAudioPlayer();
 });
 
-it('downloads the audio with the bearer header', async () => {
+test('downloads the audio with the bearer header', async () => {
   await player.startPlayback(SOURCE, listener);
   expect(respondToDownload).toHaveBeenCalledWith(SOURCE.url, SOURCE.headers);
 });
 
-it('keeps only the file that is playing', async () => {
+test('keeps only the file that is playing', async () => {
   await player.startPlayback(SOURCE, listener);
   await player.startPlayback(SOURCE, listener);
   expect(listFiles('/cache/playback')).toEqual([sound.playingPath]);
 });
 
-it('reports the position and the duration', async () => {
+test('reports the position and the duration', async () => {
   await player.startPlayback(SOURCE, listener);
   sound.emitPlayProgress({ currentPosition: 500, duration: 4000 });
   expect(listener.onProgress).toHaveBeenCalledWith(500, 4000);
 });
 
-it('reports the end', async () => {
+test('reports the end', async () => {
   await player.startPlayback(SOURCE, listener);
   sound.emitPlayEnd();
   expect(listener.onEnd).toHaveBeenCalledTimes(1);
 });
 
-it('deletes the file at the end', async () => {
+test('deletes the file at the end', async () => {
   await player.startPlayback(SOURCE, listener);
   sound.emitPlayEnd();
   await flushPromises();
   expect(listFiles('/cache/playback')).toEqual([]);
 });
 
-it('rejects an error response and keeps no file', async () => {
+test('rejects an error response and keeps no file', async () => {
   respondToDownload.mockResolvedValue(404);
   await expect(player.startPlayback(SOURCE, listener)).rejects.toThrow(
     'status 404',
@@ -69,7 +69,7 @@ it('rejects an error response and keeps no file', async () => {
   expect(listFiles('/cache/playback')).toEqual([]);
 });
 
-it('rejects audio that cannot be decoded and keeps no file', async () => {
+test('rejects audio that cannot be decoded and keeps no file', async () => {
   sound.startPlayer.mockRejectedValue(new Error('Playback error'));
   await expect(player.startPlayback(SOURCE, listener)).rejects.toThrow(
     'Playback error',
@@ -77,13 +77,13 @@ it('rejects audio that cannot be decoded and keeps no file', async () => {
   expect(listFiles('/cache/playback')).toEqual([]);
 });
 
-it('stops playback', async () => {
+test('stops playback', async () => {
   await player.startPlayback(SOURCE, listener);
   await player.stopPlayback();
   expect(sound.playingPath).toBeNull();
 });
 
-it('plays nothing when stop arrives during the download', async () => {
+test('plays nothing when stop arrives during the download', async () => {
   respondToDownload.mockImplementation(async () => {
     await player.stopPlayback();
     return 200;

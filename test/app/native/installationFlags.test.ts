@@ -1,12 +1,12 @@
 import { createInstallationFlags } from '../../../src/device/native/installationFlags';
 import { createFakeStorage } from '../../fakes/fakeStorage';
 
-it('reads a flag as false on a new installation', async () => {
+test('reads a flag as false on a new installation', async () => {
   const flags = createInstallationFlags(createFakeStorage());
   expect(await flags.readFlag('hasRefusedMicrophone')).toBe(false);
 });
 
-it.each([true, false])('reads %s back after a restart', async value => {
+test.each([true, false])('reads %s back after a restart', async value => {
   const storage = createFakeStorage();
   await createInstallationFlags(storage).writeFlag(
     'hasRefusedMicrophone',

@@ -27,7 +27,7 @@ function requestWithResult(result) {
   return requestMicrophonePermission(flags);
 }
 
-it.each([
+test.each([
   ['ios', 'denied', 'undetermined'],
   ['ios', 'blocked', 'denied'],
   ['ios', 'unavailable', 'denied'],
@@ -41,7 +41,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['granted', 'granted'],
   ['denied', 'denied'],
   ['blocked', 'denied'],
@@ -49,12 +49,12 @@ it.each([
   expect(await requestWithResult(result)).toBe(expected);
 });
 
-it('remembers a refusal on Android, whose check never returns blocked', async () => {
+test('remembers a refusal on Android, whose check never returns blocked', async () => {
   await requestWithResult('blocked');
   expect(await checkWithResult('denied')).toBe('denied');
 });
 
-it('forgets a refusal once the permission is granted in Settings', async () => {
+test('forgets a refusal once the permission is granted in Settings', async () => {
   await requestWithResult('blocked');
   await checkWithResult('granted');
   expect(await checkWithResult('denied')).toBe('undetermined');

@@ -33,12 +33,12 @@ beforeEach(() => {
   jest.spyOn(global, 'fetch').mockResolvedValue({ status: 204 });
 });
 
-it('sends no reachability probe', async () => {
+test('sends no reachability probe', async () => {
   await subscribeToConnection(true);
   expect(fetch).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   [true, true],
   [null, true],
   [false, false],
@@ -47,14 +47,14 @@ it.each([
   expect(reportedValues).toEqual([expected]);
 });
 
-it('reports only changes between online and offline', async () => {
+test('reports only changes between online and offline', async () => {
   const { reportedValues, emitState } = await subscribeToConnection(true);
   emitState({ type: 'cellular', isConnected: true });
   emitState({ type: 'none', isConnected: false });
   expect(reportedValues).toEqual([true, false]);
 });
 
-it('reports a reconnection that happened in the background', async () => {
+test('reports a reconnection that happened in the background', async () => {
   const { reportedValues, nativeState, emitForeground } =
     await subscribeToConnection(false);
   nativeState.isConnected = true;

@@ -29,7 +29,7 @@ async function collectTaps() {
   return { targets, unsubscribe };
 }
 
-it.each(['emitForegroundEvent', 'emitBackgroundEvent'])(
+test.each(['emitForegroundEvent', 'emitBackgroundEvent'])(
   'reports a tap from %s',
   async emitterName => {
     const { targets } = await collectTaps();
@@ -38,19 +38,19 @@ it.each(['emitForegroundEvent', 'emitBackgroundEvent'])(
   },
 );
 
-it('reports the notification that launched the app', async () => {
+test('reports the notification that launched the app', async () => {
   context.nativeModule.getInitialNotification.mockResolvedValue(
     createEvent().detail,
   );
   expect((await collectTaps()).targets).toEqual([TASK_TARGET]);
 });
 
-it('reports a tap from before the subscription', async () => {
+test('reports a tap from before the subscription', async () => {
   context.emitForegroundEvent(createEvent());
   expect((await collectTaps()).targets).toEqual([TASK_TARGET]);
 });
 
-it('reports a tap once when all three sources deliver it', async () => {
+test('reports a tap once when all three sources deliver it', async () => {
   const event = createEvent();
   context.nativeModule.getInitialNotification.mockResolvedValue(event.detail);
   context.emitBackgroundEvent(event);
@@ -59,7 +59,7 @@ it('reports a tap once when all three sources deliver it', async () => {
   expect(targets).toEqual([TASK_TARGET]);
 });
 
-it('reports a later reminder of the same task', async () => {
+test('reports a later reminder of the same task', async () => {
   const { targets } = await collectTaps();
   context.emitForegroundEvent(createEvent());
   context.emitForegroundEvent(
@@ -68,18 +68,18 @@ it('reports a later reminder of the same task', async () => {
   expect(targets).toEqual([TASK_TARGET, TASK_TARGET]);
 });
 
-it('does not repeat a tap for the next subscriber', async () => {
+test('does not repeat a tap for the next subscriber', async () => {
   context.emitForegroundEvent(createEvent());
   (await collectTaps()).unsubscribe();
   expect((await collectTaps()).targets).toEqual([]);
 });
 
-it('reports the review reminder as its own target', async () => {
+test('reports the review reminder as its own target', async () => {
   context.emitForegroundEvent(createEvent({ id: 'review' }));
   expect((await collectTaps()).targets).toEqual([{ type: 'review' }]);
 });
 
-it('ignores a delivery event', async () => {
+test('ignores a delivery event', async () => {
   context.emitForegroundEvent(createEvent({ type: 'DELIVERED' }));
   expect((await collectTaps()).targets).toEqual([]);
 });

@@ -46,17 +46,17 @@ async function recordFile(recordingId) {
 }
 
 describe('recording', () => {
-  it('returns the file name without its directory', async () => {
+  test('returns the file name without its directory', async () => {
     expect(await recordFile('first')).toBe('first.m4a');
   });
 
-  it('returns the new file when stop arrives before start has resolved', async () => {
+  test('returns the new file when stop arrives before start has resolved', async () => {
     await recordFile('first');
     recorder.startRecording('second', onProgress);
     expect(await recorder.stopRecording()).toBe('second.m4a');
   });
 
-  it('turns the microphone off when stop arrives before start has resolved', async () => {
+  test('turns the microphone off when stop arrives before start has resolved', async () => {
     await Promise.all([
       recorder.startRecording('first', onProgress),
       recorder.stopRecording(),
@@ -64,35 +64,35 @@ describe('recording', () => {
     expect(sound.recordingUri).toBeNull();
   });
 
-  it('returns null for a repeated stop', async () => {
+  test('returns null for a repeated stop', async () => {
     await recordFile('first');
     expect(await recorder.stopRecording()).toBeNull();
   });
 
-  it('returns null for a URI that this start did not return', async () => {
+  test('returns null for a URI that this start did not return', async () => {
     sound.stopRecorder.mockResolvedValueOnce('recorder already stopped');
     expect(await recordFile('first')).toBeNull();
   });
 
-  it('discards a recording whose stop rejects', async () => {
+  test('discards a recording whose stop rejects', async () => {
     sound.stopRecorder.mockRejectedValueOnce(new Error('stop failed.'));
     expect(await recordFile('first')).toBeNull();
     expect(listFiles('/documents/recordings')).toEqual([]);
   });
 
-  it('records again after a failed start', async () => {
+  test('records again after a failed start', async () => {
     sound.startRecorder.mockRejectedValueOnce(new Error('Session busy'));
     await expect(recordFile('first')).rejects.toThrow('Session busy');
     expect(await recordFile('second')).toBe('second.m4a');
   });
 
-  it('keeps the active recording when another start arrives', async () => {
+  test('keeps the active recording when another start arrives', async () => {
     await recorder.startRecording('first', onProgress);
     await expect(recordFile('second')).rejects.toThrow('first.m4a is active');
     expect(await recorder.stopRecording()).toBe('first.m4a');
   });
 
-  it.each([
+  test.each([
     ['ios', undefined],
     ['android', { AudioQuality: 'low' }],
   ])(
@@ -108,7 +108,7 @@ describe('recording', () => {
     },
   );
 
-  it.each([
+  test.each([
     [-160, 0],
     [-25, 0.5],
     [3, 1],
@@ -119,7 +119,7 @@ describe('recording', () => {
     expect(onProgress).toHaveBeenCalledWith({ elapsedMs: 1200, level });
   });
 
-  it('keeps the screen on only while it records', async () => {
+  test('keeps the screen on only while it records', async () => {
     await recorder.startRecording('first', onProgress);
     expect(activateKeepAwake).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).not.toHaveBeenCalled();
@@ -129,14 +129,14 @@ describe('recording', () => {
 });
 
 describe('files', () => {
-  it('excludes the directory from iOS backups', async () => {
+  test('excludes the directory from iOS backups', async () => {
     await recordFile('first');
     expect([...fakeFileSystem.pathsExcludedFromBackup]).toEqual([
       '/documents/recordings',
     ]);
   });
 
-  it('builds a file part from the current container path', async () => {
+  test('builds a file part from the current container path', async () => {
     jest.replaceProperty(fakeBlobUtil.fs.dirs, 'DocumentDir', '/updated');
     fakeFileSystem.paths.add('/updated/recordings/first.m4a');
     expect(await recorder.getFilePart('first.m4a')).toEqual({
@@ -146,18 +146,18 @@ describe('files', () => {
     });
   });
 
-  it('rejects a file part for a missing file', async () => {
+  test('rejects a file part for a missing file', async () => {
     await expect(recorder.getFilePart('missing.m4a')).rejects.toThrow(
       'missing.m4a does not exist',
     );
   });
 
-  it('deletes a file', async () => {
+  test('deletes a file', async () => {
     await recorder.deleteFile(await recordFile('first'));
     expect(listFiles('/documents/recordings')).toEqual([]);
   });
 
-  it('ignores the deletion of a missing file', async () => {
+  test('ignores the deletion of a missing file', async () => {
     await expect(recorder.deleteFile('missing.m4a')).resolves.toBeUndefined();
   });
 });

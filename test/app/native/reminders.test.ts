@@ -17,12 +17,12 @@ async function scheduleTask(platform, task = TASK) {
 }
 
 describe('scheduling', () => {
-  it('uses the task id as the notification id', async () => {
+  test('uses the task id as the notification id', async () => {
     const { reminders } = setUpNativeReminders('ios');
     expect(await reminders.schedule(TASK)).toBe(TASK.id);
   });
 
-  it('shows the title and the client at the reminder time', async () => {
+  test('shows the title and the client at the reminder time', async () => {
     const { notification } = await scheduleTask('ios');
     expect(notification).toMatchObject({
       title: 'Call Amy',
@@ -31,13 +31,13 @@ describe('scheduling', () => {
     });
   });
 
-  it('rejects a reminder time that is not in the future', async () => {
+  test('rejects a reminder time that is not in the future', async () => {
     await expect(
       scheduleTask('ios', { ...TASK, reminderAt: NOW }),
     ).rejects.toThrow('must be in the future');
   });
 
-  it.each([
+  test.each([
     ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
     ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
   ])('with exact alarms %s, uses %s', async (alarmSetting, alarmType) => {
@@ -49,7 +49,7 @@ describe('scheduling', () => {
     expect(notifee.AlarmType[alarmManager.type]).toBe(alarmType);
   });
 
-  it('creates a high-importance Android channel with a sound', async () => {
+  test('creates a high-importance Android channel with a sound', async () => {
     const { nativeModule, notifee, notification } =
       await scheduleTask('android');
     expect(nativeModule.createChannel).toHaveBeenCalledWith(
@@ -61,22 +61,22 @@ describe('scheduling', () => {
     );
   });
 
-  it('plays a sound on iOS', async () => {
+  test('plays a sound on iOS', async () => {
     const { notification } = await scheduleTask('ios');
     expect(notification.ios.sound).toBe('default');
   });
 
-  it('uses the transparent small icon on Android', async () => {
+  test('uses the transparent small icon on Android', async () => {
     const { notification } = await scheduleTask('android');
     expect(notification.android.smallIcon).toBe('ic_notification');
   });
 
-  it('opens the app on a tap on Android', async () => {
+  test('opens the app on a tap on Android', async () => {
     const { notification } = await scheduleTask('android');
     expect(notification.android.pressAction.launchActivity).toBe('default');
   });
 
-  it.each([
+  test.each([
     ['android', 'Send A&amp;B comps &lt;b>'],
     ['ios', 'Send A&B comps <b>'],
   ])('keeps markup in a title as text on %s', async (platform, expected) => {
@@ -87,19 +87,19 @@ describe('scheduling', () => {
     expect(notification.title).toBe(expected);
   });
 
-  it('counts the notes in the review reminder', async () => {
+  test('counts the notes in the review reminder', async () => {
     const { reminders, scheduled } = setUpNativeReminders('ios');
     await reminders.scheduleReviewReminder(TASK.reminderAt, 2);
     expect(scheduled.get('review').title).toBe('2 notes to review');
   });
 
-  it('leaves the review reminder out of the scheduled ids', async () => {
+  test('leaves the review reminder out of the scheduled ids', async () => {
     const { reminders } = await scheduleTask('ios');
     await reminders.scheduleReviewReminder(TASK.reminderAt, 1);
     expect(await reminders.listScheduledIds()).toEqual([TASK.id]);
   });
 
-  it.each([
+  test.each([
     ['cancel', ['review']],
     ['cancelReviewReminder', [TASK.id]],
     ['cancelAll', []],
@@ -112,7 +112,7 @@ describe('scheduling', () => {
 });
 
 describe('permission', () => {
-  it.each([
+  test.each([
     ['ios', undefined, 'NOT_DETERMINED', 'undetermined'],
     ['ios', undefined, 'DENIED', 'denied'],
     ['ios', undefined, 'AUTHORIZED', 'granted'],
@@ -131,20 +131,20 @@ describe('permission', () => {
     },
   );
 
-  it('remembers a refused request on Android', async () => {
+  test('remembers a refused request on Android', async () => {
     const { reminders, notifee, settings } = setUpNativeReminders('android');
     settings.authorizationStatus = notifee.AuthorizationStatus.DENIED;
     await reminders.requestPermission();
     expect((await reminders.getPermissionStatus()).status).toBe('denied');
   });
 
-  it('treats a blocked Android channel as denied', async () => {
+  test('treats a blocked Android channel as denied', async () => {
     const { reminders, nativeModule } = setUpNativeReminders('android');
     nativeModule.isChannelBlocked.mockResolvedValue(true);
     expect((await reminders.getPermissionStatus()).status).toBe('denied');
   });
 
-  it('reports denied exact alarms', async () => {
+  test('reports denied exact alarms', async () => {
     const { reminders, notifee, settings } = setUpNativeReminders('android');
     settings.android.alarm = notifee.AndroidNotificationSetting.DISABLED;
     expect(await reminders.getPermissionStatus()).toEqual({
@@ -153,7 +153,7 @@ describe('permission', () => {
     });
   });
 
-  it('opens the app settings on iOS', async () => {
+  test('opens the app settings on iOS', async () => {
     const { reminders, openSettings } = setUpNativeReminders('ios');
     await reminders.openNotificationSettings();
     expect(openSettings).toHaveBeenCalledTimes(1);

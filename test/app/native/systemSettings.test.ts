@@ -1,6 +1,6 @@
 import { systemSettings } from '../../../src/device/native/systemSettings';
 
-it('reads the time zone anew on each call', () => {
+test('reads the time zone anew on each call', () => {
   const newYork = new Intl.DateTimeFormat('en-US', {
     timeZone: 'America/New_York',
   });

@@ -35,41 +35,41 @@ beforeEach(async () => {
   await tokenStore.writeCredentials(CREDENTIALS);
 });
 
-it('reads the credentials after a restart', async () => {
+test('reads the credentials after a restart', async () => {
   expect(await createTokenStore(flags).readCredentials()).toEqual(CREDENTIALS);
 });
 
-it('stores the credentials for this device only, without a prompt', () => {
+test('stores the credentials for this device only, without a prompt', () => {
   expect(keychainItem).toMatchObject({
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     storage: 'KeystoreAESGCM_NoAuth',
   });
 });
 
-it('returns null after the credentials are erased', async () => {
+test('returns null after the credentials are erased', async () => {
   await tokenStore.eraseCredentials();
   expect(await tokenStore.readCredentials()).toBeNull();
 });
 
-it('erases the credentials of a previous installation', async () => {
+test('erases the credentials of a previous installation', async () => {
   const reinstalledStore = createTokenStore(createFakeInstallationFlags());
   expect(await reinstalledStore.readCredentials()).toBeNull();
   expect(keychainItem).toBe(false);
 });
 
-it('erases nothing when the keychain read rejects', async () => {
+test('erases nothing when the keychain read rejects', async () => {
   getGenericPassword.mockRejectedValueOnce(new Error('Keychain locked'));
   await expect(tokenStore.readCredentials()).rejects.toThrow('Keychain locked');
   expect(await tokenStore.readCredentials()).toEqual(CREDENTIALS);
 });
 
-it('erases nothing when the installation flag cannot be read', async () => {
+test('erases nothing when the installation flag cannot be read', async () => {
   flags.readFlag.mockRejectedValueOnce(new Error('Database locked'));
   await expect(tokenStore.readCredentials()).rejects.toThrow('Database locked');
   expect(await tokenStore.readCredentials()).toEqual(CREDENTIALS);
 });
 
-it('rejects when the keychain reports a failed write', async () => {
+test('rejects when the keychain reports a failed write', async () => {
   setGenericPassword.mockResolvedValueOnce(false);
   await expect(tokenStore.writeCredentials(CREDENTIALS)).rejects.toThrow(
     'did not store',

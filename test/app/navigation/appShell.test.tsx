@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { getTab, openTab, renderApp } from '../support/renderApp';
+import { screen } from '@testing-library/react-native';
+import { getTab, openTab, renderApp, setOnline } from '../support/renderApp';
 
 test('a stored session opens on the Capture tab', async () => {
   await renderApp();
@@ -21,7 +21,7 @@ test.each(['Ask', 'Tasks', 'Clients', 'Me'])(
 test('the header shows an offline mark without a network', async () => {
   const { device } = await renderApp();
 
-  await act(async () => device.networkMonitor.setOnline(false));
+  await setOnline(device, false);
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });

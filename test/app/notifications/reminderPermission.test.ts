@@ -26,7 +26,7 @@ describe('the notification permission', () => {
     await app.launch();
   });
 
-  it('is requested at the first task with a future reminder', async () => {
+  test('is requested at the first task with a future reminder', async () => {
     expect(reminders.requestPermission).not.toHaveBeenCalled();
 
     await createFutureTask();
@@ -34,7 +34,7 @@ describe('the notification permission', () => {
     expect(app.select(selectReminderPermission).status).toBe('granted');
   });
 
-  it('is not requested again after the prompt was dismissed', async () => {
+  test('is not requested again after the prompt was dismissed', async () => {
     reminders.promptResult = 'undetermined';
 
     await createFutureTask();
@@ -43,7 +43,7 @@ describe('the notification permission', () => {
     expect(reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('can be denied without losing the task', async () => {
+  test('can be denied without losing the task', async () => {
     reminders.promptResult = 'denied';
 
     const task = await createFutureTask();
@@ -52,7 +52,7 @@ describe('the notification permission', () => {
     expect(app.select(selectOpenTasks)).toContainEqual(task);
   });
 
-  it('is read again on foreground', async () => {
+  test('is read again on foreground', async () => {
     reminders.permission = { status: 'granted', allowsExactAlarms: false };
 
     await app.enterForeground();
@@ -60,7 +60,7 @@ describe('the notification permission', () => {
     expect(app.select(selectReminderPermission)).toEqual(reminders.permission);
   });
 
-  it('need not allow exact alarms', async () => {
+  test('need not allow exact alarms', async () => {
     reminders.permission.allowsExactAlarms = false;
 
     const task = await createFutureTask();

@@ -13,7 +13,7 @@ beforeEach(async () => {
 const captureNote = () => app.dispatch(captureTypedNote({ text: 'Call Amy' }));
 const getReviewReminder = () => app.device.reminders.reviewReminder;
 
-it('is due 30 minutes after the first of several notes', async () => {
+test('is due 30 minutes after the first of several notes', async () => {
   await captureNote();
   await advanceTime(10 * MINUTE_MS);
   await captureNote();
@@ -24,7 +24,7 @@ it('is due 30 minutes after the first of several notes', async () => {
   });
 });
 
-it('is scheduled before the server has answered', async () => {
+test('is scheduled before the server has answered', async () => {
   app.backend.deferResponseOnce('POST /notes');
 
   await captureNote();
@@ -32,13 +32,13 @@ it('is scheduled before the server has answered', async () => {
   expect(getReviewReminder()).toMatchObject({ noteCount: 1 });
 });
 
-it('is cancelled when the last note is confirmed', async () => {
+test('is cancelled when the last note is confirmed', async () => {
   await app.dispatch(confirmNote(await captureNote(), []));
 
   expect(getReviewReminder()).toBeNull();
 });
 
-it('does not repeat for the notes that it has covered', async () => {
+test('does not repeat for the notes that it has covered', async () => {
   await captureNote();
   await advanceTime(20 * MINUTE_MS);
   await captureNote();
@@ -49,7 +49,7 @@ it('does not repeat for the notes that it has covered', async () => {
   expect(getReviewReminder()).toBeNull();
 });
 
-it('is scheduled again for a note captured after it fired', async () => {
+test('is scheduled again for a note captured after it fired', async () => {
   await captureNote();
   await advanceTime(60 * MINUTE_MS);
 
@@ -61,7 +61,7 @@ it('is scheduled again for a note captured after it fired', async () => {
   });
 });
 
-it('survives an offline launch with a corrupt cache', async () => {
+test('survives an offline launch with a corrupt cache', async () => {
   await captureNote();
   app.cacheEntries.set('notes:0', '[{');
   await app.setOnline(false);

@@ -12,11 +12,8 @@ import {
   buildTask,
   getInstantAfter,
 } from '../../fixtures/builders';
-import {
-  createHeadlessApp,
-  launchHeadlessApp,
-  silenceWarnings,
-} from '../support/headlessApp';
+import { createHeadlessApp, launchHeadlessApp } from '../support/headlessApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 let app;
 
@@ -34,7 +31,7 @@ const createTaskDueIn = minuteCount =>
   );
 
 describe('the scheduled reminders', () => {
-  it('are the soonest 48 after a sooner task joins 120', async () => {
+  test('are the soonest 48 after a sooner task joins 120', async () => {
     const tasks = buildFutureTasks(120);
     app = await launchHeadlessApp({ tasks });
 
@@ -45,7 +42,7 @@ describe('the scheduled reminders', () => {
     );
   });
 
-  it('are refilled after a completion', async () => {
+  test('are refilled after a completion', async () => {
     const tasks = buildFutureTasks(60);
     app = await launchHeadlessApp({ tasks });
 
@@ -56,7 +53,7 @@ describe('the scheduled reminders', () => {
     );
   });
 
-  it('are chosen by reminder time, not due time', async () => {
+  test('are chosen by reminder time, not due time', async () => {
     const distantTask = buildTask({
       dueAt: getInstantAfter(9000),
       reminderAt: getInstantAfter(1),
@@ -69,7 +66,7 @@ describe('the scheduled reminders', () => {
     expect(getSortedIds(getScheduled())).toContain(distantTask.id);
   });
 
-  it('are all created at sign-in on a new phone', async () => {
+  test('are all created at sign-in on a new phone', async () => {
     const tasks = buildFutureTasks(12);
     app = await launchHeadlessApp({ tasks, isSignedIn: false });
 
@@ -78,7 +75,7 @@ describe('the scheduled reminders', () => {
     expect(getSortedIds(getScheduled())).toEqual(getSortedIds(tasks));
   });
 
-  it.each([-5, 0])(
+  test.each([-5, 0])(
     'leave out a reminder %i minutes from now',
     async minuteCount => {
       app = await launchHeadlessApp();
@@ -89,7 +86,7 @@ describe('the scheduled reminders', () => {
     },
   );
 
-  it('include the rest when scheduling one fails', async () => {
+  test('include the rest when scheduling one fails', async () => {
     silenceWarnings();
     const tasks = buildFutureTasks(3);
     app = createHeadlessApp({ tasks });
@@ -115,25 +112,25 @@ describe("a task's reminder", () => {
     app = await launchHeadlessApp({ clients: [client], tasks: [task] });
   });
 
-  it('has its localNotificationId saved', () => {
+  test('has its localNotificationId saved', () => {
     const { scheduled } = app.getStore().getState().reminders.schedule;
 
     expect(scheduled[task.id].localNotificationId).toBe(task.id);
   });
 
-  it("follows the client's name", async () => {
+  test("follows the client's name", async () => {
     await app.dispatch(renameClient(client.id, 'Amy Park'));
 
     expect(getScheduled()).toMatchObject([{ clientName: 'Amy Park' }]);
   });
 
-  it('is cancelled when it is turned off', async () => {
+  test('is cancelled when it is turned off', async () => {
     await app.dispatch(updateTask(task.id, { reminderAt: null }));
 
     expect(getScheduled()).toEqual([]);
   });
 
-  it('is cancelled with its client', async () => {
+  test('is cancelled with its client', async () => {
     app.backend.deferResponseOnce('GET /tasks');
 
     await app.dispatch(deleteClient(client.id));
@@ -141,7 +138,7 @@ describe("a task's reminder", () => {
     expect(getScheduled()).toEqual([]);
   });
 
-  it('is cancelled after a completion on another device', async () => {
+  test('is cancelled after a completion on another device', async () => {
     app.backend.records.tasks = [{ ...task, status: 'done' }];
 
     await app.enterForeground();
@@ -149,7 +146,7 @@ describe("a task's reminder", () => {
     expect(getScheduled()).toEqual([]);
   });
 
-  it('is removed on completion although it was delivered', async () => {
+  test('is removed on completion although it was delivered', async () => {
     app.device.reminders.scheduled.clear();
 
     await app.dispatch(completeTask(task));
@@ -157,7 +154,7 @@ describe("a task's reminder", () => {
     expect(app.device.reminders.cancel).toHaveBeenCalledWith(task.id);
   });
 
-  it('follows an offline completion and its Undo', async () => {
+  test('follows an offline completion and its Undo', async () => {
     await app.setOnline(false);
 
     const undo = await app.dispatch(completeTask(task));
@@ -166,7 +163,7 @@ describe("a task's reminder", () => {
     expect(getScheduled()).toMatchObject([{ id: task.id }]);
   });
 
-  it('follows a snooze after an offline launch', async () => {
+  test('follows a snooze after an offline launch', async () => {
     await app.setOnline(false);
     await app.launch();
 
@@ -177,7 +174,7 @@ describe("a task's reminder", () => {
     ]);
   });
 
-  it('survives an offline launch with a corrupt cache', async () => {
+  test('survives an offline launch with a corrupt cache', async () => {
     app.cacheEntries.set('tasks:0', '[{');
     await app.setOnline(false);
 
@@ -186,7 +183,7 @@ describe("a task's reminder", () => {
     expect(getScheduled()).toMatchObject([{ id: task.id }]);
   });
 
-  it('is not scheduled again when another task changes', async () => {
+  test('is not scheduled again when another task changes', async () => {
     app.device.reminders.schedule.mockClear();
 
     await createTaskDueIn(5);
@@ -194,7 +191,7 @@ describe("a task's reminder", () => {
     expect(app.device.reminders.schedule).toHaveBeenCalledTimes(1);
   });
 
-  it('is scheduled again on foreground, although its id is listed', async () => {
+  test('is scheduled again on foreground, although its id is listed', async () => {
     app.device.reminders.schedule.mockClear();
 
     await app.enterForeground();

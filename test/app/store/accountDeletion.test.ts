@@ -15,20 +15,20 @@ beforeEach(async () => {
 const getSignOutReason = () => app.sessionManager.getState().reason;
 
 describe('account deletion', () => {
-  it('erases everything from the phone', async () => {
+  test('erases everything from the phone', async () => {
     await app.sessionManager.deleteAccount();
 
     expect(getSignOutReason()).toBe('deleted');
     expect(getPhoneContents(app)).toEqual(EMPTY_PHONE);
   });
 
-  it('stops the player, which deletes its downloaded audio', async () => {
+  test('stops the player, which deletes its downloaded audio', async () => {
     await app.sessionManager.deleteAccount();
 
     expect(app.device.audioPlayer.stopPlayback).toHaveBeenCalled();
   });
 
-  it('is not inferred from an expiry that follows an offline attempt', async () => {
+  test('is not inferred from an expiry that follows an offline attempt', async () => {
     await app.setOnline(false);
     await expect(app.sessionManager.deleteAccount()).rejects.toThrow(
       'No network',
@@ -40,7 +40,7 @@ describe('account deletion', () => {
     expect(getSignOutReason()).toBe('expired');
   });
 
-  it('leaves everything when the server fails', async () => {
+  test('leaves everything when the server fails', async () => {
     const expectedContents = getPhoneContents(app);
     app.backend.failureStatus = 500;
 
@@ -50,14 +50,14 @@ describe('account deletion', () => {
     expect(getPhoneContents(app)).toEqual(expectedContents);
   });
 
-  it('is not reported for a session that had expired before', async () => {
+  test('is not reported for a session that had expired before', async () => {
     app.backend.failureStatus = 401;
 
     await expect(app.sessionManager.deleteAccount()).rejects.toThrow();
     expect(getSignOutReason()).toBe('expired_before_deletion');
   });
 
-  it('keeps the unsent notes of a session that had expired before', async () => {
+  test('keeps the unsent notes of a session that had expired before', async () => {
     app.backend.failOnce('DELETE /account', 'session_expired');
 
     await expect(app.sessionManager.deleteAccount()).rejects.toThrow();
@@ -70,7 +70,7 @@ describe('account deletion', () => {
       await app.sessionManager.deleteAccount().catch(() => {});
     });
 
-    it.each([
+    test.each([
       ['a second attempt', () => app.sessionManager.deleteAccount()],
       ['a refresh', () => app.enterForeground()],
       ['the next launch', () => app.launch()],
@@ -86,7 +86,7 @@ describe('account deletion', () => {
       },
     );
 
-    it('forgets the request once the account proves to exist', async () => {
+    test('forgets the request once the account proves to exist', async () => {
       await advanceTime(61_000);
       await app.enterForeground();
 

@@ -14,11 +14,8 @@ import {
   buildTask,
 } from '../../fixtures/builders';
 import { advanceTime } from '../support/createTestSession';
-import {
-  createHeadlessApp,
-  launchHeadlessApp,
-  silenceWarnings,
-} from '../support/headlessApp';
+import { createHeadlessApp, launchHeadlessApp } from '../support/headlessApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -34,7 +31,7 @@ async function relaunchOffline(app) {
   await app.launch();
 }
 
-it('gives an offline launch the user, clients with facts, tasks and notes', async () => {
+test('gives an offline launch the user, clients with facts, tasks and notes', async () => {
   const app = await launchHeadlessApp({
     clients: buildClients(1),
     tasks: [buildTask()],
@@ -50,7 +47,7 @@ it('gives an offline launch the user, clients with facts, tasks and notes', asyn
   expect(app.select(selectRecentNotes)).toMatchObject(notes);
 });
 
-it('tells an empty account from a missing cache', async () => {
+test('tells an empty account from a missing cache', async () => {
   const app = await launchHeadlessApp();
 
   await relaunchOffline(app);
@@ -58,7 +55,7 @@ it('tells an empty account from a missing cache', async () => {
   expect(app.select(selectClientsLoadState).isComplete).toBe(true);
 });
 
-it('holds 2,000 clients in values under 1 MB', async () => {
+test('holds 2,000 clients in values under 1 MB', async () => {
   const app = await launchHeadlessApp({ clients: buildClients(2000) });
 
   await relaunchOffline(app);
@@ -70,7 +67,7 @@ it('holds 2,000 clients in values under 1 MB', async () => {
   expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
 });
 
-it('keeps no shard of deleted clients', async () => {
+test('keeps no shard of deleted clients', async () => {
   const app = await launchHeadlessApp({ clients: buildClients(300) });
 
   app.backend.records.clients = [];
@@ -79,7 +76,7 @@ it('keeps no shard of deleted clients', async () => {
   expect([...app.cacheEntries.values()].join()).not.toContain('Amy');
 });
 
-it('does not store a partly loaded list', async () => {
+test('does not store a partly loaded list', async () => {
   const app = createHeadlessApp({ clients: buildClients(150) });
   app.backend.delayMs = 1000;
   await app.launch();
@@ -120,12 +117,12 @@ describe.each([
     await relaunchOffline(app);
   });
 
-  it('is ignored, while the other lists load', () => {
+  test('is ignored, while the other lists load', () => {
     expect(app.select(selectClients)).toEqual([]);
     expect(app.select(selectOpenTasks)).toHaveLength(1);
   });
 
-  it('is rewritten after the next refresh', async () => {
+  test('is rewritten after the next refresh', async () => {
     await app.setOnline(true);
     await relaunchOffline(app);
 
@@ -133,7 +130,7 @@ describe.each([
   });
 });
 
-it('cancels no reminder because of a list that could not be rewritten', async () => {
+test('cancels no reminder because of a list that could not be rewritten', async () => {
   silenceWarnings();
   const app = await launchHeadlessApp();
   app.device.storage.failsWrites = true;

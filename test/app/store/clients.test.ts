@@ -34,7 +34,7 @@ describe('loading', () => {
     });
   });
 
-  it('shows the first page before the rest arrive', async () => {
+  test('shows the first page before the rest arrive', async () => {
     app.backend.delayMs = 1000;
     await app.launch();
 
@@ -44,7 +44,7 @@ describe('loading', () => {
     expect(getClientNames()).toHaveLength(150);
   });
 
-  it('reports a failure in the load state', async () => {
+  test('reports a failure in the load state', async () => {
     app.backend.failOnce('GET /clients', 'unavailable', 'Back soon.');
 
     await app.launch();
@@ -55,7 +55,7 @@ describe('loading', () => {
     });
   });
 
-  it('tries again by itself after a failure', async () => {
+  test('tries again by itself after a failure', async () => {
     app.backend.failOnce('GET /clients', 'unavailable');
     await app.launch();
 
@@ -86,33 +86,33 @@ describe('mutations', () => {
     app.backend.deferResponseOnce('GET /notes');
   });
 
-  it('sort a new client by name, ignoring case and accents', async () => {
+  test('sort a new client by name, ignoring case and accents', async () => {
     await app.dispatch(createClient({ name: 'émile' }));
 
     expect(getClientNames()).toEqual(['Amy', 'émile', 'Zoe']);
   });
 
-  it('rename a client', async () => {
+  test('rename a client', async () => {
     await app.dispatch(renameClient(amy.id, 'Amy Chen'));
 
     expect(getClientNames()).toEqual(['Amy Chen', 'Zoe']);
   });
 
-  it("move a merged client's tasks to the target", async () => {
+  test("move a merged client's tasks to the target", async () => {
     await app.dispatch(mergeClient(amy.id, zoe.id));
 
     expect(getClientNames()).toEqual(['Zoe']);
     expect(app.select(selectOpenTasks)).toMatchObject([{ clientId: zoe.id }]);
   });
 
-  it("remove a deleted client's tasks and notes", async () => {
+  test("remove a deleted client's tasks and notes", async () => {
     await app.dispatch(deleteClient(amy.id));
 
     expect(app.select(selectOpenTasks)).toEqual([]);
     expect(app.select(selectRecentNotes)).toEqual([]);
   });
 
-  it('delete a client whose first deletion lost its response', async () => {
+  test('delete a client whose first deletion lost its response', async () => {
     app.backend.dropResponseOnce('DELETE /clients/:id');
     await expect(app.dispatch(deleteClient(amy.id))).rejects.toThrow();
 
@@ -121,7 +121,7 @@ describe('mutations', () => {
     expect(getClientNames()).toEqual(['Zoe']);
   });
 
-  it('keep a client deleted when a slower refresh lists it', async () => {
+  test('keep a client deleted when a slower refresh lists it', async () => {
     const releaseResponse = app.backend.deferResponseOnce('GET /clients');
     await app.enterForeground();
     await app.dispatch(deleteClient(amy.id));
@@ -132,7 +132,7 @@ describe('mutations', () => {
     expect(getClientNames()).toEqual(['Zoe']);
   });
 
-  it('add a fact to its client', async () => {
+  test('add a fact to its client', async () => {
     await app.dispatch(
       createFact(amy.id, { key: 'area', label: 'Area', value: 'Oakdale' }),
     );
@@ -140,13 +140,13 @@ describe('mutations', () => {
     expect(getFacts()).toMatchObject([budget, { value: 'Oakdale' }]);
   });
 
-  it('replace an edited fact, without its history', async () => {
+  test('replace an edited fact, without its history', async () => {
     await app.dispatch(updateFact(budget.id, '1.5M'));
 
     expect(getFacts()).toEqual([{ ...budget, value: '1.5M' }]);
   });
 
-  it('remove a deleted fact', async () => {
+  test('remove a deleted fact', async () => {
     await app.dispatch(deleteFact(budget.id));
 
     expect(getFacts()).toEqual([]);
@@ -159,7 +159,7 @@ describe('searchClients', () => {
     buildClient({ name: 'Pat O’Brien', aliases: ['Trish'] }),
   ];
 
-  it.each([
+  test.each([
     ['JOSE', ['José García']],
     [' garcía  jo', ['José García']],
     ["o'b", ['Pat O’Brien']],

@@ -44,9 +44,9 @@ async function createScenario() {
     dictateNote: () => captureTranscript(createText()),
     dictateLongNote: () =>
       captureTranscript(`${createLongSentence()} ${createLongSentence()}`),
-    disconnect: () => app.setOnline(false),
-    reconnect: () => app.setOnline(true),
-    restart: () => app.launch(),
+    disconnectNetwork: () => app.setOnline(false),
+    reconnectNetwork: () => app.setOnline(true),
+    restartApp: () => app.launch(),
     restartWhileRecording: () => startRecording(createText()).then(app.launch),
     advanceClock: () => advanceTime(20_000),
     failRequest: route => app.backend.failOnce(route, 'internal_error'),
@@ -76,9 +76,9 @@ const eventArbitrary = fc.tuple(
     'typeNote',
     'dictateNote',
     'dictateLongNote',
-    'disconnect',
-    'reconnect',
-    'restart',
+    'disconnectNetwork',
+    'reconnectNetwork',
+    'restartApp',
     'restartWhileRecording',
     'advanceClock',
     'failRequest',
@@ -88,7 +88,7 @@ const eventArbitrary = fc.tuple(
   fc.constantFrom(...ROUTES),
 );
 
-it('stores each captured note on the server exactly once, under any sequence of faults', async () => {
+test('stores each captured note on the server exactly once, under any sequence of faults', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(eventArbitrary, { maxLength: MAX_EVENT_COUNT, size: 'max' }),

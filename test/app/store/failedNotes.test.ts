@@ -40,7 +40,7 @@ async function addServerNote(overrides) {
 }
 
 describe('a failed note', () => {
-  it.each(['internal_error', 'provider_timeout', 'invalid_input'])(
+  test.each(['internal_error', 'provider_timeout', 'invalid_input'])(
     "keeps its text and shows the server's message after %s",
     async code => {
       const noteId = await captureFailedNote({ code });
@@ -53,13 +53,13 @@ describe('a failed note', () => {
     },
   );
 
-  it('results from 30 s without a response', async () => {
+  test('results from 30 s without a response', async () => {
     const noteId = await captureTimedOutNote();
 
     expect(app.select(selectNote, noteId).status).toBe('failed');
   });
 
-  it('is still failed after a restart', async () => {
+  test('is still failed after a restart', async () => {
     const noteId = await captureFailedNote();
 
     await app.launch();
@@ -69,7 +69,7 @@ describe('a failed note', () => {
     ]);
   });
 
-  it('does not block the next note', async () => {
+  test('does not block the next note', async () => {
     await captureFailedNote();
 
     const noteId = await app.dispatch(captureTypedNote({ text: 'Next' }));
@@ -77,7 +77,7 @@ describe('a failed note', () => {
     expect(app.select(selectNote, noteId).status).toBe('proposed');
   });
 
-  it('becomes proposed when a refresh shows that the server finished it', async () => {
+  test('becomes proposed when a refresh shows that the server finished it', async () => {
     const noteId = await captureTimedOutNote();
 
     await app.enterForeground();
@@ -87,7 +87,7 @@ describe('a failed note', () => {
 });
 
 describe('retryNote', () => {
-  it('sends the note once, however often it is tapped', async () => {
+  test('sends the note once, however often it is tapped', async () => {
     const noteId = await captureFailedNote();
 
     await Promise.all([
@@ -99,7 +99,7 @@ describe('retryNote', () => {
     expect(app.backend.getRequests('POST /notes')).toHaveLength(2);
   });
 
-  it.each(['failed', 'pending'])(
+  test.each(['failed', 'pending'])(
     'resends an old %s note that only the server holds',
     async status => {
       const { id, text } = await addServerNote({
@@ -116,7 +116,7 @@ describe('retryNote', () => {
     },
   );
 
-  it('drops a client that no longer exists', async () => {
+  test('drops a client that no longer exists', async () => {
     const noteId = await captureFailedNote({
       code: 'not_found',
       clientId: createId(),
@@ -129,7 +129,7 @@ describe('retryNote', () => {
 });
 
 describe('editNote', () => {
-  it('sends the new text under a new id with the original capture time', async () => {
+  test('sends the new text under a new id with the original capture time', async () => {
     const noteId = await captureFailedNote();
     await advanceTime(60_000);
 
@@ -141,7 +141,7 @@ describe('editNote', () => {
     ]);
   });
 
-  it('discards the original on the server', async () => {
+  test('discards the original on the server', async () => {
     const note = await addServerNote({ status: 'failed' });
 
     await app.dispatch(editNote(note.id, 'Call Ben'));
@@ -152,7 +152,7 @@ describe('editNote', () => {
     ]);
   });
 
-  it('keeps the original when storage fails on write', async () => {
+  test('keeps the original when storage fails on write', async () => {
     const noteId = await captureFailedNote();
     app.device.storage.failsWrites = true;
 
@@ -162,7 +162,7 @@ describe('editNote', () => {
     ]);
   });
 
-  it('refuses a note that is already filed', async () => {
+  test('refuses a note that is already filed', async () => {
     const note = await addServerNote({ status: 'filed' });
 
     await expect(
@@ -172,7 +172,7 @@ describe('editNote', () => {
 });
 
 describe('discardNote', () => {
-  it('leaves nothing of a note that never reached the server', async () => {
+  test('leaves nothing of a note that never reached the server', async () => {
     const noteId = await captureFailedNote();
 
     await app.dispatch(discardNote(noteId));
@@ -181,7 +181,7 @@ describe('discardNote', () => {
     expect(app.outboxEntries.size).toBe(0);
   });
 
-  it('takes a note out of Needs review while offline', async () => {
+  test('takes a note out of Needs review while offline', async () => {
     const note = await addServerNote({ status: 'proposed' });
     await app.setOnline(false);
 
@@ -190,7 +190,7 @@ describe('discardNote', () => {
     expect(app.select(selectReviewCount)).toBe(0);
   });
 
-  it('shows the note as filed when another phone confirmed it first', async () => {
+  test('shows the note as filed when another phone confirmed it first', async () => {
     const note = await addServerNote({ status: 'proposed' });
     app.backend.records.notes = [{ ...note, status: 'filed' }];
     app.backend.failOnce('POST /notes/:id/discard', 'wrong_status');
@@ -200,7 +200,7 @@ describe('discardNote', () => {
     expect(app.select(selectNote, note.id).status).toBe('filed');
   });
 
-  it('takes effect although the note was being sent', async () => {
+  test('takes effect although the note was being sent', async () => {
     const releaseResponse = app.backend.deferResponseOnce('POST /notes');
     const noteId = await app.dispatch(captureTypedNote({ text: TEXT }));
 

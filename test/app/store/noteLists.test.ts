@@ -30,7 +30,7 @@ function buildNotes(statuses) {
 const getIds = notes => notes.map(note => note.id);
 
 describe('the recent notes', () => {
-  it('are the five newest of the outbox and the server', async () => {
+  test('are the five newest of the outbox and the server', async () => {
     const notes = buildNotes(Array(7).fill('filed'));
     const app = await launchHeadlessApp({ notes });
     await app.setOnline(false);
@@ -43,7 +43,7 @@ describe('the recent notes', () => {
     ]);
   });
 
-  it('lose a note that was deleted on another phone', async () => {
+  test('lose a note that was deleted on another phone', async () => {
     const notes = buildNotes(Array(7).fill('filed'));
     const app = await launchHeadlessApp({ notes });
 
@@ -55,7 +55,7 @@ describe('the recent notes', () => {
     );
   });
 
-  it('do not evict an older note that a screen has opened', async () => {
+  test('do not evict an older note that a screen has opened', async () => {
     const notes = buildNotes(Array(7).fill('filed'));
     const app = await launchHeadlessApp({ notes });
     await app.dispatch(fetchNote(notes[6].id));
@@ -67,7 +67,7 @@ describe('the recent notes', () => {
 });
 
 describe('Needs review', () => {
-  it('lists proposed, failed and abandoned notes, oldest first', async () => {
+  test('lists proposed, failed and abandoned notes, oldest first', async () => {
     const notes = buildNotes([
       'proposed',
       'failed',
@@ -82,7 +82,7 @@ describe('Needs review', () => {
     );
   });
 
-  it('leaves out a note that the server is still extracting', async () => {
+  test('leaves out a note that the server is still extracting', async () => {
     const app = await launchHeadlessApp({
       notes: [buildNote({ status: 'pending' })],
     });
@@ -90,7 +90,7 @@ describe('Needs review', () => {
     expect(app.select(selectReviewCount)).toBe(0);
   });
 
-  it('counts past the first page', async () => {
+  test('counts past the first page', async () => {
     const app = await launchHeadlessApp({
       notes: buildNotes(Array(130).fill('proposed')),
     });
@@ -98,7 +98,7 @@ describe('Needs review', () => {
     expect(app.select(selectReviewCount)).toBe(130);
   });
 
-  it('loses an old note that was filed on another phone', async () => {
+  test('loses an old note that was filed on another phone', async () => {
     const app = await launchHeadlessApp({
       notes: buildNotes(Array(7).fill('proposed')),
     });
@@ -116,7 +116,7 @@ describe('filing', () => {
   const client = buildClient();
   const task = buildTask({ sourceNoteId: note.id, clientId: client.id });
 
-  it('stores the note, clients and tasks of a confirm', async () => {
+  test('stores the note, clients and tasks of a confirm', async () => {
     const app = await launchHeadlessApp({ notes: [note] });
     app.backend.respondOnce('POST /notes/:id/confirm', () => ({
       note: filedNote,
@@ -131,7 +131,7 @@ describe('filing', () => {
     expect(app.select(selectOpenTasks)).toEqual([task]);
   });
 
-  it('schedules the reminder of a confirm whose response was lost', async () => {
+  test('schedules the reminder of a confirm whose response was lost', async () => {
     const app = await launchHeadlessApp({ notes: [note] });
     app.backend.records.tasks.push(task);
     app.backend.dropResponseOnce('POST /notes/:id/confirm');
@@ -144,7 +144,7 @@ describe('filing', () => {
     expect(app.device.reminders.scheduled.has(task.id)).toBe(true);
   });
 
-  it('withdraws the tasks of a reverted note before any refresh', async () => {
+  test('withdraws the tasks of a reverted note before any refresh', async () => {
     const app = await launchHeadlessApp({ notes: [filedNote], tasks: [task] });
     app.backend.deferResponseOnce('GET /tasks');
 
@@ -153,7 +153,7 @@ describe('filing', () => {
     expect(app.select(selectOpenTasks)).toEqual([]);
   });
 
-  it('fetches the tasks that a revert restored', async () => {
+  test('fetches the tasks that a revert restored', async () => {
     const app = await launchHeadlessApp({ notes: [filedNote] });
     const restoredTask = buildTask();
     app.backend.records.tasks.push(restoredTask);

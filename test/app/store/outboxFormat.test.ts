@@ -20,7 +20,7 @@ describe('an outbox stored in format 1', () => {
     await app.launch();
   });
 
-  it('opens with every field of every item', () => {
+  test('opens with every field of every item', () => {
     const expectedItems = Object.entries(storedEntries)
       .filter(([key]) => key.startsWith('item:'))
       .map(([, json]) => JSON.parse(json).item);
@@ -28,7 +28,7 @@ describe('an outbox stored in format 1', () => {
     expect(app.select(selectOutboxItems)).toMatchObject(expectedItems);
   });
 
-  it('opens with its draft', () => {
+  test('opens with its draft', () => {
     expect(app.select(selectDraft, 'capture')).toBe('Met the Hendersons at');
   });
 });
@@ -42,13 +42,13 @@ describe.each([
     await app.launch();
   });
 
-  it('stays on disk while other notes are sent', async () => {
+  test('stays on disk while other notes are sent', async () => {
     await app.dispatch(captureTypedNote({ text: 'Call Ben' }));
 
     expect([...app.outboxEntries]).toEqual([['item:unreadable', json]]);
   });
 
-  it('counts in the warning before sign-out', () => {
+  test('counts in the warning before sign-out', () => {
     expect(app.select(selectUnsentNoteCount)).toBe(1);
   });
 });

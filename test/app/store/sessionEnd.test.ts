@@ -7,13 +7,13 @@ import {
 import { selectDraft } from '../../../src/store/drafts/draftsSlice';
 import { buildTask, buildUser } from '../../fixtures/builders';
 import { advanceTime } from '../support/createTestSession';
-import { silenceWarnings } from '../support/headlessApp';
 import {
   EMPTY_PHONE,
   expireSession,
   getPhoneContents,
   launchPopulatedApp,
 } from '../support/populatedApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 let app;
 
@@ -24,11 +24,11 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 describe('sign-out', () => {
-  it('can warn about the unsent notes', () => {
+  test('can warn about the unsent notes', () => {
     expect(app.select(selectUnsentNoteCount)).toBe(2);
   });
 
-  it('revokes the token', async () => {
+  test('revokes the token', async () => {
     const { token } = app.device.tokenStore.credentials;
 
     await app.sessionManager.signOut();
@@ -38,7 +38,7 @@ describe('sign-out', () => {
     ]);
   });
 
-  it('erases everything, also offline', async () => {
+  test('erases everything, also offline', async () => {
     silenceWarnings();
     await app.setOnline(false);
 
@@ -47,7 +47,7 @@ describe('sign-out', () => {
     expect(getPhoneContents(app)).toEqual(EMPTY_PHONE);
   });
 
-  it('stores nothing from responses that arrive afterwards', async () => {
+  test('stores nothing from responses that arrive afterwards', async () => {
     app.backend.delayMs = 1000;
     app.backend.records.tasks.push(buildTask());
     await app.enterForeground();
@@ -58,7 +58,7 @@ describe('sign-out', () => {
     expect(getPhoneContents(app)).toEqual(EMPTY_PHONE);
   });
 
-  it('cancels a reminder that was being scheduled', async () => {
+  test('cancels a reminder that was being scheduled', async () => {
     const { reminders } = app.device;
     reminders.schedule.mockImplementationOnce(async task => {
       await new Promise(resolve => setTimeout(resolve, 100));
@@ -71,7 +71,7 @@ describe('sign-out', () => {
     expect(reminders.scheduled.size).toBe(0);
   });
 
-  it('erases the rest when one step fails', async () => {
+  test('erases the rest when one step fails', async () => {
     silenceWarnings();
     app.device.reminders.cancelAll.mockRejectedValueOnce(new Error('Failed'));
 
@@ -88,14 +88,14 @@ describe('sign-out', () => {
 describe('an expired session', () => {
   beforeEach(() => expireSession(app));
 
-  it('signs out with that reason', () => {
+  test('signs out with that reason', () => {
     expect(app.sessionManager.getState()).toEqual({
       status: 'signed_out',
       reason: 'expired',
     });
   });
 
-  it('sends the queued notes after the same user signs in', async () => {
+  test('sends the queued notes after the same user signs in', async () => {
     await app.signIn();
 
     expect(app.backend.records.notes).toMatchObject([
@@ -104,7 +104,7 @@ describe('an expired session', () => {
     ]);
   });
 
-  it('keeps the draft for the same user', async () => {
+  test('keeps the draft for the same user', async () => {
     await app.signIn();
 
     expect(app.select(selectDraft, 'capture')).toBe('Half typed');
@@ -125,21 +125,21 @@ describe('an expired session', () => {
       await app.signIn();
     });
 
-    it('shows nothing of the first', () => {
+    test('shows nothing of the first', () => {
       expect(app.select(selectClients)).toEqual([]);
       expect(app.select(selectOpenTasks)).toEqual([]);
       expect(app.select(selectRecentNotes)).toEqual([]);
       expect(app.select(selectDraft, 'capture')).toBe('');
     });
 
-    it('has no notification of the first', () => {
+    test('has no notification of the first', () => {
       expect(getPhoneContents(app)).toMatchObject({
         reminderIds: [],
         reviewReminder: null,
       });
     });
 
-    it('leaves the queued notes for the first to send', async () => {
+    test('leaves the queued notes for the first to send', async () => {
       await app.sessionManager.signOut();
       expect(app.backend.records.notes).toHaveLength(0);
 

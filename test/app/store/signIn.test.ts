@@ -20,7 +20,7 @@ let app;
 const getStatus = () => app.sessionManager.getState().status;
 
 describe('launch', () => {
-  it('is signed out without credentials', async () => {
+  test('is signed out without credentials', async () => {
     app = await launchHeadlessApp({ isSignedIn: false });
 
     expect(app.sessionManager.getState()).toEqual({
@@ -29,7 +29,7 @@ describe('launch', () => {
     });
   });
 
-  it('can be retried after a keychain read error', async () => {
+  test('can be retried after a keychain read error', async () => {
     app = createHeadlessApp();
     app.device.tokenStore.readCredentials.mockRejectedValueOnce(
       new Error('Locked'),
@@ -42,7 +42,7 @@ describe('launch', () => {
     expect(getStatus()).toBe('signed_in');
   });
 
-  it('does not mistake an unreadable outbox for an empty one', async () => {
+  test('does not mistake an unreadable outbox for an empty one', async () => {
     app = createHeadlessApp();
     app.device.storage.failsReads = true;
 
@@ -51,7 +51,7 @@ describe('launch', () => {
     expect(getStatus()).toBe('error');
   });
 
-  it('keeps the open session when it is restored again', async () => {
+  test('keeps the open session when it is restored again', async () => {
     app = await launchHeadlessApp();
     const store = app.getStore();
 
@@ -83,7 +83,7 @@ describe('signing in', () => {
     });
   }
 
-  it("signs up with the phone's time zone", async () => {
+  test("signs up with the phone's time zone", async () => {
     await app.sessionManager.signUp({
       email: EMAIL,
       password: 'test password',
@@ -94,7 +94,7 @@ describe('signing in', () => {
     );
   });
 
-  it('knows the user before any refresh', async () => {
+  test('knows the user before any refresh', async () => {
     app.backend.deferResponseOnce('GET /account');
 
     await app.signIn();
@@ -102,7 +102,7 @@ describe('signing in', () => {
     expect(app.select(selectUser)).toEqual(app.backend.records.user);
   });
 
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     await app.signIn();
 
     await app.launch();
@@ -110,7 +110,7 @@ describe('signing in', () => {
     expect(getStatus()).toBe('signed_in');
   });
 
-  it('does not mistake a wrong code for an expired session', async () => {
+  test('does not mistake a wrong code for an expired session', async () => {
     app.backend.failOnce(
       'POST /auth/code/verify',
       'wrong_credentials',
@@ -121,7 +121,7 @@ describe('signing in', () => {
     expect(app.sessionManager.getState().reason).toBeNull();
   });
 
-  it('fails when the keychain cannot be written', async () => {
+  test('fails when the keychain cannot be written', async () => {
     app.device.tokenStore.writeCredentials.mockRejectedValueOnce(
       new Error('Locked'),
     );
@@ -130,7 +130,7 @@ describe('signing in', () => {
     expect(getStatus()).toBe('signed_out');
   });
 
-  it.each([
+  test.each([
     [{}, null],
     [{ passwordRemoved: true }, 'removed'],
     [{ isPasswordForgotten: true }, 'forgotten'],
@@ -143,7 +143,7 @@ describe('signing in', () => {
     },
   );
 
-  it('ends the password offer once a password is set', async () => {
+  test('ends the password offer once a password is set', async () => {
     await signInWithCode({ passwordRemoved: true });
 
     await app.dispatch(setPassword({ newPassword: 'test password' }));
@@ -154,7 +154,7 @@ describe('signing in', () => {
 });
 
 describe('the account', () => {
-  it("follows the phone's time zone when it changes", async () => {
+  test("follows the phone's time zone when it changes", async () => {
     app = await launchHeadlessApp();
 
     app.device.systemSettings.getTimeZone.mockReturnValue('America/Denver');
@@ -165,7 +165,7 @@ describe('the account', () => {
     ]);
   });
 
-  it('keeps a new currency when a slower refresh has the old one', async () => {
+  test('keeps a new currency when a slower refresh has the old one', async () => {
     app = createHeadlessApp();
     const releaseResponse = app.backend.deferResponseOnce('GET /account');
     await app.launch();
@@ -177,7 +177,7 @@ describe('the account', () => {
     expect(app.select(selectCurrency)).toBe('CAD');
   });
 
-  it('sends a waiting note once the AI notice is acknowledged', async () => {
+  test('sends a waiting note once the AI notice is acknowledged', async () => {
     app = await launchHeadlessApp({ user: buildUser({ aiNoticeAckAt: null }) });
     app.backend.failOnce('POST /notes', 'notice_required');
     const noteId = await app.dispatch(captureTypedNote({ text: 'Call Amy' }));

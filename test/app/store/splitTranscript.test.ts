@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { splitTranscript } from '../../../src/store/outbox/splitTranscript';
 
-it('leaves a transcript of exactly 5,000 characters whole', () => {
+test('leaves a transcript of exactly 5,000 characters whole', () => {
   const transcript = `Hello. ${'a'.repeat(4993)}`;
 
   expect(splitTranscript(transcript)).toEqual([transcript]);
 });
 
-it.each([
+test.each([
   'Her budget is 1.4 million',
   'Call Mrs. Henderson',
   'Meet at 10 a.m. on Friday',
@@ -21,20 +21,20 @@ it.each([
   ]);
 });
 
-it('splits between words when there is no punctuation', () => {
+test('splits between words when there is no punctuation', () => {
   const transcript = 'budget '.repeat(1000).trim();
 
   expect(splitTranscript(transcript).join(' ')).toBe(transcript);
 });
 
-it('does not split a surrogate pair', () => {
+test('does not split a surrogate pair', () => {
   expect(splitTranscript(`${'a'.repeat(4999)}🏠`)).toEqual([
     'a'.repeat(4999),
     '🏠',
   ]);
 });
 
-it('drops only whitespace, and every part fits a note', () => {
+test('drops only whitespace, and every part fits a note', () => {
   const runArbitrary = fc
     .tuple(
       fc.constantFrom('a', 'word ', 'End. ', '。', '\n', ' ', '🏠'),

@@ -28,7 +28,7 @@ const snoozeUntil = minuteCount =>
   app.dispatch(snoozeTask(task, new Date(getInstantAfter(minuteCount))));
 
 describe('the open tasks', () => {
-  it('are sorted by due time, undated last', async () => {
+  test('are sorted by due time, undated last', async () => {
     await app.dispatch(createTask({ title: 'Undated', dueAt: null }));
     await app.dispatch(
       createTask({ title: 'Overdue', dueAt: getInstantAfter(-5) }),
@@ -41,7 +41,7 @@ describe('the open tasks', () => {
     ]);
   });
 
-  it('can be selected by client', async () => {
+  test('can be selected by client', async () => {
     const clientId = createId();
     const created = await app.dispatch(
       createTask({ title: 'Send comps', clientId }),
@@ -50,13 +50,13 @@ describe('the open tasks', () => {
     expect(app.select(selectOpenTasksOfClient, clientId)).toEqual([created]);
   });
 
-  it('lose a deleted task', async () => {
+  test('lose a deleted task', async () => {
     await app.dispatch(deleteTask(task.id));
 
     expect(getOpenTasks()).toEqual([]);
   });
 
-  it('keep their identity through a refresh and a completion of another task', async () => {
+  test('keep their identity through a refresh and a completion of another task', async () => {
     const [storedTask] = getOpenTasks();
 
     await app.dispatch(
@@ -77,19 +77,19 @@ describe('a refresh that finishes late', () => {
     await advanceTime();
   }
 
-  it('does not restore a completed task', async () => {
+  test('does not restore a completed task', async () => {
     await runDuringRefresh(completeTask(task));
 
     expect(getOpenTasks()).toEqual([]);
   });
 
-  it('does not remove a new task', async () => {
+  test('does not remove a new task', async () => {
     await runDuringRefresh(createTask({ title: 'New' }));
 
     expect(getOpenTasks()).toHaveLength(2);
   });
 
-  it('does not revert an edit', async () => {
+  test('does not revert an edit', async () => {
     await runDuringRefresh(updateTask(task.id, { title: 'Edited' }));
 
     expect(getOpenTasks()).toMatchObject([{ title: 'Edited' }]);
@@ -99,7 +99,7 @@ describe('a refresh that finishes late', () => {
 describe('offline', () => {
   beforeEach(() => app.setOnline(false));
 
-  it('a completion survives a restart and is sent on reconnect', async () => {
+  test('a completion survives a restart and is sent on reconnect', async () => {
     await app.dispatch(completeTask(task));
 
     await app.launch();
@@ -108,7 +108,7 @@ describe('offline', () => {
     expect(getServerTask().status).toBe('done');
   });
 
-  it('a snooze and a completion of one task are both sent', async () => {
+  test('a snooze and a completion of one task are both sent', async () => {
     await snoozeUntil(120);
     await app.dispatch(completeTask(task));
 
@@ -120,7 +120,7 @@ describe('offline', () => {
     });
   });
 
-  it('an edit says that it needs a connection', async () => {
+  test('an edit says that it needs a connection', async () => {
     await expect(
       app.dispatch(updateTask(task.id, { title: 'Edited' })),
     ).rejects.toThrow('Needs connection');
@@ -128,13 +128,13 @@ describe('offline', () => {
 });
 
 describe('snoozeTask', () => {
-  it("keeps the reminder's lead time", async () => {
+  test("keeps the reminder's lead time", async () => {
     await snoozeUntil(120);
 
     expect(getServerTask().reminderAt).toBe(getInstantAfter(90));
   });
 
-  it('reminds at the due time when the lead time would be in the past', async () => {
+  test('reminds at the due time when the lead time would be in the past', async () => {
     await snoozeUntil(10);
 
     expect(getServerTask().reminderAt).toBe(getInstantAfter(10));
@@ -142,13 +142,13 @@ describe('snoozeTask', () => {
 });
 
 describe('undoTaskChange', () => {
-  it('restores both times after a snooze', async () => {
+  test('restores both times after a snooze', async () => {
     await app.dispatch(undoTaskChange(await snoozeUntil(10)));
 
     expect(getServerTask()).toEqual(task);
   });
 
-  it('reopens a task that a refresh has dropped, also offline', async () => {
+  test('reopens a task that a refresh has dropped, also offline', async () => {
     const undo = await app.dispatch(completeTask(task));
     await app.enterForeground();
     await app.setOnline(false);
@@ -158,7 +158,7 @@ describe('undoTaskChange', () => {
     expect(getOpenTasks()).toEqual([task]);
   });
 
-  it('is not lost while the completion is in flight', async () => {
+  test('is not lost while the completion is in flight', async () => {
     app.backend.delayMs = 1000;
 
     await app.dispatch(undoTaskChange(await app.dispatch(completeTask(task))));
@@ -173,7 +173,7 @@ describe('undoTaskChange', () => {
 });
 
 describe('a queued change', () => {
-  it('is sent again after a server error', async () => {
+  test('is sent again after a server error', async () => {
     app.backend.failOnce('PATCH /tasks/:id', 'internal_error');
     await app.dispatch(completeTask(task));
 
@@ -182,7 +182,7 @@ describe('a queued change', () => {
     expect(getServerTask().status).toBe('done');
   });
 
-  it('does not overwrite a later edit', async () => {
+  test('does not overwrite a later edit', async () => {
     app.backend.failOnce('PATCH /tasks/:id', 'internal_error');
     await snoozeUntil(120);
 
@@ -195,7 +195,7 @@ describe('a queued change', () => {
     });
   });
 
-  it('is dropped with a task that no longer exists', async () => {
+  test('is dropped with a task that no longer exists', async () => {
     app.backend.records.tasks = [];
 
     await snoozeUntil(120);

@@ -5,8 +5,10 @@ import {
 } from '../../../src/store';
 import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
 import { buildNote } from '../../fixtures/builders';
+import { listSentNotes } from '../support/captureHelpers';
 import { advanceTime } from '../support/createTestSession';
-import { launchHeadlessApp, silenceWarnings } from '../support/headlessApp';
+import { launchHeadlessApp } from '../support/headlessApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 let app;
 
@@ -19,18 +21,16 @@ afterEach(() => jest.restoreAllMocks());
 const captureNote = (text = 'Call Amy tomorrow') =>
   app.dispatch(captureTypedNote({ text }));
 const getStatus = noteId => app.select(selectNote, noteId).status;
-const getSentBodies = () =>
-  app.backend.getRequests('POST /notes').map(request => request.body);
 
 describe('capturing a typed note', () => {
-  it('is proposed and leaves the outbox once the server answers', async () => {
+  test('is proposed and leaves the outbox once the server answers', async () => {
     const noteId = await captureNote();
 
     expect(getStatus(noteId)).toBe('proposed');
     expect(app.outboxEntries.size).toBe(0);
   });
 
-  it('is on disk and pending until the server answers', async () => {
+  test('is on disk and pending until the server answers', async () => {
     app.backend.deferResponseOnce('POST /notes');
 
     const noteId = await captureNote();
@@ -41,45 +41,45 @@ describe('capturing a typed note', () => {
     );
   });
 
-  it.each([
+  test.each([
     [' \n ', 'Enter a note.'],
     ['a'.repeat(5001), 'A note can be up to 5,000 characters.'],
   ])('refuses invalid text (case %#)', async (text, message) => {
     await expect(captureNote(text)).rejects.toThrow(message);
   });
 
-  it('rejects and queues nothing when storage fails on write', async () => {
+  test('rejects and queues nothing when storage fails on write', async () => {
     app.device.storage.failsWrites = true;
 
     await expect(captureNote()).rejects.toThrow('Couldn’t save on this phone');
     expect(app.select(selectUnsentNoteCount)).toBe(0);
   });
 
-  it('is not sent in a loop when storage fails to remove it', async () => {
+  test('is not sent in a loop when storage fails to remove it', async () => {
     silenceWarnings();
     app.device.storage.failsRemovals = true;
     await captureNote();
 
     await advanceTime(60_000);
 
-    expect(getSentBodies()).toHaveLength(1);
+    expect(listSentNotes(app.backend)).toHaveLength(1);
   });
 
-  it('sends one request however many drains are triggered', async () => {
+  test('sends one request however many drains are triggered', async () => {
     app.backend.delayMs = 1000;
     await captureNote();
 
     await Promise.all(Array.from({ length: 20 }, app.enterForeground));
     await advanceTime(10_000);
 
-    expect(getSentBodies()).toHaveLength(1);
+    expect(listSentNotes(app.backend)).toHaveLength(1);
   });
 });
 
 describe('offline', () => {
   beforeEach(() => app.setOnline(false));
 
-  it('keeps a note pending until the connection returns', async () => {
+  test('keeps a note pending until the connection returns', async () => {
     const noteId = await captureNote();
     expect(getStatus(noteId)).toBe('pending');
 
@@ -88,41 +88,44 @@ describe('offline', () => {
     expect(getStatus(noteId)).toBe('proposed');
   });
 
-  it('sends notes in capture order after a restart', async () => {
+  test('sends notes in capture order after a restart', async () => {
     const texts = Array.from({ length: 12 }, (_, index) => `Note ${index}`);
     await Promise.all(texts.map(text => captureNote(text)));
 
     await app.launch();
     await app.setOnline(true);
 
-    expect(getSentBodies().map(body => body.text)).toEqual(texts);
+    expect(listSentNotes(app.backend).map(body => body.text)).toEqual(texts);
   });
 
-  it('sends the time and zone of the capture, not of the send', async () => {
+  test('sends the time and zone of the capture, not of the send', async () => {
     await captureNote();
     await advanceTime(48 * 3_600_000);
     app.device.systemSettings.getTimeZone.mockReturnValue('America/New_York');
 
     await app.setOnline(true);
 
-    expect(getSentBodies()).toMatchObject([
+    expect(listSentNotes(app.backend)).toMatchObject([
       { capturedAt: TEST_NOW, timezone: TEST_TIME_ZONE },
     ]);
   });
 });
 
 describe('automatic retries', () => {
-  it('sends the same id again after a lost response', async () => {
+  test('sends the same id again after a lost response', async () => {
     app.backend.dropResponseOnce('POST /notes');
     const noteId = await captureNote();
 
     await advanceTime(1000);
 
-    expect(getSentBodies().map(body => body.id)).toEqual([noteId, noteId]);
+    expect(listSentNotes(app.backend).map(body => body.id)).toEqual([
+      noteId,
+      noteId,
+    ]);
     expect(getStatus(noteId)).toBe('proposed');
   });
 
-  it('keeps one note when the app dies before the acknowledgement', async () => {
+  test('keeps one note when the app dies before the acknowledgement', async () => {
     app.backend.deferResponseOnce('POST /notes');
     const noteId = await captureNote();
 
@@ -132,7 +135,7 @@ describe('automatic retries', () => {
     expect(app.outboxEntries.size).toBe(0);
   });
 
-  it('polls while the server reports the note as pending', async () => {
+  test('polls while the server reports the note as pending', async () => {
     app.backend.respondOnce('POST /notes', ({ body }) =>
       buildNote({ ...body, status: 'pending' }),
     );
@@ -144,7 +147,7 @@ describe('automatic retries', () => {
     expect(getStatus(noteId)).toBe('proposed');
   });
 
-  it('keeps a rate-limited note pending until Retry-After has passed', async () => {
+  test('keeps a rate-limited note pending until Retry-After has passed', async () => {
     app.backend.failOnce('POST /notes', 'rate_limited', 'Slow down.', {
       'retry-after': '20',
     });
@@ -156,7 +159,7 @@ describe('automatic retries', () => {
     expect(getStatus(noteId)).toBe('proposed');
   });
 
-  it('doubles the delay between attempts up to a minute', async () => {
+  test('doubles the delay between attempts up to a minute', async () => {
     const attemptTimesSec = [];
     app.backend.setHandler('POST /notes', () => {
       attemptTimesSec.push((Date.now() - Date.parse(TEST_NOW)) / 1000);

@@ -8,7 +8,8 @@ import {
   selectUploadProgress,
 } from '../../../src/store';
 import { advanceTime } from '../support/createTestSession';
-import { launchHeadlessApp, silenceWarnings } from '../support/headlessApp';
+import { launchHeadlessApp } from '../support/headlessApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 const LONG_TRANSCRIPT = Array.from(
   { length: 500 },
@@ -29,7 +30,7 @@ const hasAudioFile = () => app.device.recorder.fileNames.has(audio.fileName);
 const getServerTexts = () => app.backend.records.notes.map(note => note.text);
 
 describe('a voice note', () => {
-  it('becomes a note with the id that the capture returned', async () => {
+  test('becomes a note with the id that the capture returned', async () => {
     const noteId = await captureAudio();
 
     expect(app.select(selectNote, noteId)).toMatchObject({
@@ -40,7 +41,7 @@ describe('a voice note', () => {
     });
   });
 
-  it('reports upload progress until it is transcribed', async () => {
+  test('reports upload progress until it is transcribed', async () => {
     const releaseResponse = app.backend.deferResponseOnce('POST /recordings');
     const noteId = await captureAudio();
     expect(app.select(selectUploadProgress, noteId)).toBe(0.5);
@@ -51,7 +52,7 @@ describe('a voice note', () => {
     expect(app.select(selectUploadProgress, noteId)).toBeNull();
   });
 
-  it('keeps its order among typed notes across an offline restart', async () => {
+  test('keeps its order among typed notes across an offline restart', async () => {
     await app.setOnline(false);
     await captureAudio();
     await app.dispatch(captureTypedNote({ text: 'Typed later' }));
@@ -62,7 +63,7 @@ describe('a voice note', () => {
     expect(getServerTexts()).toEqual(['Call Amy', 'Typed later']);
   });
 
-  it('succeeds on Retry after a failed transcription', async () => {
+  test('succeeds on Retry after a failed transcription', async () => {
     app.backend.failOnce('POST /recordings', 'provider_error');
     const noteId = await captureAudio();
     expect(app.select(selectNote, noteId).status).toBe('failed');
@@ -72,7 +73,7 @@ describe('a voice note', () => {
     expect(getServerTexts()).toEqual(['Call Amy']);
   });
 
-  it('is sent without a recording that the server has deleted', async () => {
+  test('is sent without a recording that the server has deleted', async () => {
     app.backend.failOnce('POST /notes', 'not_found');
 
     await captureAudio();
@@ -82,7 +83,7 @@ describe('a voice note', () => {
     ]);
   });
 
-  it('fails when the transcript is blank', async () => {
+  test('fails when the transcript is blank', async () => {
     app.backend.records.transcript = ' ';
 
     const noteId = await captureAudio();
@@ -92,7 +93,7 @@ describe('a voice note', () => {
     );
   });
 
-  it('stops holding back later notes when its upload keeps dropping', async () => {
+  test('stops blocking later notes when its upload keeps dropping', async () => {
     app.backend.setHandler('POST /recordings', () => {
       throw new Error('The connection was reset.');
     });
@@ -106,13 +107,13 @@ describe('a voice note', () => {
 });
 
 describe('the audio file', () => {
-  it('is deleted after the upload', async () => {
+  test('is deleted after the upload', async () => {
     await captureAudio();
 
     expect(hasAudioFile()).toBe(false);
   });
 
-  it('is deleted with a discarded note', async () => {
+  test('is deleted with a discarded note', async () => {
     app.backend.failOnce('POST /recordings', 'no_speech');
 
     await app.dispatch(discardNote(await captureAudio()));
@@ -120,7 +121,7 @@ describe('the audio file', () => {
     expect(hasAudioFile()).toBe(false);
   });
 
-  it('is kept when the transcript cannot be stored', async () => {
+  test('is kept when the transcript cannot be stored', async () => {
     silenceWarnings();
     app.backend.delayMs = 1000;
     const noteId = await captureAudio();
@@ -132,7 +133,7 @@ describe('the audio file', () => {
     expect(hasAudioFile()).toBe(true);
   });
 
-  it.each(['signOut', 'deleteAccount'])(
+  test.each(['signOut', 'deleteAccount'])(
     'is deleted by %s after the app was killed during the recording',
     async methodName => {
       await app.dispatch(reserveVoiceNote(audio));
@@ -146,7 +147,7 @@ describe('the audio file', () => {
     },
   );
 
-  it('is deleted at the next launch after a failed deletion', async () => {
+  test('is deleted at the next launch after a failed deletion', async () => {
     silenceWarnings();
     app.device.recorder.deleteFile.mockRejectedValueOnce(new Error('EBUSY'));
     await captureAudio();
@@ -163,14 +164,14 @@ describe('a transcript over 5,000 characters', () => {
     app.backend.records.transcript = LONG_TRANSCRIPT;
   });
 
-  it('reaches the server whole, as several notes', async () => {
+  test('reaches the server whole, as several notes', async () => {
     await captureAudio();
 
     expect(getServerTexts()).toHaveLength(3);
     expect(getServerTexts().join(' ')).toBe(LONG_TRANSCRIPT);
   });
 
-  it('keeps its ids and order when the app dies while sending', async () => {
+  test('keeps its ids and order when the app dies while sending', async () => {
     app.backend.deferResponseOnce('POST /notes');
     await captureAudio();
     const storedKeys = [...app.outboxEntries.keys()];

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildNote } from '../../fixtures/builders';
-import {
-  advanceAppTime,
-  pressButton,
-  pressElement,
-  renderApp,
-} from './renderApp';
+import { pressButton, pressElement, renderApp } from './renderApp';
 
-const SHEET_ANIMATION_MS = 1000;
 /** Capture's row shortens a long note, but shows at least this much of it. */
 const ROW_TEXT_LENGTH = 40;
 
@@ -36,12 +30,6 @@ export function pressConfirm() {
 export async function confirmProposals(backend) {
   await pressConfirm();
   return backend.getRequests('POST /notes/:id/confirm').at(-1).body.proposals;
-}
-
-/** Presses a button that opens or closes a sheet. */
-export async function pressSheetButton(name) {
-  await pressButton(name);
-  await advanceAppTime(SHEET_ANIMATION_MS);
 }
 
 export function listHighlightedTexts() {

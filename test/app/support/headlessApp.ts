@@ -91,8 +91,3 @@ export async function launchHeadlessApp(options) {
   await app.launch();
   return app;
 }
-
-/** For a test whose faults are expected to be logged. */
-export function silenceWarnings() {
-  return jest.spyOn(console, 'warn').mockImplementation(() => {});
-}

@@ -6,6 +6,9 @@ import {
   createTestSession,
 } from './createTestSession';
 
+/** Covers a row's completion delay, and the animation of a sheet or a toast. */
+export const TRANSITION_MS = 1000;
+
 /** Runs the pending promises, and the timers due within `durationMs`. */
 export function advanceAppTime(durationMs = 0) {
   return act(() => advanceTime(durationMs));
@@ -50,6 +53,16 @@ export function pressButton(name) {
   return pressElement(screen.getByRole('button', { name }));
 }
 
+/** Presses a button that opens or closes a sheet. */
+export async function pressSheetButton(name) {
+  await pressButton(name);
+  await advanceAppTime(TRANSITION_MS);
+}
+
+export function pressRadioButton(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
 export function getTab(name) {
   return screen.getByTestId(`tab-${name}`);
 }
@@ -60,5 +73,10 @@ export function openTab(name) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceAppTime();
+}
+
+export async function pickInstant(label, instant) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', new Date(instant));
   await advanceAppTime();
 }

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceAppTime, openTab, pressElement, renderApp } from './renderApp';
-
-/** Covers a row's completion delay, and the animation of a sheet or a toast. */
-export const TRANSITION_MS = 1000;
+import {
+  advanceAppTime,
+  openTab,
+  pressElement,
+  renderApp,
+  TRANSITION_MS,
+} from './renderApp';
 
 export async function openTaskList(tasks, records = {}) {
   const testSession = await renderApp({ tasks, ...records });
@@ -34,11 +37,6 @@ export async function runRowAction(title, actionName) {
     nativeEvent: { actionName },
   });
   await advanceAppTime(TRANSITION_MS);
-}
-
-export async function pickInstant(label, instant) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', new Date(instant));
-  await advanceAppTime();
 }
 
 export async function tapNotification(device, target) {

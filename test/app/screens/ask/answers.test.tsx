@@ -15,11 +15,11 @@ import {
   submitQuestion,
 } from '../../support/askHelpers';
 import { buildFactRecords, openClient } from '../../support/clientHelpers';
-import { pressSheetButton } from '../../support/filingHelpers';
 import {
   advanceAppTime,
   openTab,
   pressButton,
+  pressSheetButton,
   typeText,
 } from '../../support/renderApp';
 

@@ -5,10 +5,10 @@ import {
   queryFilingResult,
   submitNote,
 } from '../../support/captureHelpers';
+import { renderClientDetail } from '../../support/clientHelpers';
 import {
   openTab,
   pressButton,
-  renderApp,
   setForeground,
   typeText,
 } from '../../support/renderApp';
@@ -21,9 +21,7 @@ import {
 const client = buildClient({ name: 'Amy Chen' });
 
 async function openClientNote() {
-  const testSession = await renderApp({ clients: [client] });
-  await openTab('Clients');
-  await pressButton(/^Amy Chen/);
+  const testSession = await renderClientDetail({ clients: [client] });
   await pressButton('Add note');
   return testSession;
 }

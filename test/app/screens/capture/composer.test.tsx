@@ -5,7 +5,6 @@ import {
   queryFilingResult,
   submitNote,
 } from '../../support/captureHelpers';
-import { silenceWarnings } from '../../support/headlessApp';
 import {
   advanceAppTime,
   getTab,
@@ -14,6 +13,7 @@ import {
   restartApp,
   typeText,
 } from '../../support/renderApp';
+import { silenceWarnings } from '../../support/silenceWarnings';
 import { getMicButton } from '../../support/voiceHelpers';
 
 const NOTE_TEXT = 'Marcus wants a big garage';

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { listSentNotes, queryFilingResult } from '../../support/captureHelpers';
-import { silenceWarnings } from '../../support/headlessApp';
 import {
   advanceAppTime,
   openTab,
@@ -8,6 +7,7 @@ import {
   renderApp,
   setForeground,
 } from '../../support/renderApp';
+import { silenceWarnings } from '../../support/silenceWarnings';
 import {
   dictateHandsFree,
   recordAudio,

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildNote, getInstantAfter } from '../../../fixtures/builders';
 import { queryFilingResult } from '../../support/captureHelpers';
+import { pressConfirm } from '../../support/filingHelpers';
 import { getTab, pressButton, renderApp } from '../../support/renderApp';
 
 /** Oldest first, with the texts "Visitor 1", "Visitor 2" and so on. */
@@ -70,7 +71,7 @@ describe('after the last note is confirmed', () => {
     await renderApp({ notes: buildNotes(['proposed']) });
     await pressButton('1 note needs review');
     await pressButton('Review 1 note');
-    await pressButton(/confirm all$/i);
+    await pressConfirm();
     await pressButton('Back');
   });
 

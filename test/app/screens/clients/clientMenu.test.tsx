@@ -5,20 +5,17 @@ import {
   advanceAppTime,
   getTab,
   pressButton,
+  pressSheetButton,
   typeText,
 } from '../../support/renderApp';
-
-const SHEET_ANIMATION_MS = 500;
 
 const amy = buildClient();
 const ben = buildClient({ name: 'Ben Ortiz' });
 
 async function selectMenuOption(label) {
   const testSession = await renderClientDetail({ clients: [amy, ben] });
-  await pressButton('Client options');
-  await advanceAppTime(SHEET_ANIMATION_MS);
-  await pressButton(label);
-  await advanceAppTime(SHEET_ANIMATION_MS);
+  await pressSheetButton('Client options');
+  await pressSheetButton(label);
   return testSession;
 }
 

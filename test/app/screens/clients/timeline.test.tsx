@@ -4,15 +4,12 @@ import {
   buildNote,
   getInstantAfter,
 } from '../../../fixtures/builders';
+import { buildFiling } from '../../../fixtures/filingBuilders';
 import { openClient, renderClientDetail } from '../../support/clientHelpers';
 import { pressButton, renderApp, setOnline } from '../../support/renderApp';
 
 const amy = buildClient();
 const ben = buildClient({ name: 'Ben Ortiz' });
-
-function buildExcerptFiling(client, excerpt) {
-  return { client, excerpt, factChanges: [], tasks: [], taskChanges: [] };
-}
 
 function buildSharedNoteRecords() {
   const note = buildNote({
@@ -20,8 +17,8 @@ function buildSharedNoteRecords() {
     status: 'filed',
     text: 'Ben needs a garage. Amy wants a pool.',
     filings: [
-      buildExcerptFiling(ben, 'Ben needs a garage.'),
-      buildExcerptFiling(amy, 'Amy wants a pool.'),
+      buildFiling(ben, { excerpt: 'Ben needs a garage.' }),
+      buildFiling(amy, { excerpt: 'Amy wants a pool.' }),
     ],
   });
   return { clients: [amy, ben], notes: [note] };

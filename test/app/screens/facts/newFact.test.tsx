@@ -7,7 +7,7 @@ import {
 import {
   advanceAppTime,
   pressButton,
-  pressElement,
+  pressRadioButton,
   typeText,
 } from '../../support/renderApp';
 
@@ -17,10 +17,6 @@ async function renderNewFact(buttonName, records) {
   const testSession = await renderClientDetail(records);
   await pressButton(buttonName);
   return testSession;
-}
-
-function selectKey(name) {
-  return pressElement(screen.getByRole('radio', { name }));
 }
 
 test('a missing area is saved from its value alone', async () => {
@@ -51,8 +47,8 @@ test('a typed label survives a change of key', async () => {
   await renderNewFact('Add preference');
   await typeText('Label', 'Pets');
 
-  await selectKey('Budget');
-  await selectKey('Other');
+  await pressRadioButton('Budget');
+  await pressRadioButton('Other');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Pets');
 });

@@ -15,9 +15,13 @@ import {
   confirmProposals,
   getConfirmButton,
   openProposals,
-  pressSheetButton,
 } from '../../support/filingHelpers';
-import { pressButton, pressElement, typeText } from '../../support/renderApp';
+import {
+  pressButton,
+  pressRadioButton,
+  pressSheetButton,
+  typeText,
+} from '../../support/renderApp';
 
 const amyChen = buildClient({ name: 'Amy Chen' });
 const amyPark = buildClient({
@@ -66,7 +70,7 @@ describe('a new client', () => {
     await openMatch({ status: 'new', name: 'Aimee', candidates: [amyChen] });
     expect(getConfirmButton()).toBeDisabled();
 
-    await pressElement(screen.getByRole('radio', { name: 'Create Aimee' }));
+    await pressRadioButton('Create Aimee');
 
     expect(getConfirmButton()).toBeEnabled();
   });

@@ -14,11 +14,11 @@ import {
   openNote,
   openProposals,
   pressConfirm,
-  pressSheetButton,
 } from '../../support/filingHelpers';
 import {
   pressButton,
-  pressElement,
+  pressRadioButton,
+  pressSheetButton,
   setOnline,
   typeText,
 } from '../../support/renderApp';
@@ -178,7 +178,7 @@ describe('stale_proposal', () => {
   test('refetches the previous value of an added fact', async () => {
     const { backend } = await openEditedNote();
     await pressButton('Add a detail for Amy Chen');
-    await pressElement(screen.getByRole('radio', { name: 'Area' }));
+    await pressRadioButton('Area');
     await typeText('Value', 'Oakdale');
     await pressButton('Add');
     const area = buildFact({ key: 'area', label: 'Area', value: 'Maplewood' });

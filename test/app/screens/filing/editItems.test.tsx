@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProposal } from '../../../fixtures/builders';
 import { buildTaskChange } from '../../../fixtures/filingBuilders';
 import { confirmProposals, openProposals } from '../../support/filingHelpers';
 import {
-  advanceAppTime,
   getTab,
+  pickInstant,
   pressButton,
-  pressElement,
+  pressRadioButton,
   typeText,
 } from '../../support/renderApp';
 
@@ -21,11 +21,6 @@ beforeEach(async () => {
 
 async function confirmProposal() {
   return (await confirmProposals(backend))[0];
-}
-
-async function pickDueTime(date) {
-  fireEvent(screen.getByLabelText('Due time'), 'valueChange', date);
-  await advanceAppTime();
 }
 
 test('an edited amount is confirmed as the user’s', async () => {
@@ -50,7 +45,7 @@ test('a fact saved without a change stays the assistant’s', async () => {
 test('a fact can be filed under another label', async () => {
   await pressButton(/^Edit Budget/);
   await pressButton('File as something else');
-  await pressElement(screen.getByRole('radio', { name: 'Other' }));
+  await pressRadioButton('Other');
   await typeText('Label', 'Pre-approval');
   await pressButton('Save');
 
@@ -83,7 +78,7 @@ test('an added fact is confirmed', async () => {
 test('an edited task is confirmed with its new title and time', async () => {
   await pressButton(/^Edit New task/);
   await typeText('Title', 'Text Amy');
-  await pickDueTime(NEW_DUE_TIME);
+  await pickInstant('Due time', NEW_DUE_TIME);
   await pressButton('Save');
 
   expect((await confirmProposal()).tasks).toMatchObject([
@@ -122,7 +117,7 @@ test('an added task is confirmed', async () => {
 
 test('a move can be given another time', async () => {
   await pressButton(/^Edit Move task/);
-  await pickDueTime(NEW_DUE_TIME);
+  await pickInstant('Due time', NEW_DUE_TIME);
   await pressButton('Save');
 
   expect((await confirmProposal()).taskChanges).toMatchObject([
@@ -132,7 +127,7 @@ test('a move can be given another time', async () => {
 
 test('a move can become a completion', async () => {
   await pressButton(/^Edit Move task/);
-  await pressElement(screen.getByRole('radio', { name: 'Complete' }));
+  await pressRadioButton('Complete');
   await pressButton('Save');
 
   expect((await confirmProposal()).taskChanges).toMatchObject([

@@ -168,7 +168,7 @@ describe('a source link to the end of a long note', () => {
   });
 
   test('hides the text that would push the highlight out of view', () => {
-    expect(screen.queryByText(/^Open house recap/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^Open house recap/)).toBeNull();
     expect(listHighlightedTexts()).toEqual([TASK_PHRASE]);
   });
 

@@ -57,9 +57,7 @@ test('the only note offers no next one', async () => {
 
   await pressConfirm();
 
-  expect(
-    screen.queryByRole('button', { name: /next note/i }),
-  ).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /next note/i })).toBeNull();
 });
 
 test('Done returns to Capture after several notes', async () => {

@@ -3,12 +3,8 @@ import {
   buildMatchedProposal,
   buildNewClientProposal,
 } from '../../../fixtures/filingBuilders';
-import {
-  confirmProposals,
-  openProposals,
-  pressSheetButton,
-} from '../../support/filingHelpers';
-import { pressButton } from '../../support/renderApp';
+import { confirmProposals, openProposals } from '../../support/filingHelpers';
+import { pressButton, pressSheetButton } from '../../support/renderApp';
 
 const amyChen = buildClient({ name: 'Amy Chen' });
 const amyPark = buildClient({ name: 'Amy Park' });

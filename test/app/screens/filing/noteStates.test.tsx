@@ -48,9 +48,7 @@ describe('a pending note', () => {
 
     await submitNote(NOTE_TEXT);
 
-    expect(
-      screen.queryByRole('button', { name: 'Done' }),
-    ).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   });
 
   test('says that it is safe while offline', async () => {

@@ -20,9 +20,8 @@ import {
   listHighlightedTexts,
   openNote,
   openProposals,
-  pressSheetButton,
 } from '../../support/filingHelpers';
-import { pressButton } from '../../support/renderApp';
+import { pressButton, pressSheetButton } from '../../support/renderApp';
 
 function openItems(items) {
   return openProposals([buildProposal(items)]);
@@ -46,7 +45,7 @@ describe('the note', () => {
   test('is collapsed when long, until it is expanded', async () => {
     const text = `${'Long open house. '.repeat(40)}The end`;
     await openNote(buildNote({ text }));
-    expect(screen.queryByText(/The end/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/The end/)).toBeNull();
 
     await pressButton('Show the whole note');
 
@@ -148,7 +147,7 @@ describe('a possibly missed amount', () => {
 
     await pressButton('Add “Roof quote was $12,000”');
 
-    expect(screen.queryByText('Possibly missed')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Possibly missed')).toBeNull();
     expect(await confirmProposals(backend)).toMatchObject([
       { factChanges: [{ label: 'Roof quote', amountCents: 1_200_000 }] },
     ]);

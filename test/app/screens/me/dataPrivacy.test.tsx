@@ -29,7 +29,7 @@ describe('account deletion', () => {
     await pressButton('Delete');
   }
 
-  it.each(['', 'DELET', 'do not delete'])(
+  test.each(['', 'DELET', 'do not delete'])(
     'is not confirmed by %j',
     async text => {
       await submitDeletion(text);
@@ -38,13 +38,13 @@ describe('account deletion', () => {
     },
   );
 
-  it.each(['DELETE', 'Delete '])('is confirmed by %j', async text => {
+  test.each(['DELETE', 'Delete '])('is confirmed by %j', async text => {
     await submitDeletion(text);
 
     expect(screen.getByText(DELETED_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('erases nothing when it fails', async () => {
+  test('erases nothing when it fails', async () => {
     backend.failOnce(DELETE_ROUTE, 'unavailable', 'Unavailable.');
 
     await submitDeletion();
@@ -54,7 +54,7 @@ describe('account deletion', () => {
     expect(device.reminders.scheduled.size).toBe(1);
   });
 
-  it('offers "Try again" after a failure', async () => {
+  test('offers "Try again" after a failure', async () => {
     backend.failOnce(DELETE_ROUTE, 'unavailable');
     await submitDeletion();
 
@@ -63,7 +63,7 @@ describe('account deletion', () => {
     expect(screen.getByText(DELETED_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('says that an expired session deleted nothing', async () => {
+  test('says that an expired session deleted nothing', async () => {
     backend.failureStatus = 401;
 
     await submitDeletion();

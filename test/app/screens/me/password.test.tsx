@@ -18,7 +18,7 @@ describe('changing the password', () => {
     await pressButton('Change password');
   });
 
-  it('sends both passwords and returns to Me', async () => {
+  test('sends both passwords and returns to Me', async () => {
     await typeText('Current password', 'old password');
 
     await saveNewPassword();
@@ -30,14 +30,14 @@ describe('changing the password', () => {
     expect(screen.getByRole('heading', { name: 'Me' })).toBeOnTheScreen();
   });
 
-  it('needs the current password', async () => {
+  test('needs the current password', async () => {
     await saveNewPassword();
 
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
     expect(backend.getRequests(PASSWORD_ROUTE)).toEqual([]);
   });
 
-  it('shows a wrong current password at its field', async () => {
+  test('shows a wrong current password at its field', async () => {
     backend.failOnce(PASSWORD_ROUTE, 'wrong_credentials', 'Wrong password.');
     await typeText('Current password', 'old password');
 
@@ -63,7 +63,7 @@ describe('a forgotten current password', () => {
     await saveNewPassword();
   });
 
-  it('is replaced with the token of an emailed code', async () => {
+  test('is replaced with the token of an emailed code', async () => {
     await typeText(CODE_LABEL, '123456');
 
     expect(backend.getRequests(PASSWORD_ROUTE).at(-1)).toMatchObject({
@@ -73,7 +73,7 @@ describe('a forgotten current password', () => {
     expect(screen.getByRole('heading', { name: 'Me' })).toBeOnTheScreen();
   });
 
-  it('stays on the code form after a wrong code', async () => {
+  test('stays on the code form after a wrong code', async () => {
     backend.failOnce(VERIFY_ROUTE, 'wrong_credentials', 'Wrong code.');
 
     await typeText(CODE_LABEL, '000000');
@@ -82,7 +82,7 @@ describe('a forgotten current password', () => {
     expect(screen.getByLabelText(CODE_LABEL)).toBeOnTheScreen();
   });
 
-  it('needs no second code when saving is retried', async () => {
+  test('needs no second code when saving is retried', async () => {
     backend.failOnce(PASSWORD_ROUTE, 'unavailable');
     await typeText(CODE_LABEL, '123456');
 

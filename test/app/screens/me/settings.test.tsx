@@ -1,15 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { version } from '../../../../package.json';
 import { EMAIL, renderMeTab } from '../../support/accountHelpers';
 import { createTestSession } from '../../support/createTestSession';
 import {
-  advanceAppTime,
   launchApp,
   openTab,
   pressButton,
+  pressSheetButton,
+  setForeground,
 } from '../../support/renderApp';
-
-const SHEET_ANIMATION_MS = 500;
 
 test('Me shows the email and the app version', async () => {
   await renderMeTab();
@@ -42,12 +41,11 @@ describe('the Notifications row', () => {
   async function renderWithPermission(permission) {
     const { device } = await renderMeTab();
     Object.assign(device.reminders.permission, permission);
-    await act(async () => device.appLifecycle.setForeground(true));
-    await advanceAppTime();
+    await setForeground(device, true);
     return device.reminders;
   }
 
-  it.each([
+  test.each([
     ['granted', /^Notifications, On/],
     ['denied', /^Notifications, Off/],
   ])('opens Settings while permission is %s', async (status, rowName) => {
@@ -58,7 +56,7 @@ describe('the Notifications row', () => {
     expect(reminders.openNotificationSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('requests an undetermined permission', async () => {
+  test('requests an undetermined permission', async () => {
     await renderWithPermission({ status: 'undetermined' });
 
     await pressButton('Notifications, Turn on');
@@ -68,7 +66,7 @@ describe('the Notifications row', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens the alarm settings while exact alarms are denied', async () => {
+  test('opens the alarm settings while exact alarms are denied', async () => {
     const reminders = await renderWithPermission({ allowsExactAlarms: false });
 
     await pressButton(/Reminders may be late/);
@@ -79,12 +77,11 @@ describe('the Notifications row', () => {
 
 describe('the Currency row', () => {
   async function selectCanadianDollar() {
-    await pressButton('Currency, USD');
-    await advanceAppTime(SHEET_ANIMATION_MS);
+    await pressSheetButton('Currency, USD');
     await pressButton('Canadian dollar (CAD)');
   }
 
-  it('saves the selected currency', async () => {
+  test('saves the selected currency', async () => {
     const { backend } = await renderMeTab();
 
     await selectCanadianDollar();
@@ -93,7 +90,7 @@ describe('the Currency row', () => {
     expect(screen.getByLabelText('Currency, CAD')).toBeOnTheScreen();
   });
 
-  it('reports a failure and keeps the previous currency', async () => {
+  test('reports a failure and keeps the previous currency', async () => {
     const { backend } = await renderMeTab();
     backend.isReachable = false;
 

@@ -3,8 +3,8 @@ import { captureTypedNote, completeTask } from '../../../../src/store';
 import { saveDraft } from '../../../../src/store/drafts/draftStorage';
 import { buildTask } from '../../../fixtures/builders';
 import { confirmSignOut, renderMeTab } from '../../support/accountHelpers';
-import { silenceWarnings } from '../../support/headlessApp';
 import { advanceAppTime, pressButton } from '../../support/renderApp';
+import { silenceWarnings } from '../../support/silenceWarnings';
 
 const task = buildTask();
 let backend;
@@ -14,6 +14,8 @@ let sessionManager;
 beforeEach(async () => {
   ({ backend, device, sessionManager } = await renderMeTab({ tasks: [task] }));
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 async function dispatchOffline(action) {
   backend.isReachable = false;
@@ -44,7 +46,7 @@ test.each([
 describe('with an unsent note', () => {
   beforeEach(() => dispatchOffline(captureTypedNote({ text: 'Call Amy' })));
 
-  it('stays signed in on Cancel', async () => {
+  test('stays signed in on Cancel', async () => {
     await pressButton('Sign out');
 
     await pressButton('Cancel');
@@ -53,7 +55,7 @@ describe('with an unsent note', () => {
     expect(device.tokenStore.credentials).not.toBeNull();
   });
 
-  it('signs out offline once the agent accepts the loss', async () => {
+  test('signs out offline once the agent accepts the loss', async () => {
     silenceWarnings();
 
     await confirmSignOut();

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../fixtures/builders';
 import { confirmSignOut, queryCaptureTab } from '../../support/accountHelpers';
-import { connectSessionManager } from '../../support/createTestSession';
 import {
-  launchApp,
+  getTab,
   pressButton,
   renderApp,
+  restartApp,
   typeText,
 } from '../../support/renderApp';
 
@@ -33,20 +33,16 @@ test('the app opens only after the agent agrees', async () => {
 
   await pressButton('Agree and continue');
 
-  expect(queryCaptureTab()).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });
 
 test('the notice does not return at an offline launch', async () => {
   await pressButton('Agree and continue');
-  screen.unmount();
   backend.isReachable = false;
 
-  await launchApp({
-    device,
-    sessionManager: connectSessionManager(device, backend.adapter),
-  });
+  await restartApp({ device, backend });
 
-  expect(queryCaptureTab()).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });
 
 test('the notice stays when the agreement cannot be stored', async () => {

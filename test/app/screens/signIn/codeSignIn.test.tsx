@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import {
-  CODE_LABEL,
-  EMAIL,
-  queryCaptureTab,
-  requestCode,
-} from '../../support/accountHelpers';
+import { CODE_LABEL, EMAIL, requestCode } from '../../support/accountHelpers';
 import {
   advanceAppTime,
+  getTab,
   pressButton,
   renderApp,
   typeText,
@@ -40,22 +36,22 @@ test('an SMTP failure is reported on the email form', async () => {
 describe('the code field', () => {
   beforeEach(() => requestCode());
 
-  it('asks both platforms to autofill an emailed code', () => {
+  test('asks both platforms to autofill an emailed code', () => {
     expect(screen.getByLabelText(CODE_LABEL).props).toMatchObject({
       autoComplete: 'email-otp',
       textContentType: 'oneTimeCode',
     });
   });
 
-  it('signs in at the sixth digit', async () => {
+  test('signs in at the sixth digit', async () => {
     await typeText(CODE_LABEL, '01234');
     await typeText(CODE_LABEL, '012345');
 
     expect(listSubmittedCodes()).toEqual(['012345']);
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it.each([
+  test.each([
     '123 456',
     ' 123-456\n',
     'Your code is 123456. It lasts 10 minutes.',
@@ -65,14 +61,14 @@ describe('the code field', () => {
     expect(listSubmittedCodes()).toEqual(['123456']);
   });
 
-  it('replaces typed digits with a pasted code', async () => {
+  test('replaces typed digits with a pasted code', async () => {
     await typeText(CODE_LABEL, '12');
     await typeText(CODE_LABEL, '12123456');
 
     expect(listSubmittedCodes()).toEqual(['123456']);
   });
 
-  it('shows the message for a wrong code, and no session expiry', async () => {
+  test('shows the message for a wrong code, and no session expiry', async () => {
     backend.failOnce(VERIFY_ROUTE, 'wrong_credentials', 'Wrong code.');
 
     await typeText(CODE_LABEL, '000000');
@@ -81,7 +77,7 @@ describe('the code field', () => {
     expect(screen.queryByText(/signed out/)).toBeNull();
   });
 
-  it('is cleared after a wrong code', async () => {
+  test('is cleared after a wrong code', async () => {
     backend.failOnce(VERIFY_ROUTE, 'wrong_credentials');
 
     await typeText(CODE_LABEL, '000000');
@@ -90,7 +86,7 @@ describe('the code field', () => {
     expect(screen.queryByText('0')).toBeNull();
   });
 
-  it('keeps the code for a retry after a network error', async () => {
+  test('keeps the code for a retry after a network error', async () => {
     backend.isReachable = false;
     await typeText(CODE_LABEL, '123456');
     backend.isReachable = true;
@@ -104,13 +100,13 @@ describe('the code field', () => {
 describe('a new code', () => {
   beforeEach(() => requestCode());
 
-  it('is not offered during the countdown', async () => {
+  test('is not offered during the countdown', async () => {
     await advanceAppTime(59_000);
 
     expect(screen.getByText('Send a new code in 1s')).toBeOnTheScreen();
   });
 
-  it('is sent after 60 s, and restarts the countdown', async () => {
+  test('is sent after 60 s, and restarts the countdown', async () => {
     await advanceAppTime(60_000);
 
     await pressButton('Send a new code');
@@ -119,7 +115,7 @@ describe('a new code', () => {
     expect(screen.getByText('Send a new code in 60s')).toBeOnTheScreen();
   });
 
-  it('is offered after 60 s during which timers were paused', async () => {
+  test('is offered after 60 s during which timers were paused', async () => {
     jest.setSystemTime(Date.now() + 60_000);
 
     await advanceAppTime(1000);
@@ -129,7 +125,7 @@ describe('a new code', () => {
     ).toBeEnabled();
   });
 
-  it('shows why it was refused', async () => {
+  test('shows why it was refused', async () => {
     await advanceAppTime(60_000);
     backend.failOnce(REQUEST_ROUTE, 'rate_limited', 'Too many codes.');
 
@@ -138,7 +134,7 @@ describe('a new code', () => {
     expect(screen.getByText('Too many codes.')).toBeOnTheScreen();
   });
 
-  it('is not sent by going back and forward during the countdown', async () => {
+  test('is not sent by going back and forward during the countdown', async () => {
     await pressButton('Back');
 
     await pressButton('Send code');
@@ -147,7 +143,7 @@ describe('a new code', () => {
     expect(listRecipients()).toEqual([EMAIL]);
   });
 
-  it('is sent at once to a corrected address', async () => {
+  test('is sent at once to a corrected address', async () => {
     await pressButton('Back');
     await typeText('Email', 'other@example.com');
 

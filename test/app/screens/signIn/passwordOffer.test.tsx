@@ -2,11 +2,15 @@ import { screen } from '@testing-library/react-native';
 import {
   CODE_LABEL,
   PASSWORD,
-  queryCaptureTab,
   requestCode,
   saveNewPassword,
 } from '../../support/accountHelpers';
-import { pressButton, renderApp, typeText } from '../../support/renderApp';
+import {
+  getTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../support/renderApp';
 
 const PASSWORD_ROUTE = 'PUT /account/password';
 let backend;
@@ -35,22 +39,22 @@ describe('after "Forgot password?" and a code', () => {
     await typeText(CODE_LABEL, '123456');
   });
 
-  it('saves a new password and opens the app', async () => {
+  test('saves a new password and opens the app', async () => {
     await saveNewPassword();
 
     expect(backend.getRequests(PASSWORD_ROUTE)[0].body).toEqual({
       newPassword: PASSWORD,
     });
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it('opens the app on "Not now"', async () => {
+  test('opens the app on "Not now"', async () => {
     await pressButton('Not now');
 
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it('keeps the typed password when saving fails', async () => {
+  test('keeps the typed password when saving fails', async () => {
     backend.failOnce(PASSWORD_ROUTE, 'unavailable', 'Unavailable.');
 
     await saveNewPassword();
@@ -59,17 +63,17 @@ describe('after "Forgot password?" and a code', () => {
     expect(screen.getByLabelText('New password')).toHaveDisplayValue(PASSWORD);
   });
 
-  it('takes a second code when the first sign-in is too old', async () => {
+  test('takes a second code when the first sign-in is too old', async () => {
     backend.failOnce(PASSWORD_ROUTE, 'wrong_credentials');
     await saveNewPassword();
 
     await typeText(CODE_LABEL, '654321');
 
     expect(backend.getRequests(PASSWORD_ROUTE)).toHaveLength(2);
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it('shows a failure to save that follows the second code', async () => {
+  test('shows a failure to save that follows the second code', async () => {
     backend.failOnce(PASSWORD_ROUTE, 'wrong_credentials');
     backend.failOnce(PASSWORD_ROUTE, 'unavailable', 'Unavailable.');
     await saveNewPassword();

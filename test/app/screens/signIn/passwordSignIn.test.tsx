@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import {
-  EMAIL,
-  fillCredentials,
-  PASSWORD,
-  queryCaptureTab,
-} from '../../support/accountHelpers';
+import { EMAIL, fillCredentials, PASSWORD } from '../../support/accountHelpers';
 import {
   advanceAppTime,
+  getTab,
   pressButton,
   renderApp,
 } from '../../support/renderApp';
@@ -19,15 +15,15 @@ beforeEach(async () => {
 });
 
 describe('sign-in', () => {
-  it('opens the Capture tab', async () => {
+  test('opens the Capture tab', async () => {
     await fillCredentials();
 
     await pressButton('Sign in');
 
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it('normalizes the email and sends the password as typed', async () => {
+  test('normalizes the email and sends the password as typed', async () => {
     await fillCredentials(' Agent@Example.COM ', ' Spaced Password ');
 
     await pressButton('Sign in');
@@ -38,16 +34,16 @@ describe('sign-in', () => {
     });
   });
 
-  it('is submitted by the return key of the password field', async () => {
+  test('is submitted by the return key of the password field', async () => {
     await fillCredentials();
 
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
     await advanceAppTime();
 
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it('shows an error at each empty field and sends nothing', async () => {
+  test('shows an error at each empty field and sends nothing', async () => {
     await pressButton('Sign in');
 
     expect(screen.getByText('Enter a valid email address.')).toBeOnTheScreen();
@@ -55,7 +51,7 @@ describe('sign-in', () => {
     expect(backend.requests).toEqual([]);
   });
 
-  it.each(['wrong_credentials', 'rate_limited'])(
+  test.each(['wrong_credentials', 'rate_limited'])(
     'shows the message of %s without Retry',
     async code => {
       backend.failOnce('POST /auth/login', code, 'Refused.');
@@ -68,7 +64,7 @@ describe('sign-in', () => {
     },
   );
 
-  it('shows "No network" and leaves the form filled', async () => {
+  test('shows "No network" and leaves the form filled', async () => {
     backend.isReachable = false;
     await fillCredentials();
 
@@ -79,7 +75,7 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
   });
 
-  it('can be retried after the 15 s timeout', async () => {
+  test('can be retried after the 15 s timeout', async () => {
     backend.deferResponseOnce('POST /auth/login');
     await fillCredentials();
     await pressButton('Sign in');
@@ -90,10 +86,10 @@ describe('sign-in', () => {
 
     await pressButton('Retry');
 
-    expect(queryCaptureTab()).toBeSelected();
+    expect(getTab('Capture')).toBeSelected();
   });
 
-  it('sends one request when it is submitted twice', async () => {
+  test('sends one request when it is submitted twice', async () => {
     backend.failureStatus = 500;
     await fillCredentials();
 
@@ -107,7 +103,7 @@ describe('sign-in', () => {
 describe('sign-up', () => {
   beforeEach(() => pressButton('Create an account'));
 
-  it('sends the credentials and the time zone', async () => {
+  test('sends the credentials and the time zone', async () => {
     await fillCredentials();
 
     await pressButton('Create account');
@@ -119,7 +115,7 @@ describe('sign-up', () => {
     });
   });
 
-  it.each([
+  test.each([
     [7, 'Use a password of at least 8 characters.'],
     [129, 'A password can be up to 128 characters.'],
   ])('refuses a password of %i characters', async (length, message) => {
@@ -130,7 +126,7 @@ describe('sign-up', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('leads to sign-in when the email is taken', async () => {
+  test('leads to sign-in when the email is taken', async () => {
     backend.failOnce('POST /auth/signup', 'email_taken');
     await fillCredentials();
     await pressButton('Create account');
@@ -140,7 +136,7 @@ describe('sign-up', () => {
     expect(screen.getByRole('heading', { name: 'Curbnote' })).toBeOnTheScreen();
   });
 
-  it('asks the password manager for a new password', () => {
+  test('asks the password manager for a new password', () => {
     expect(screen.getByLabelText('Password')).toHaveProp(
       'autoComplete',
       'new-password',
@@ -149,7 +145,7 @@ describe('sign-up', () => {
 });
 
 describe('the form', () => {
-  it('reveals the password on request', async () => {
+  test('reveals the password on request', async () => {
     expect(screen.getByLabelText('Password')).toHaveProp(
       'secureTextEntry',
       true,
@@ -163,7 +159,7 @@ describe('the form', () => {
     );
   });
 
-  it.each(['Create an account', 'Email me a code', 'Forgot password?'])(
+  test.each(['Create an account', 'Email me a code', 'Forgot password?'])(
     'keeps its values through "%s"',
     async buttonName => {
       await fillCredentials();
@@ -176,7 +172,7 @@ describe('the form', () => {
     },
   );
 
-  it('drops the errors of the previous mode', async () => {
+  test('drops the errors of the previous mode', async () => {
     await pressButton('Sign in');
 
     await pressButton('Create an account');
@@ -184,7 +180,7 @@ describe('the form', () => {
     expect(screen.queryByText('Enter your password.')).toBeNull();
   });
 
-  it('returns to sign-in on the Android back button', async () => {
+  test('returns to sign-in on the Android back button', async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await pressButton('Create an account');
     const [, handleBackPress] = addEventListener.mock.lastCall;

@@ -1,19 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
-import { queryCaptureTab } from '../../support/accountHelpers';
+import { screen } from '@testing-library/react-native';
 import { createTestSession } from '../../support/createTestSession';
 import {
-  advanceAppTime,
+  getTab,
   launchApp,
   pressButton,
   renderApp,
+  setForeground,
 } from '../../support/renderApp';
 
 test('an expired session leads to sign-in with an explanation', async () => {
   const { backend, device } = await renderApp();
   backend.failureStatus = 401;
 
-  await act(async () => device.appLifecycle.setForeground(true));
-  await advanceAppTime();
+  await setForeground(device, true);
 
   expect(screen.getByText(/^You were signed out/)).toBeOnTheScreen();
 });
@@ -27,5 +26,5 @@ test('an unreadable keychain can be retried', async () => {
 
   await pressButton('Retry');
 
-  expect(queryCaptureTab()).toBeSelected();
+  expect(getTab('Capture')).toBeSelected();
 });

@@ -2,16 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildTask, getInstantAfter } from '../../../fixtures/builders';
 import {
   advanceAppTime,
+  pickInstant,
   pressButton,
   setForeground,
   setOnline,
   typeText,
 } from '../../support/renderApp';
-import {
-  getTaskRow,
-  openTaskDetail,
-  pickInstant,
-} from '../../support/taskHelpers';
+import { getTaskRow, openTaskDetail } from '../../support/taskHelpers';
 
 const task = buildTask({
   title: 'Call Amy',

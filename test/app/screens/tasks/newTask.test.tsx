@@ -2,16 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildClient, getInstantAfter } from '../../../fixtures/builders';
 import {
   advanceAppTime,
+  pickInstant,
   pressButton,
+  pressSheetButton,
   setOnline,
   typeText,
 } from '../../support/renderApp';
-import {
-  getTaskRow,
-  openTaskList,
-  pickInstant,
-  TRANSITION_MS,
-} from '../../support/taskHelpers';
+import { getTaskRow, openTaskList } from '../../support/taskHelpers';
 
 const client = buildClient({ name: 'Amy Chen' });
 
@@ -46,8 +43,7 @@ test('a task with a due time gets a reminder at that time', async () => {
 test('a task is saved under the chosen client', async () => {
   const { backend } = await startNewTask();
 
-  await pressButton(/^Client/);
-  await advanceAppTime(TRANSITION_MS);
+  await pressSheetButton(/^Client/);
   await pressButton(/^Amy Chen/);
   await pressButton('Save');
 

@@ -8,8 +8,8 @@ import {
   getInstantAfter,
 } from '../../../fixtures/builders';
 import {
-  advanceAppTime,
   pressButton,
+  pressSheetButton,
   renderApp,
   setOnline,
 } from '../../support/renderApp';
@@ -17,7 +17,6 @@ import {
   getTaskRow,
   openTaskDetail,
   tapNotification,
-  TRANSITION_MS,
 } from '../../support/taskHelpers';
 
 const doneTask = buildTask({ status: 'done', completedAt: TEST_NOW });
@@ -43,8 +42,7 @@ describe('an open task', () => {
   test('shows its new due time after a snooze', async () => {
     await openTaskDetail(buildTask({ dueAt: getInstantAfter(60) }));
 
-    await pressButton('Snooze');
-    await advanceAppTime(TRANSITION_MS);
+    await pressSheetButton('Snooze');
     await pressButton(/1 hour/);
 
     expect(screen.getByLabelText('Due time')).toHaveTextContent(

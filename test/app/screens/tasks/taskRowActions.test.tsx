@@ -5,13 +5,13 @@ import {
   pressButton,
   pressElement,
   setOnline,
+  TRANSITION_MS,
 } from '../../support/renderApp';
 import {
   completeTaskRow,
   getTaskCheckbox,
   openTaskList,
   runRowAction,
-  TRANSITION_MS,
 } from '../../support/taskHelpers';
 
 const task = buildTask({
