@@ -2,7 +2,7 @@ import type { ClientNames } from '@curbnote/common';
 import { and, eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/connection';
 import { memoizeByObject } from '../database/memoizeByObject';
-import { CLIENT_IDS, USER_ID } from '../database/placeholders';
+import { CLIENT_IDS, selectArray, USER_ID } from '../database/placeholders';
 import { clientNameKeys, clients } from '../database/schema';
 import {
   CLIENT_SELECTION,
@@ -23,7 +23,7 @@ export type NameFilter = {
 const KEYED_CLIENT_IDS = sql`ARRAY(
   SELECT ${clientNameKeys.clientId} FROM ${clientNameKeys}
   WHERE ${clientNameKeys.userId} = ${USER_ID}
-    AND ${clientNameKeys.key} = ANY(${sql.placeholder('keys')})
+    AND ${clientNameKeys.key} = ANY(${selectArray(sql.placeholder('keys'), 'text')})
 )`;
 
 const getNamesQuery = memoizeByObject((executor: QueryExecutor) =>

@@ -11,7 +11,22 @@ export function createPlaceholders<Name extends string>(
   return Object.fromEntries(entries);
 }
 
+/**
+ * The subquery hides the array's length from the planner, which otherwise plans
+ * a prepared statement again for each execution.
+ */
+export function selectArray(
+  values: Placeholder,
+  elementType: 'uuid' | 'text',
+): SQL {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql`(SELECT ${values}::${arrayType})::${arrayType}`;
+}
+
 /** Unlike `inArray`, binds one parameter however many `ids` there are. */
 export function matchIds(column: Column, ids: string[] | Placeholder): SQL {
-  return sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
+  const idArray = Array.isArray(ids)
+    ? sql`${sql.param(ids)}::uuid[]`
+    : selectArray(ids, 'uuid');
+  return sql`${column} = ANY(${idArray})`;
 }

@@ -6,7 +6,7 @@ import type {
   NoteEntry,
   TaskEntry,
 } from '../ai/questions/QuestionAnswerer';
-import { createModelDateFormat, formatModelTime } from './localTime';
+import { formatModelDate, formatModelTime } from './localTime';
 import type { ClientsById, Question } from './Question';
 import type { EvidenceRecord, TaskRecord } from './retrieval/Evidence';
 
@@ -33,7 +33,6 @@ function createRecordEntry(
   id: string,
   record: EvidenceRecord,
   { now, timeZone }: Question,
-  dateFormat: Intl.DateTimeFormat,
 ): RecordEntry {
   switch (record.kind) {
     case 'fact':
@@ -42,7 +41,7 @@ function createRecordEntry(
         label: record.label,
         value: record.value,
         status: record.isCurrent ? 'current' : 'earlier',
-        date: dateFormat.format(record.statedAt),
+        date: formatModelDate(record.statedAt, timeZone),
       };
     case 'task':
       return {
@@ -54,7 +53,7 @@ function createRecordEntry(
     case 'note':
       return {
         id,
-        date: dateFormat.format(record.statedAt),
+        date: formatModelDate(record.statedAt, timeZone),
         text: record.text,
         hasTasks: record.hasTasks || undefined,
       };
@@ -91,7 +90,6 @@ export function buildContext(
     question: text,
     currentTime: formatModelTime(now, timeZone),
   };
-  const dateFormat = createModelDateFormat(timeZone);
   const clientEntries = new Map<string | null, ClientEntry>();
   const recordsByEntryId = new Map<string, EvidenceRecord>();
   let length = measureElement({ ...questionRequest, clients: [] });
@@ -105,7 +103,7 @@ export function buildContext(
       length += measureElement(clientEntry);
     }
     const entryId = `${kind[0]}${recordsByEntryId.size + 1}`;
-    const entry = createRecordEntry(entryId, record, question, dateFormat);
+    const entry = createRecordEntry(entryId, record, question);
     length += measureElement(entry);
     if (length > CONTEXT_MAX_LENGTH) {
       break;

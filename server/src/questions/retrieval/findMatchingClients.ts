@@ -1,5 +1,5 @@
 import { and, eq, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
-import type { QueryExecutor } from '../../database/connection';
+import type { Database } from '../../database/connection';
 import {
   clients,
   facts,
@@ -51,8 +51,34 @@ function selectBudgetScores(userId: string, budget: BudgetFilter): SQL {
     )}`;
 }
 
+/** Reduces `scores` to the highest `score` of each `client_id`. */
+function selectBestScores(scores: SQL): SQL {
+  return sql`
+    SELECT client_id, max(score) AS score
+    FROM (${scores}) AS scores (client_id, score)
+    GROUP BY client_id`;
+}
+
+/** Runs `scores`, and returns a query that selects each client's best result. */
+async function materializeScores(
+  database: Database,
+  scores: SQL,
+): Promise<SQL> {
+  // As text, the arrays go back to PostgreSQL without being parsed here.
+  const {
+    rows: [arrays],
+  } = await database.execute(sql`
+    SELECT array_agg(client_id)::text AS ids, array_agg(score)::text AS scores
+    FROM (${selectBestScores(scores)}) AS best_scores`);
+  return sql`SELECT * FROM unnest(${arrays.ids}::uuid[], ${arrays.scores}::real[])`;
+}
+
 /** Selects `client_id` and the `score` of that client's best record. */
-function selectRecordScores(userId: string, plan: ClientSearchPlan): SQL {
+async function selectRecordScores(
+  database: Database,
+  userId: string,
+  plan: ClientSearchPlan,
+): Promise<SQL> {
   const searchQuery = buildSearchQuery(plan.terms);
   // PostgreSQL skips this LEFT JOIN when no condition refers to `notes`.
   const filingScores = sql`
@@ -70,24 +96,29 @@ function selectRecordScores(userId: string, plan: ClientSearchPlan): SQL {
     FROM ${tasks}
     WHERE ${eq(tasks.userId, userId)} AND ${ne(tasks.status, 'deleted')}
       AND ${matchQuery(tasks.searchVector, searchQuery)}`;
-  const scores = plan.noteRange
-    ? filingScores
-    : sql`${filingScores} UNION ALL ${factScores} UNION ALL ${taskScores}`;
-  return sql`
-    SELECT client_id, max(score) AS score FROM (${scores}) AS scores
-    GROUP BY client_id`;
+  if (plan.noteRange) {
+    return selectBestScores(filingScores);
+  }
+  // A common word is in thousands of records, and one query uses only one core.
+  const results = await Promise.all(
+    [filingScores, factScores, taskScores].map(scores =>
+      materializeScores(database, scores),
+    ),
+  );
+  return selectBestScores(sql.join(results, sql` UNION ALL `));
 }
 
 /** Returns null when `plan` sets no condition. */
-function selectClientScores(
+async function selectClientScores(
+  database: Database,
   userId: string,
   plan: ClientSearchPlan,
-): SQL | null {
+): Promise<SQL | null> {
   const budgetScores = plan.budget && selectBudgetScores(userId, plan.budget);
   if (matchFilings(plan) === undefined) {
     return budgetScores;
   }
-  const recordScores = selectRecordScores(userId, plan);
+  const recordScores = await selectRecordScores(database, userId, plan);
   return budgetScores === null
     ? recordScores
     : sql`
@@ -97,16 +128,16 @@ function selectClientScores(
 
 /** Returns the best `limit` matches of `plan`, and the count of all of them. */
 export async function findMatchingClients(
-  executor: QueryExecutor,
+  database: Database,
   userId: string,
   plan: ClientSearchPlan,
   limit: number,
 ): Promise<{ clientIds: string[]; totalCount: number }> {
-  const clientScores = selectClientScores(userId, plan);
+  const clientScores = await selectClientScores(database, userId, plan);
   if (clientScores === null) {
     return { clientIds: [], totalCount: 0 };
   }
-  const { rows } = await executor.execute<{
+  const { rows } = await database.execute<{
     id: string;
     totalCount: number;
   }>(sql`
