@@ -6,6 +6,8 @@ import { PROJECT_DIRECTORY } from '../../dev/environment';
 import type { ProviderSettings } from '../../server/src/ai/provider';
 import type { SmtpSettings } from '../../server/src/mail/smtpMailer';
 
+/** Those of `npm run start:server`. By default V8 lets the heap quadruple between collections. */
+const NODE_FLAGS = ['--enable-source-maps', '--heap-growing-percent=50'];
 const LISTENER_URL_PATTERN = /http:\/\/127\.0\.0\.1:\d+/;
 
 type ServerProcessOptions = {
@@ -48,7 +50,7 @@ export async function startServerProcess({
 }: ServerProcessOptions): Promise<ServerProcess> {
   const child = spawn(
     process.execPath,
-    ['--enable-source-maps', 'server/dist/main.js'],
+    [...NODE_FLAGS, 'server/dist/main.js'],
     {
       cwd: PROJECT_DIRECTORY,
       stdio: ['ignore', 'pipe', 'inherit'],
