@@ -3,8 +3,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import {
   type ReactElement,
   useCallback,
-  useDeferredValue,
   useMemo,
+  useReducer,
   useRef,
   useState,
 } from 'react';
@@ -20,7 +20,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
 import { InlineBanner } from '../../components/InlineBanner';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -36,6 +35,7 @@ import {
 } from '../../store';
 import { CONTENT_COLUMN, GUTTER, SIZE } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
+import { ClientSearchField } from './ClientSearchField';
 
 export function ClientsScreen({
   navigation,
@@ -47,13 +47,12 @@ export function ClientsScreen({
   const now = useMinuteClock();
   const { paddingTop, paddingBottom } = useContentInsets();
   const [query, setQuery] = useState('');
+  const [searchFieldKey, resetSearchField] = useReducer(key => key + 1, 0);
   // Set while the dialog is open, so that each attempt sends the same id.
   const [newClientId, setNewClientId] = useState<string>();
-  // Mounting the matching rows must not delay the next keystroke.
-  const deferredQuery = useDeferredValue(query);
   const matchingClients = useMemo(
-    () => searchClients(clients, deferredQuery),
-    [clients, deferredQuery],
+    () => searchClients(clients, query),
+    [clients, query],
   );
   const hasClients = clients.length > 0;
   const reloadClients = (): Promise<void> => dispatch(refreshClients());
@@ -82,6 +81,7 @@ export function ClientsScreen({
   async function addClient(name: string): Promise<void> {
     openClient(await dispatch(createClient({ id: newClientId, name })));
     setQuery('');
+    resetSearchField();
   }
 
   function renderEmptyState(): ReactElement {
@@ -125,10 +125,10 @@ export function ClientsScreen({
         ListHeaderComponent={
           hasClients ? (
             <View style={styles.listHeader}>
-              <SearchField
-                label="Search clients"
-                value={query}
-                onChangeText={setQuery}
+              <ClientSearchField
+                key={searchFieldKey}
+                initialQuery={query}
+                onQueryChange={setQuery}
               />
               {isOnline && errorMessage !== null && (
                 <InlineBanner
