@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { TEST_TIME_ZONE } from '../fakes/fakeClock';
 import { getInstantAfter } from '../fixtures/builders';
 import {
   listStoredFiles,
@@ -8,11 +6,13 @@ import {
 } from '../support/recordingHelpers';
 import {
   getButton,
+  getField,
   listScheduledNotifications,
   openTab,
 } from './support/actions';
+import { createNote } from './support/capture';
 import { expect, signedInTest as test, TEST_LOGIN } from './support/fixtures';
-import { enterEmailedCode, getField, requestCode } from './support/signIn';
+import { enterEmailedCode, requestCode } from './support/signIn';
 
 const CLIENT_NAME = 'Amy Chen';
 const DRAFT_TEXT = 'An unsent draft';
@@ -34,13 +34,10 @@ test.beforeEach(async ({ page, api, backend }) => {
   const { data: recording } = await uploadRecording(api, {
     audio: readAudioFixture('silence.m4a'),
   });
-  await api.post('/notes', {
-    id: randomUUID(),
+  await createNote(api, {
     text: recording.transcript,
     inputMode: 'voice',
     recordingId: recording.id,
-    capturedAt: backend.clock.getNow().toISOString(),
-    timezone: TEST_TIME_ZONE,
   });
   await api.post('/clients', { name: CLIENT_NAME });
   await api.post('/tasks', { title: 'Call Amy', dueAt: getInstantAfter(60) });

@@ -1,12 +1,17 @@
 import { standInLanguageModel } from '../../dev/server/standInLanguageModel';
 import { ApiError } from '../../server/src/http/ApiError';
-import { getButton, getVisibleText, openTab } from './support/actions';
+import { AMY_NOTE } from '../support/noteHelpers';
+import {
+  getButton,
+  getClientRow,
+  getVisibleText,
+  openTab,
+} from './support/actions';
 import { askQuestion, getQuestionField } from './support/ask';
 import { dictateHandsFree } from './support/capture';
 import { fileNote } from './support/filing';
 import { expect, signedInTest } from './support/fixtures';
 
-const AMY_NOTE = "Amy's budget went up to 1.4 million, call her Friday at 10";
 const BUDGET_QUESTION = "What's Amy's budget?";
 
 /** Each test has its own copy of the model, whose methods it may replace. */
@@ -22,7 +27,7 @@ const test = signedInTest.extend({
 
 async function requestBrief(page) {
   await openTab(page, 'Clients');
-  await page.getByRole('button', { name: /^Amy/ }).click();
+  await getClientRow(page, 'Amy').click();
   await getButton(page, 'Brief me').click();
 }
 
@@ -41,7 +46,7 @@ test('a listing search is refused', async ({ page }) => {
 
 test.describe('with Amy filed', () => {
   test.beforeEach(async ({ page }) => {
-    await fileNote(page, AMY_NOTE);
+    await fileNote(page, AMY_NOTE.text);
     await openTab(page, 'Ask');
   });
 
@@ -53,7 +58,7 @@ test.describe('with Amy filed', () => {
 
     await getButton(page, 'Open note: Amy · Jan 12').click();
 
-    await expect(getVisibleText(page, AMY_NOTE)).toBeVisible();
+    await expect(getVisibleText(page, AMY_NOTE.text)).toBeVisible();
     await expect(page.getByTestId('highlighted-span')).toContainText(
       '1.4 million',
     );

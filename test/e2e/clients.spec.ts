@@ -1,32 +1,22 @@
-import { randomUUID } from 'node:crypto';
-import { TEST_NOW, TEST_TIME_ZONE } from '../fakes/fakeClock';
+import { TEST_NOW } from '../fakes/fakeClock';
 import { getInstantAfter } from '../fixtures/builders';
+import { AMY_NOTE } from '../support/noteHelpers';
 import {
   getButton,
+  getClientRow,
   getVisibleText,
   listScheduledNotifications,
   openTab,
 } from './support/actions';
+import { createNote } from './support/capture';
 import { expect, signedInTest as test } from './support/fixtures';
-
-const AMY_NOTE = "Amy's budget went up to 1.4 million, call her Friday at 10";
 
 /** Files what the assistant proposes for `text` under a new client `name`. */
 async function fileNoteForNewClient(api, name, text, capturedAt = TEST_NOW) {
-  const { data: note } = await api.post('/notes', {
-    id: randomUUID(),
-    text,
-    inputMode: 'typed',
-    capturedAt,
-    timezone: TEST_TIME_ZONE,
-  });
+  const note = await createNote(api, { text, capturedAt });
   await api.post(`/notes/${note.id}/confirm`, {
     proposals: [{ ...note.proposals[0], client: { name } }],
   });
-}
-
-function getClientRow(page, name) {
-  return page.getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
 /** Reloads first, so that the app has the records that `api` wrote. */
@@ -41,17 +31,19 @@ async function selectMenuOption(page, label) {
   await getButton(page, label).click();
 }
 
-test('a new account has no clients and no tasks', async ({ page }) => {
+test('a new account has no clients', async ({ page }) => {
   await openTab(page, 'Clients');
   await expect(getVisibleText(page, 'No clients yet')).toBeVisible();
   await expect(getButton(page, 'Capture your first note')).toBeVisible();
+});
 
+test('a new account has no tasks', async ({ page }) => {
   await openTab(page, 'Tasks');
   await expect(getVisibleText(page, 'No open tasks.')).toBeVisible();
 });
 
 test.describe('with Amy filed', () => {
-  test.beforeEach(({ api }) => fileNoteForNewClient(api, 'Amy', AMY_NOTE));
+  test.beforeEach(({ api }) => fileNoteForNewClient(api, 'Amy', AMY_NOTE.text));
 
   test('a corrected budget keeps the assistant’s value in its history', async ({
     page,
@@ -124,7 +116,7 @@ test.describe('with Amy filed', () => {
 
     await expect(getVisibleText(page, 'Also known as Amy')).toBeVisible();
     await expect(getVisibleText(page, 'Call Amy')).toBeVisible();
-    await expect(getVisibleText(page, AMY_NOTE)).toBeVisible();
+    await expect(getVisibleText(page, AMY_NOTE.text)).toBeVisible();
     await expect(getVisibleText(page, earlierNote)).toBeVisible();
     await getButton(page, 'Budget: 1.4M').click();
     await expect(page.getByTestId('fact-version')).toHaveText([

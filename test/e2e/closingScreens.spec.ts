@@ -1,19 +1,12 @@
-import { getButton, getVisibleText, openTab } from './support/actions';
+import {
+  getButton,
+  getClientRow,
+  getVisibleText,
+  openTab,
+} from './support/actions';
 import { expect, signedInTest as test } from './support/fixtures';
+import { recordPageText } from './support/recordPageText';
 import { getTaskRow, openTaskList } from './support/tasks';
-
-/** Returns a function that gives the page's text at each change since this call. */
-async function recordPageText(page) {
-  const snapshots = await page.evaluateHandle(() => {
-    const texts = [];
-    new MutationObserver(() => texts.push(document.body.innerText)).observe(
-      document.body,
-      { childList: true, characterData: true, subtree: true },
-    );
-    return texts;
-  });
-  return async () => (await snapshots.jsonValue()).join('\n');
-}
 
 test.describe('Client Detail', () => {
   test.beforeEach(async ({ page, api }) => {
@@ -21,13 +14,13 @@ test.describe('Client Detail', () => {
     await api.post('/clients', { name: 'Ben' });
     await page.reload();
     await openTab(page, 'Clients');
-    await getButton(page, /^Amy/).click();
+    await getClientRow(page, 'Amy').click();
     await getButton(page, 'Client options').click();
   });
 
   test('closes after a merge without its not-found state', async ({ page }) => {
     await getButton(page, 'Merge into another client').click();
-    await getButton(page, /^Ben/).click();
+    await getClientRow(page, 'Ben').click();
     const getRecordedText = await recordPageText(page);
 
     await getButton(page, 'Merge').click();

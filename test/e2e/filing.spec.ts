@@ -1,3 +1,4 @@
+import { AMY_NOTE } from '../support/noteHelpers';
 import {
   getButton,
   getVisibleText,
@@ -13,13 +14,12 @@ import {
 } from './support/filing';
 import { expect, signedInTest as test } from './support/fixtures';
 
-const AMY_NOTE = "Amy's budget went up to 1.4 million, call her Friday at 10";
 const FRIDAY_AT_10 = '2027-01-15T18:00:00.000Z';
 
 test('a first note offers a new client, a budget and a task', async ({
   page,
 }) => {
-  await submitNote(page, AMY_NOTE);
+  await submitNote(page, AMY_NOTE.text);
 
   await expect(getVisibleText(page, 'New client: Amy?')).toBeVisible();
   await expect(getButton(page, 'Edit Budget, 1.4M')).toBeVisible();
@@ -32,7 +32,7 @@ test('Confirm saves the budget, and the task with its reminder', async ({
   page,
   api,
 }) => {
-  await fileNote(page, AMY_NOTE);
+  await fileNote(page, AMY_NOTE.text);
   await openTab(page, 'Tasks');
 
   expect(await fetchBudgets(api)).toEqual({ Amy: '1.4M' });
@@ -48,7 +48,7 @@ test('a name that two clients share needs a choice before Confirm', async ({
 }) => {
   await api.post('/clients', { name: 'Amy Chen' });
   await api.post('/clients', { name: 'Amy Park' });
-  await submitNote(page, AMY_NOTE);
+  await submitNote(page, AMY_NOTE.text);
   await expect(getVisibleText(page, 'Choose a client first.')).toBeVisible();
   await expect(getConfirmButton(page)).toBeDisabled();
 
@@ -77,7 +77,7 @@ test('an edit survives a reassignment through the chooser', async ({
   api,
 }) => {
   await fileNote(page, "Priya's budget is 900k");
-  await submitNote(page, AMY_NOTE);
+  await submitNote(page, AMY_NOTE.text);
   await getButton(page, /^Edit Budget/).click();
   await page.getByLabel('Value').fill('1.5 million');
   await getButton(page, 'Save').click();
@@ -96,7 +96,7 @@ test('a value that changed during the review is shown before it is replaced', as
   api,
 }) => {
   const { data: amy } = await api.post('/clients', { name: 'Amy Chen' });
-  await submitNote(page, AMY_NOTE);
+  await submitNote(page, AMY_NOTE.text);
   await expect(getConfirmButton(page)).toBeEnabled();
   await api.post(`/clients/${amy.id}/facts`, {
     key: 'budget',
@@ -133,7 +133,7 @@ test('an undone note can be filed under another client', async ({
   api,
 }) => {
   await fileNote(page, "Amy's budget is 1.2 million. Priya's budget is 900k.");
-  await fileNote(page, AMY_NOTE);
+  await fileNote(page, AMY_NOTE.text);
   await getButton(page, /went up to 1\.4 million/).click();
 
   await getButton(page, 'Undo filing').click();

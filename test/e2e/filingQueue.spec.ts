@@ -1,19 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { subMinutes } from 'date-fns';
-import { TEST_NOW, TEST_TIME_ZONE } from '../fakes/fakeClock';
+import { getInstantAfter } from '../fixtures/builders';
 import { getButton } from './support/actions';
+import { createNote } from './support/capture';
 import { confirmNote, fetchBudgets } from './support/filing';
 import { expect, test } from './support/fixtures';
 
 /** Stores `texts` as proposed notes, oldest first, and opens the first. */
 async function openReviewQueue(page, api, texts) {
   for (const [index, text] of texts.entries()) {
-    await api.post('/notes', {
-      id: randomUUID(),
+    await createNote(api, {
       text,
-      inputMode: 'typed',
-      capturedAt: subMinutes(TEST_NOW, texts.length - index).toISOString(),
-      timezone: TEST_TIME_ZONE,
+      capturedAt: getInstantAfter(index - texts.length),
     });
   }
   await page.reload();

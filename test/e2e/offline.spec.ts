@@ -1,5 +1,10 @@
 import { AMY_NOTE } from '../support/noteHelpers';
-import { getButton, getVisibleText, openTab } from './support/actions';
+import {
+  getButton,
+  getClientRow,
+  getVisibleText,
+  openTab,
+} from './support/actions';
 import { dictateHandsFree, getNoteRow, submitNote } from './support/capture';
 import { confirmNote } from './support/filing';
 import { expect, signedInTest as test } from './support/fixtures';
@@ -77,7 +82,7 @@ test('a cold start without a network shows the cached tasks, clients and facts',
   await openTab(page, 'Tasks');
   await expect(getTaskRow(page, 'Call Amy')).toBeVisible();
   await openTab(page, 'Clients');
-  await page.getByRole('button', { name: /^Amy/ }).click();
+  await getClientRow(page, 'Amy').click();
   await expect(
     page.getByRole('button', { name: /^Budget.*1\.4M/ }),
   ).toBeVisible();

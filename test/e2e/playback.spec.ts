@@ -1,13 +1,18 @@
 import { getButton } from './support/actions';
+import { tapMic } from './support/capture';
 import { expect, signedInTest as test } from './support/fixtures';
+import { recordPageText } from './support/recordPageText';
 
 test('a dictated note plays from the server to its end', async ({ page }) => {
-  await getButton(page, 'Record').click();
+  await tapMic(page, 'Record');
   await expect(page.getByRole('timer')).toHaveText(/^0:(?!0[0-3])/);
-  await getButton(page, 'Stop and send').click();
+  await tapMic(page, 'Stop and send');
+  await expect(getButton(page, 'Play recording')).toBeVisible();
+  const getRecordedText = await recordPageText(page);
 
   await getButton(page, 'Play recording').click();
 
-  await expect(getButton(page, 'Stop playback')).toHaveText(/^\D*0:(?!00)/);
+  // The recorded text has each position, also after the playback has ended.
+  await expect.poll(getRecordedText).toMatch(/^0:(?!00)/m);
   await expect(getButton(page, 'Play recording')).toBeVisible();
 });

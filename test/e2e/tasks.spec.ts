@@ -1,9 +1,11 @@
 import {
   getButton,
+  getClientRow,
   getVisibleText,
   listScheduledNotifications,
   openTab,
 } from './support/actions';
+import { pauseClock } from './support/clock';
 import { expect, signedInTest as test } from './support/fixtures';
 import { getTaskRow, openTaskList, swipeTaskRow } from './support/tasks';
 
@@ -11,6 +13,8 @@ const CALL_AMY = { title: 'Call Amy', dueAt: '2027-01-15T18:00:00.000Z' };
 const ONE_DAY_LATER = '2027-01-16T18:00:00.000Z';
 /** Two tiles and their margins. */
 const SWIPE_ACTIONS_WIDTH = 166;
+/** Covers a row's completion delay, and the animation of a sheet or a toast. */
+const TRANSITION_MS = 1000;
 
 /** Polls the distance of a row from the left edge of the screen. */
 function expectRowOffset(page, title) {
@@ -26,11 +30,21 @@ function expectNotifications(page) {
   return expect.poll(() => listScheduledNotifications(page));
 }
 
-async function snoozeForOneDay(page) {
+/** Returns the option that snoozes for one day. */
+async function openSnoozeSheet(page) {
   await swipeTaskRow(page, 'Call Amy');
   await getButton(page, 'Snooze').click();
-  await getButton(page, '1 day Sat, Jan 16 at 10:00 AM').click();
-  await expect(getTaskRow(page, 'Call Amy')).toContainText('Sat, Jan 16');
+  return getButton(page, '1 day Sat, Jan 16 at 10:00 AM');
+}
+
+/** Clicks `control`, and leaves the clock paused so that its Undo toast does not expire. */
+async function showUndoToast(page, control) {
+  await expect(control).toBeInViewport({ ratio: 0.9 });
+  await pauseClock(page);
+  await control.click();
+  await page.clock.runFor(TRANSITION_MS);
+  await expect(getButton(page, 'Undo')).toBeAttached();
+  await page.clock.runFor(TRANSITION_MS);
 }
 
 test.describe('a swipe', () => {
@@ -82,8 +96,9 @@ test.describe('a swipe', () => {
 
   test('leaves the row tappable after its action', async ({ page, api }) => {
     await openTaskList(page, api, [CALL_AMY]);
-    await snoozeForOneDay(page);
-    await expectRowOffset(page, 'Call Amy').toBe(0);
+    const oneDayOption = await openSnoozeSheet(page);
+    await oneDayOption.click();
+    await expect(getButton(page, 'Snooze')).toBeHidden();
 
     await getTaskRow(page, 'Call Amy').click();
 
@@ -96,7 +111,7 @@ test('Undo reverts a snooze on the server and in the reminder', async ({
   api,
 }) => {
   const [task] = await openTaskList(page, api, [CALL_AMY]);
-  await snoozeForOneDay(page);
+  await showUndoToast(page, await openSnoozeSheet(page));
   await expectServerTask(api, task).toMatchObject({ dueAt: ONE_DAY_LATER });
 
   await getButton(page, 'Undo').click();
@@ -114,7 +129,8 @@ test.describe('offline', () => {
     const [task] = await openTaskList(page, api, [CALL_AMY]);
     await context.setOffline(true);
 
-    await snoozeForOneDay(page);
+    const oneDayOption = await openSnoozeSheet(page);
+    await oneDayOption.click();
     await expectNotifications(page).toMatchObject([
       { reminderAt: ONE_DAY_LATER },
     ]);
@@ -130,7 +146,8 @@ test.describe('offline', () => {
   test('Undo reverts a snooze', async ({ page, context, api }) => {
     const [task] = await openTaskList(page, api, [CALL_AMY]);
     await context.setOffline(true);
-    await snoozeForOneDay(page);
+    await showUndoToast(page, await openSnoozeSheet(page));
+    await expect(getTaskRow(page, 'Call Amy')).toContainText('Sat, Jan 16');
 
     await getButton(page, 'Undo').click();
 
@@ -141,7 +158,7 @@ test.describe('offline', () => {
   test('Undo reverts a completion', async ({ page, context, api }) => {
     const [task] = await openTaskList(page, api, [CALL_AMY]);
     await context.setOffline(true);
-    await page.getByRole('checkbox').click();
+    await showUndoToast(page, page.getByRole('checkbox'));
     await expectNotifications(page).toEqual([]);
 
     await getButton(page, 'Undo').click();
@@ -163,7 +180,7 @@ test('a new task is listed with its client and due time', async ({
   await page.getByLabel('Title').fill('Order the sign');
   await getButton(page, 'Add due date').click();
   await getButton(page, 'Client None').click();
-  await page.getByRole('button', { name: /^Amy Chen/ }).click();
+  await getClientRow(page, 'Amy Chen').click();
   await getButton(page, 'Save').click();
 
   await expect(getTaskRow(page, 'Order the sign')).toHaveAccessibleName(

@@ -2,6 +2,14 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, label) {
+  return page.getByLabel(label, { exact: true });
+}
+
+export function getClientRow(page, name) {
+  return getButton(page, new RegExp(`^${name}`));
+}
+
 /** Screens under the top one stay in the page, hidden. */
 export function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });

@@ -1,8 +1,4 @@
-import { getButton, openTab } from './actions';
-
-export function getField(page, label) {
-  return page.getByLabel(label, { exact: true });
-}
+import { getButton, getField, openTab } from './actions';
 
 export async function signInWithPassword(page, { email, password }) {
   await getField(page, 'Email').fill(email);
