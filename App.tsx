@@ -8,7 +8,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ErrorBoundary } from './src/components/status/ErrorBoundary';
 import { DeviceContext } from './src/device/DeviceContext';
 import type { DeviceServices } from './src/device/DeviceServices';
 import { SessionProvider } from './src/hooks/useSession';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { showErrorToast } from '../components/toast';
+import { showErrorToast } from '../components/overlays/toast';
 import { usePalette } from '../theme';
 import { useContentInsets } from './useContentInsets';
 

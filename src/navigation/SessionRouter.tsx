@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../components/ErrorState';
+import { ErrorState } from '../components/status/ErrorState';
 import { useSessionManager, useSessionState } from '../hooks/useSession';
 import { SignInFlow } from '../screens/signIn/SignInFlow';
 import { SignedInRouter } from './SignedInRouter';

@@ -5,11 +5,11 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { AppText } from '../components/AppText';
-import { Badge } from '../components/Badge';
-import { CanvasGradient } from '../components/CanvasGradient';
-import { Icon, type IconName } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { CanvasGradient } from '../components/layout/CanvasGradient';
+import { AppText } from '../components/primitives/AppText';
+import { Icon, type IconName } from '../components/primitives/Icon';
+import { Touchable } from '../components/primitives/Touchable';
+import { Badge } from '../components/status/Badge';
 import { useContentInsets } from '../hooks/useContentInsets';
 import {
   CONTENT_COLUMN,

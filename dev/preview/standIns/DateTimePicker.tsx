@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ChangeEvent, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../../src/components/Chip';
+import { Chip } from '../../../src/components/controls/Chip';
 import type { DateTimePickerProps } from '../../../src/device/DeviceServices';
 import { formatDay, formatTime } from '../../../src/utils/dates';
 

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSessionManager } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
-import { Dialog } from '../Dialog';
-import { TextField } from '../TextField';
+import { TextField } from '../forms/TextField';
+import { Dialog } from '../overlays/Dialog';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -1,9 +1,9 @@
 import { PASSWORD_MIN_LENGTH } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { FormTextField } from '../FormTextField';
-import { IconButton } from '../IconButton';
-import type { TextFieldProps } from '../TextField';
+import { IconButton } from '../controls/IconButton';
+import { FormTextField } from '../forms/FormTextField';
+import type { TextFieldProps } from '../forms/TextField';
 
 const FIELD_PROPS_BY_KIND = {
   current: { autoComplete: 'current-password' },

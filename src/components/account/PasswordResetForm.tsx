@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { CodeForm } from './CodeForm';
 import { PasswordField } from './PasswordField';
 import { RequestErrorBanner } from './RequestErrorBanner';

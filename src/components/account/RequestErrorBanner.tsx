@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
-import { InlineBanner } from '../InlineBanner';
+import { InlineBanner } from '../status/InlineBanner';
 
 type Props = {
   /** Null renders nothing. */

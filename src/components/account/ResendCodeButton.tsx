@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
+import { AppText } from '../primitives/AppText';
 
 const SECOND_MS = 1000;
 

@@ -8,7 +8,7 @@ import {
 } from '../../store';
 import type { RootState } from '../../store/types';
 import { formatCount } from '../../utils/formatCount';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
 
 type Props = { onClose: () => void };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { DetailCard } from '../DetailCard';
-import { Icon, type IconName } from '../Icon';
+import { DetailCard } from '../layout/DetailCard';
+import { AppText } from '../primitives/AppText';
+import { Icon, type IconName } from '../primitives/Icon';
 
 export type Statement = { icon: IconName; title: string; body: string };
 

@@ -17,14 +17,14 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectClients } from '../../store';
 import { GUTTER } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
-import { DetailRow } from '../DetailRow';
-import { EmptyState } from '../EmptyState';
-import { InlineBanner } from '../InlineBanner';
-import { SearchField } from '../SearchField';
-import { SectionHeader } from '../SectionHeader';
-import { Sheet } from '../Sheet';
+import { SearchField } from '../forms/SearchField';
+import { DetailRow } from '../layout/DetailRow';
+import { SectionHeader } from '../layout/SectionHeader';
+import { Sheet } from '../overlays/Sheet';
+import { EmptyState } from '../status/EmptyState';
+import { InlineBanner } from '../status/InlineBanner';
 import { CLIENT_LIST_WINDOW_SIZE, ClientRow } from './ClientRow';
-import { EmptyClientList } from './EmptyClientList';
+import { ClientsPlaceholder } from './ClientsPlaceholder';
 import { type ClientChoice, listClientChoices } from './listClientChoices';
 
 type ChooserProps = {
@@ -155,21 +155,23 @@ function ClientChooser({
           </View>
         }
         ListEmptyComponent={
-          <EmptyClientList>
-            <EmptyState
-              icon="people-outline"
-              title={
-                isSearching
-                  ? 'No client by that name'
-                  : 'No clients to choose from'
-              }
-              description={
-                onCreate && !newClientName
-                  ? 'Type a name to create one.'
-                  : undefined
-              }
-            />
-          </EmptyClientList>
+          <ClientsPlaceholder
+            emptyState={
+              <EmptyState
+                icon="people-outline"
+                title={
+                  isSearching
+                    ? 'No client by that name'
+                    : 'No clients to choose from'
+                }
+                description={
+                  onCreate && !newClientName
+                    ? 'Type a name to create one.'
+                    : undefined
+                }
+              />
+            }
+          />
         }
       />
     </>

@@ -9,9 +9,9 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAppSelector } from '../../hooks/useStore';
 import { searchClients, selectClients } from '../../store';
-import { createSubmitHandler } from '../createSubmitHandler';
-import { Dialog } from '../Dialog';
-import { FormTextField } from '../FormTextField';
+import { createSubmitHandler } from '../forms/createSubmitHandler';
+import { FormTextField } from '../forms/FormTextField';
+import { Dialog } from '../overlays/Dialog';
 
 type Props = {
   /** The client to rename. Without one, the dialog names a new client. */

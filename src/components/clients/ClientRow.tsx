@@ -2,8 +2,8 @@ import type { Client } from '@curbnote/common';
 import { memo, type ReactElement } from 'react';
 import { BAR_MAX_FONT_SCALE } from '../../theme';
 import { capitalizeText } from '../../utils/capitalizeText';
-import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../layout/ListRow';
+import { AppText } from '../primitives/AppText';
 import { formatClientSummary } from './formatClientSummary';
 
 /** In screen heights. Small, since a new query can replace every mounted row. */

@@ -9,7 +9,7 @@ import {
   TYPOGRAPHY,
   usePalette,
 } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText } from '../primitives/AppText';
 import { MicButton } from '../voice/MicButton';
 import { MicUnavailableNotice } from '../voice/MicUnavailableNotice';
 import { RecordingStatus } from '../voice/RecordingStatus';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedHook, RADIUS, SIZE } from '../../theme';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Icon } from '../primitives/Icon';
+import { Touchable } from '../primitives/Touchable';
 
 type Props = {
   accessibilityLabel: string;

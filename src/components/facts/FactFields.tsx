@@ -7,9 +7,9 @@ import {
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../Chip';
-import { ChipRow } from '../ChipRow';
-import { FormTextField } from '../FormTextField';
+import { Chip } from '../controls/Chip';
+import { ChipRow } from '../controls/ChipRow';
+import { FormTextField } from '../forms/FormTextField';
 import { FactValueField } from './FactValueField';
 
 const FACT_KEY_NAMES: Record<FactKey, string> = {

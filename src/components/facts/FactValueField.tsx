@@ -12,8 +12,8 @@ import { type Control, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCurrency } from '../../store';
-import { FormTextField } from '../FormTextField';
-import { InlineBanner } from '../InlineBanner';
+import { FormTextField } from '../forms/FormTextField';
+import { InlineBanner } from '../status/InlineBanner';
 
 const PLACEHOLDERS_BY_KEY: Record<FactKey, string> = {
   budget: 'e.g. 850K or 3,000 a month',

@@ -2,7 +2,7 @@ import type { Task } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { formatDayAndTime } from '../../utils/dates';
-import { OptionSheet } from '../OptionSheet';
+import { OptionSheet } from '../overlays/OptionSheet';
 import { listSnoozeOptions } from './taskTiming';
 import { useTaskActions } from './useTaskActions';
 

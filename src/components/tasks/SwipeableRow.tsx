@@ -14,9 +14,9 @@ import {
   RADIUS,
   usePalette,
 } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../primitives/AppText';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Touchable } from '../primitives/Touchable';
 
 /** Wider than any screen: a closed row leaves a swipe to the right to the back gesture. */
 const UNREACHABLE_DRAG_OFFSET = 10_000;

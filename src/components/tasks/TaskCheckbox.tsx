@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedHook, GUTTER, RADIUS } from '../../theme';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Icon } from '../primitives/Icon';
+import { Touchable } from '../primitives/Touchable';
 
 type Props = { taskTitle: string; isChecked: boolean; onPress?: () => void };
 

@@ -6,7 +6,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectClient } from '../../store';
 import { createThemedHook, GUTTER, TONES } from '../../theme';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../primitives/Touchable';
 import { type SwipeAction, SwipeableRow } from './SwipeableRow';
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskSummary } from './TaskSummary';

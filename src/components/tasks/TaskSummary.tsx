@@ -2,8 +2,8 @@ import type { Task } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDayAndTime, hasPassed } from '../../utils/dates';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { AppText } from '../primitives/AppText';
+import { Icon } from '../primitives/Icon';
 
 type Props = {
   task: Task;

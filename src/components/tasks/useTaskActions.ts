@@ -7,7 +7,7 @@ import {
   undoTaskChange,
 } from '../../store';
 import { formatDayAndTime } from '../../utils/dates';
-import { showErrorToast, showToast } from '../toast';
+import { showErrorToast, showToast } from '../overlays/toast';
 
 /** Each resolves to whether the change was saved, and never rejects. */
 type TaskActions = {

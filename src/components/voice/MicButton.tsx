@@ -15,7 +15,7 @@ import {
   TONES,
   usePalette,
 } from '../../theme';
-import { Icon, type IconName } from '../Icon';
+import { Icon, type IconName } from '../primitives/Icon';
 import { useMicGesture } from './useMicGesture';
 import type { RecordingMode, VoiceRecorder } from './useVoiceRecorder';
 

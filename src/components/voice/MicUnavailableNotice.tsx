@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { InlineBanner } from '../InlineBanner';
-import { showErrorToast } from '../toast';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
+import { showErrorToast } from '../overlays/toast';
+import { InlineBanner } from '../status/InlineBanner';
 import type { AudioSubmission } from './useAudioSubmission';
 import type { VoiceRecorder } from './useVoiceRecorder';
 

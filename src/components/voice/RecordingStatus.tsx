@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BAR_MAX_FONT_SCALE, SIZE } from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
+import { AppText } from '../primitives/AppText';
 import type { RecordingMode, VoiceRecorder } from './useVoiceRecorder';
 
 const COUNTDOWN_DURATION_SEC = 30;

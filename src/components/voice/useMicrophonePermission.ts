@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useDevice } from '../../device/DeviceContext';
 import type { PermissionStatus } from '../../device/types';
 import { runBestEffort } from '../../utils/runBestEffort';
-import { showErrorToast, showToast } from '../toast';
+import { showErrorToast, showToast } from '../overlays/toast';
 
 type MicrophonePermission = {
   permissionStatus: PermissionStatus;

@@ -7,7 +7,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { discardRecording } from '../../store';
-import { showErrorToast, showToast } from '../toast';
+import { showErrorToast, showToast } from '../overlays/toast';
 import {
   type RecordingSession,
   startRecordingSession,

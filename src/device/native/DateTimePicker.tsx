@@ -3,7 +3,7 @@ import NativePicker, {
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/controls/Chip';
 import { SIZE, usePalette } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import type { DateTimePickerProps } from '../DeviceServices';

@@ -1,7 +1,7 @@
 import type { Answer } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/primitives/AppText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER } from '../../theme';
 import { CitationChip } from './CitationChip';

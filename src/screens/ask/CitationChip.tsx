@@ -1,8 +1,8 @@
 import type { Citation } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Chip } from '../../components/Chip';
-import type { IconName } from '../../components/Icon';
+import { Chip } from '../../components/controls/Chip';
+import type { IconName } from '../../components/primitives/Icon';
 
 const SOURCES_BY_TYPE: Record<
   Citation['type'],

@@ -1,10 +1,10 @@
 import type { AskQuestionBody } from '@curbnote/common';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
-import { Icon } from '../../components/Icon';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { AppText } from '../../components/primitives/AppText';
+import { Icon } from '../../components/primitives/Icon';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectClients, selectClientsLoadState } from '../../store';
 import { GUTTER } from '../../theme';

@@ -1,8 +1,8 @@
 import type { AskQuestionBody } from '@curbnote/common';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { InlineBanner } from '../../components/InlineBanner';
+import { AppText } from '../../components/primitives/AppText';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store';
 import { createThemedHook, RADIUS } from '../../theme';

@@ -1,7 +1,7 @@
 import { type AskQuestionBody, questionTextSchema } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { Composer } from '../../components/composer/Composer';
-import { InlineBanner } from '../../components/InlineBanner';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { QUESTION_DRAFT_KEY } from './useConversation';
 import { useVoiceQuestion } from './useVoiceQuestion';
 

@@ -1,5 +1,5 @@
 import type { AskQuestionBody, Client } from '@curbnote/common';
-import { compareStrings } from '../../store/compareStrings';
+import { compareStrings } from '../../utils/compareStrings';
 
 const GENERAL_QUESTIONS: AskQuestionBody[] = [
   { text: 'What’s due this week?' },

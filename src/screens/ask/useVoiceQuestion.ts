@@ -1,7 +1,7 @@
 import { type AskQuestionBody, questionTextSchema } from '@curbnote/common';
 import { useState } from 'react';
 import { hasErrorCode } from '../../api/errors';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/overlays/toast';
 import {
   useVoiceRecorder,
   type VoiceRecorder,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/primitives/AppText';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectClient } from '../../store';

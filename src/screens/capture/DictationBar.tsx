@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/primitives/AppText';
 import { MicButton } from '../../components/voice/MicButton';
 import { MicUnavailableNotice } from '../../components/voice/MicUnavailableNotice';
 import { RecordingStatus } from '../../components/voice/RecordingStatus';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/primitives/AppText';
 import { GUTTER } from '../../theme';
 
 /** Shorter than an EmptyState, to fit above the mic on a small phone. */

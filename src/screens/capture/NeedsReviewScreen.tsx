@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/primitives/AppText';
+import { EmptyState } from '../../components/status/EmptyState';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useRefreshControl } from '../../hooks/useRefreshControl';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { showErrorToast } from '../../components/toast';
+import { Button } from '../../components/controls/Button';
+import { showErrorToast } from '../../components/overlays/toast';
+import { AppText } from '../../components/primitives/AppText';
 import { useAppDispatch } from '../../hooks/useStore';
 import { type NoteView, retryNote } from '../../store';
 import { createThemedHook, GUTTER } from '../../theme';

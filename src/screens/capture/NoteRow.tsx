@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/layout/ListRow';
+import { Badge } from '../../components/status/Badge';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   type NoteView,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ListPlaceholder } from '../../components/ListPlaceholder';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { ListPlaceholder } from '../../components/status/ListPlaceholder';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { refreshNotes, selectNotesLoadState } from '../../store';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SectionHeader } from '../../components/SectionHeader';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectRecentNotes } from '../../store';
 import { ExampleNote } from './ExampleNote';

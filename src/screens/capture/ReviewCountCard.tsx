@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectReviewCount } from '../../store';
 import { GUTTER } from '../../theme';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { Screen } from '../../components/Screen';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { RecordPlaceholder } from '../../components/status/RecordPlaceholder';
 import { useClient } from '../../hooks/useClient';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';

@@ -1,11 +1,11 @@
 import type { Client } from '@curbnote/common';
 import { type ReactElement, useMemo, useState } from 'react';
-import { CircleButton } from '../../components/CircleButton';
 import { ClientChooserSheet } from '../../components/clients/ClientChooserSheet';
 import { ClientNameDialog } from '../../components/clients/ClientNameDialog';
 import { formatClientSummary } from '../../components/clients/formatClientSummary';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { OptionSheet } from '../../components/OptionSheet';
+import { CircleButton } from '../../components/controls/CircleButton';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { OptionSheet } from '../../components/overlays/OptionSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { renameClient, selectClients } from '../../store';
 import { listMergeCandidateIds } from './listMergeCandidateIds';

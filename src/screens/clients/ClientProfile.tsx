@@ -1,8 +1,8 @@
 import type { Client } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
+import { AppText } from '../../components/primitives/AppText';
 import { GUTTER } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
 import { FactSection } from './FactSection';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { type ScrollViewProps, SectionList } from 'react-native';
 import type { Api } from '../../api/createApi';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import { SnoozeSheet } from '../../components/tasks/SnoozeSheet';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useContentInsets } from '../../hooks/useContentInsets';

@@ -1,5 +1,5 @@
 import { type ReactElement, startTransition, useState } from 'react';
-import { SearchField } from '../../components/SearchField';
+import { SearchField } from '../../components/forms/SearchField';
 
 type Props = {
   initialQuery: string;

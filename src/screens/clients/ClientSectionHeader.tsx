@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Button } from '../../components/controls/Button';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 
 type Props = {
   title: string;

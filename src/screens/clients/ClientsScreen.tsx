@@ -15,11 +15,11 @@ import {
   CLIENT_LIST_WINDOW_SIZE,
   ClientRow,
 } from '../../components/clients/ClientRow';
-import { EmptyClientList } from '../../components/clients/EmptyClientList';
-import { EmptyState } from '../../components/EmptyState';
-import { FloatingAddButton } from '../../components/FloatingAddButton';
-import { InlineBanner } from '../../components/InlineBanner';
-import { Screen } from '../../components/Screen';
+import { ClientsPlaceholder } from '../../components/clients/ClientsPlaceholder';
+import { FloatingAddButton } from '../../components/controls/FloatingAddButton';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/status/EmptyState';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -141,7 +141,7 @@ export function ClientsScreen({
           ) : null
         }
         ListEmptyComponent={
-          <EmptyClientList>{renderEmptyState()}</EmptyClientList>
+          <ClientsPlaceholder emptyState={renderEmptyState()} />
         }
       />
       <FloatingAddButton

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/primitives/AppText';
 import { GUTTER } from '../../theme';
 
 type Props = { text: string };

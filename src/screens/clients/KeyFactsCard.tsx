@@ -1,10 +1,10 @@
 import type { Client, Fact, FactKey } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
 import { getValueVariant } from '../../components/facts/getValueVariant';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { AppText } from '../../components/primitives/AppText';
 import { formatTimeSince } from '../../utils/dates';
 
 const DISPLAYED_KEYS: FactKey[] = ['budget', 'timing', 'area'];

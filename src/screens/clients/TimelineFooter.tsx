@@ -1,9 +1,9 @@
 import type { Note } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { LoadErrorBanner } from '../../components/LoadErrorBanner';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { Button } from '../../components/controls/Button';
+import { LoadErrorBanner } from '../../components/status/LoadErrorBanner';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import type { PagedApiResult } from '../../hooks/usePagedApi';
 import { GUTTER } from '../../theme';
 import { EmptySectionText } from './EmptySectionText';

@@ -1,9 +1,9 @@
 import { type Fact, formatMoney, RANGE_SEPARATOR } from '@curbnote/common';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { DetailRow } from '../../components/DetailRow';
+import { Button } from '../../components/controls/Button';
 import { getValueVariant } from '../../components/facts/getValueVariant';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { AppText } from '../../components/primitives/AppText';
 
 type Props = { fact: Fact; onEdit: () => void };
 

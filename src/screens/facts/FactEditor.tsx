@@ -1,12 +1,12 @@
 import type { Fact } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { createSubmitHandler } from '../../components/createSubmitHandler';
-import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { Button } from '../../components/controls/Button';
 import { FactValueField } from '../../components/facts/FactValueField';
 import { useFactForm } from '../../components/facts/useFactForm';
-import { InlineBanner } from '../../components/InlineBanner';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
+import { DiscardChangesGuard } from '../../components/forms/DiscardChangesGuard';
+import { InlineBanner } from '../../components/status/InlineBanner';
 
 type Props = {
   fact: Fact;

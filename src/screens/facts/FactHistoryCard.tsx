@@ -1,9 +1,9 @@
 import type { FactDetail } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { DetailCard } from '../../components/DetailCard';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { AppText } from '../../components/primitives/AppText';
+import { Badge } from '../../components/status/Badge';
 import { FactVersionRow } from './FactVersionRow';
 
 type Props = { fact: FactDetail; now: Date };

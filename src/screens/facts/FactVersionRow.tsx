@@ -2,8 +2,8 @@ import type { ChangeAuthor, FactVersion } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DetailRow } from '../../components/DetailRow';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { AppText } from '../../components/primitives/AppText';
 import { formatDayAndTime } from '../../utils/dates';
 
 const AUTHOR_NAMES: Record<ChangeAuthor, string> = {

@@ -1,12 +1,12 @@
 import { getFactIdentity } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AppText } from '../../components/AppText';
-import { createSubmitHandler } from '../../components/createSubmitHandler';
 import { FactFields } from '../../components/facts/FactFields';
 import { useFactForm } from '../../components/facts/useFactForm';
-import { FormScreen } from '../../components/FormScreen';
-import { InlineBanner } from '../../components/InlineBanner';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { AppText } from '../../components/primitives/AppText';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createFact, selectClient } from '../../store';

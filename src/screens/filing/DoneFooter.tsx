@@ -2,7 +2,7 @@ import type { Note } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useNextNote } from './useNextNote';
 
 /** Done, and the next note to review when one is waiting. */

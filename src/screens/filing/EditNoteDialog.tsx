@@ -3,9 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { createSubmitHandler } from '../../components/createSubmitHandler';
-import { Dialog } from '../../components/Dialog';
-import { FormTextField } from '../../components/FormTextField';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Dialog } from '../../components/overlays/Dialog';
 import { useAppDispatch } from '../../hooks/useStore';
 import { editNote, type NoteView } from '../../store';
 

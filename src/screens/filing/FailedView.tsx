@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { showErrorToast } from '../../components/toast';
+import { Button } from '../../components/controls/Button';
+import { showErrorToast } from '../../components/overlays/toast';
 import { useAppDispatch } from '../../hooks/useStore';
 import { type NoteView, retryNote } from '../../store';
 import { FilingLayout } from './FilingLayout';

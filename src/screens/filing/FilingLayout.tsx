@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
 
 type Props = Omit<ComponentProps<typeof ScrollScreen>, 'title' | 'onBack'>;
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useNote } from '../../hooks/useNote';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';

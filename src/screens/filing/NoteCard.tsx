@@ -1,14 +1,14 @@
 import type { TextSpan } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
-import { HighlightedText } from '../../components/HighlightedText';
-import { Icon } from '../../components/Icon';
-import { RecordingPlayer } from '../../components/RecordingPlayer';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { Icon } from '../../components/primitives/Icon';
+import { RecordingPlayer } from '../../components/voice/RecordingPlayer';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import type { NoteView } from '../../store';
 import { formatDayAndTime } from '../../utils/dates';
 import { collapseNote } from './collapseNote';
+import { HighlightedText } from './HighlightedText';
 
 type Props = {
   note: NoteView;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { RecordPlaceholder } from '../../components/status/RecordPlaceholder';
 import type { RequestState } from '../../hooks/useApi';
 
 type Props = { request: RequestState };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { InlineBanner } from '../../components/InlineBanner';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useNote } from '../../hooks/useNote';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { NoteView } from '../../store';

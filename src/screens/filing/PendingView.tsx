@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   type NoteView,

@@ -1,6 +1,6 @@
 import type { Note } from '@curbnote/common';
 import type { ReactElement } from 'react';
-import { CircleButton } from '../../components/CircleButton';
+import { CircleButton } from '../../components/controls/CircleButton';
 import { useNextNote } from './useNextNote';
 
 /** Leaves `note` unconfirmed, and opens the next one that needs review. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
+import { AppText } from '../../components/primitives/AppText';
+import { Icon, type IconName } from '../../components/primitives/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type ColorName, usePalette } from '../../theme';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { InlineBanner } from '../../components/InlineBanner';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useAppDispatch } from '../../hooks/useStore';
 import { refreshAccount } from '../../store';
 

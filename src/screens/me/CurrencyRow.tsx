@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { OptionSheet } from '../../components/OptionSheet';
-import { showErrorToast, showToast } from '../../components/toast';
+import { OptionSheet } from '../../components/overlays/OptionSheet';
+import { showErrorToast, showToast } from '../../components/overlays/toast';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateAccount } from '../../store';
 import { SettingRow } from './SettingRow';

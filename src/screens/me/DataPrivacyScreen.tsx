@@ -2,10 +2,10 @@ import { PRIVACY_STATEMENTS, type PrivacyStatement } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
 import { DeleteAccountDialog } from '../../components/account/DeleteAccountDialog';
 import { StatementCard } from '../../components/account/StatementCard';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
-import type { IconName } from '../../components/Icon';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import type { IconName } from '../../components/primitives/Icon';
 import type { RootScreenProps } from '../../navigation/routes';
 
 const ICONS_BY_STATEMENT_ID: Record<PrivacyStatement['id'], IconName> = {

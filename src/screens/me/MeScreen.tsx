@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { SignOutDialog } from '../../components/account/SignOutDialog';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { APP_VERSION } from '../../config';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/overlays/toast';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {

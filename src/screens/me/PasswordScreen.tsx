@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { PasswordResetForm } from '../../components/account/PasswordResetForm';
-import { AppText } from '../../components/AppText';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { showToast } from '../../components/toast';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { showToast } from '../../components/overlays/toast';
+import { AppText } from '../../components/primitives/AppText';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectUser } from '../../store';

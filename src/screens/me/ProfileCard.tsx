@@ -2,8 +2,8 @@ import type { User } from '@curbnote/common';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DetailCard } from '../../components/DetailCard';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { AppText } from '../../components/primitives/AppText';
 import { createThemedHook, RADIUS } from '../../theme';
 
 const AVATAR_SIZE = 72;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DetailRow } from '../../components/DetailRow';
-import type { IconName } from '../../components/Icon';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { AppText } from '../../components/primitives/AppText';
+import type { IconName } from '../../components/primitives/Icon';
 
 type Props = {
   icon: IconName;

@@ -4,7 +4,7 @@ import { AiNoticeCard } from '../../components/account/AiNoticeCard';
 import { DeleteAccountDialog } from '../../components/account/DeleteAccountDialog';
 import { RequestErrorBanner } from '../../components/account/RequestErrorBanner';
 import { SignOutDialog } from '../../components/account/SignOutDialog';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';
 import { acknowledgeAiNotice } from '../../store';

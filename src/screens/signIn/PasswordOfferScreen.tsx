@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PasswordResetForm } from '../../components/account/PasswordResetForm';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { showToast } from '../../components/toast';
+import { Button } from '../../components/controls/Button';
+import { showToast } from '../../components/overlays/toast';
+import { AppText } from '../../components/primitives/AppText';
 import { useAppDispatch } from '../../hooks/useStore';
 import { type PasswordOffer, passwordOfferDismissed } from '../../store';
 import { SignInLayout } from './SignInLayout';

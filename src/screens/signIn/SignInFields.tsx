@@ -5,7 +5,7 @@ import {
   PasswordField,
   type PasswordKind,
 } from '../../components/account/PasswordField';
-import { FormTextField } from '../../components/FormTextField';
+import { FormTextField } from '../../components/forms/FormTextField';
 
 type Props = {
   form: UseFormReturn<LoginBody>;

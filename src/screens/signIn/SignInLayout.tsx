@@ -3,8 +3,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../assets/logo.png';
-import { AppText } from '../../components/AppText';
-import { CircleButton } from '../../components/CircleButton';
+import { CircleButton } from '../../components/controls/CircleButton';
+import { AppText } from '../../components/primitives/AppText';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedHook, GUTTER } from '../../theme';
 

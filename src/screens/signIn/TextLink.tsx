@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/primitives/AppText';
+import { Touchable } from '../../components/primitives/Touchable';
 import { SIZE } from '../../theme';
 
 type Props = {

@@ -1,10 +1,10 @@
 import type { Task } from '@curbnote/common';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
-import { InlineBanner } from '../../components/InlineBanner';
+import { Button } from '../../components/controls/Button';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { AppText } from '../../components/primitives/AppText';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';

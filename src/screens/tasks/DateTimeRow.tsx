@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DateTimeField } from '../../components/DateTimeField';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { AppText } from '../../components/primitives/AppText';
 
 type Props = ComponentProps<typeof DateTimeField> & {
   /** The visible text. Defaults to `label`. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { InlineBanner } from '../../components/InlineBanner';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectReminderPermission } from '../../store';

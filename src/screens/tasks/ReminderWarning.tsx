@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { InlineBanner } from '../../components/InlineBanner';
+import { InlineBanner } from '../../components/status/InlineBanner';
 import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { hasPassed } from '../../utils/dates';
 import { ReminderPermissionBanner } from './ReminderPermissionBanner';

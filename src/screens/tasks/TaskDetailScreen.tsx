@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { RecordPlaceholder } from '../../components/status/RecordPlaceholder';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import { useTask } from '../../hooks/useTask';
 import type { RootScreenProps } from '../../navigation/routes';

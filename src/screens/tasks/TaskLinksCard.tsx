@@ -1,8 +1,8 @@
 import type { Task } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectClient } from '../../store';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch } from 'react-native';
-import { DetailCard } from '../../components/DetailCard';
-import { DetailRow } from '../../components/DetailRow';
+import { DetailCard } from '../../components/layout/DetailCard';
+import { DetailRow } from '../../components/layout/DetailRow';
 import { getDefaultReminderAt } from '../../components/tasks/taskTiming';
 import { usePalette } from '../../theme';
 import { DateTimeRow } from './DateTimeRow';

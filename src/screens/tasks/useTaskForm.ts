@@ -13,7 +13,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { createSubmitHandler } from '../../components/createSubmitHandler';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateTask } from '../../store';
 

@@ -17,7 +17,7 @@ import type { AppStore, RootState, SessionServices } from '../types';
 import { readShardedList, writeShardedList } from './shardedList';
 
 /** A part is null when the cache has no usable copy of it. */
-export type CachedData = {
+type CachedData = {
   user: User | null;
   clients: Client[] | null;
   tasks: Task[] | null;

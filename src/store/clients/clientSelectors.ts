@@ -1,7 +1,7 @@
 import { normalizeText, type Client } from '@curbnote/common';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { compareStrings } from '../../utils/compareStrings';
 import type { LoadState } from '../collection';
-import { compareStrings } from '../compareStrings';
 import type { RootState } from '../types';
 
 /** Starts with the name, so it is the sort key as well. */

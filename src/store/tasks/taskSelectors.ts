@@ -1,7 +1,7 @@
 import type { Task } from '@curbnote/common';
 import { createSelector } from '@reduxjs/toolkit';
+import { compareStrings } from '../../utils/compareStrings';
 import type { LoadState } from '../collection';
-import { compareStrings } from '../compareStrings';
 import {
   selectOutboxItems,
   selectQueuedTaskChange,

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { AppText } from '../../../src/components/AppText';
-import { ListRow } from '../../../src/components/ListRow';
-import { TextField } from '../../../src/components/TextField';
+import { TextField } from '../../../src/components/forms/TextField';
+import { ListRow } from '../../../src/components/layout/ListRow';
+import { AppText } from '../../../src/components/primitives/AppText';
 
 test.each([
   [1, 1],

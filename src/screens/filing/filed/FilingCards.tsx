@@ -1,9 +1,9 @@
 import type { Filing } from '@curbnote/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
-import { DetailCard } from '../../../components/DetailCard';
-import { DetailRow } from '../../../components/DetailRow';
+import { DetailCard } from '../../../components/layout/DetailCard';
+import { DetailRow } from '../../../components/layout/DetailRow';
+import { AppText } from '../../../components/primitives/AppText';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectClient } from '../../../store';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Button } from '../../../components/controls/Button';
+import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { revertNote } from '../../../store';
 

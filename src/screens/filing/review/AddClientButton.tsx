@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ClientChooserSheet } from '../../../components/clients/ClientChooserSheet';
-import { DetailCard } from '../../../components/DetailCard';
-import { DetailRow } from '../../../components/DetailRow';
+import { DetailCard } from '../../../components/layout/DetailCard';
+import { DetailRow } from '../../../components/layout/DetailRow';
 import { createExistingClient, type FilingClient } from '../draft/filingClient';
 
 type Props = { onAdd: (client: FilingClient) => void };

@@ -1,9 +1,9 @@
 import type { ClientReference } from '@curbnote/common';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { formatClientSummary } from '../../../components/clients/formatClientSummary';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/primitives/AppText';
+import { Touchable } from '../../../components/primitives/Touchable';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectClient } from '../../../store';

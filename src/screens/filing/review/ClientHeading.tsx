@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { IconButton } from '../../../components/IconButton';
+import { Chip } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
+import { AppText } from '../../../components/primitives/AppText';
 import { SIZE, usePalette } from '../../../theme';
 import type { ReviewCard } from '../draft/reviewCards';
 import { ReviewReason } from './ReviewReason';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { ClientChooserSheet } from '../../../components/clients/ClientChooserSheet';
 import { ClientNameDialog } from '../../../components/clients/ClientNameDialog';
-import { InlineBanner } from '../../../components/InlineBanner';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipRow';
+import { InlineBanner } from '../../../components/status/InlineBanner';
 import { createExistingClient, type FilingClient } from '../draft/filingClient';
 import type { ReviewCard } from '../draft/reviewCards';
 import { CandidateButton } from './CandidateButton';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { InlineBanner } from '../../../components/InlineBanner';
+import { Button } from '../../../components/controls/Button';
+import { AppText } from '../../../components/primitives/AppText';
+import { InlineBanner } from '../../../components/status/InlineBanner';
 import type { RequestState } from '../../../hooks/useApi';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOnline } from '../../../store';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { DateTimeField } from '../../../components/DateTimeField';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { AppText } from '../../../components/primitives/AppText';
 
 type Props = {
   value: string | null;

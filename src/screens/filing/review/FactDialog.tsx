@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { Dialog } from '../../../components/Dialog';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipRow';
 import { FactFields } from '../../../components/facts/FactFields';
 import { FactValueField } from '../../../components/facts/FactValueField';
 import { useFactForm } from '../../../components/facts/useFactForm';
+import { Dialog } from '../../../components/overlays/Dialog';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectCurrency } from '../../../store';
 import { applyFactInput } from '../draft/itemEdits';

@@ -1,9 +1,9 @@
 import type { MissedItem } from '@curbnote/common';
 import { type ReactElement, useState } from 'react';
-import { Chip } from '../../../components/Chip';
-import { DetailCard } from '../../../components/DetailCard';
-import { DetailRow } from '../../../components/DetailRow';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { Chip } from '../../../components/controls/Chip';
+import { DetailCard } from '../../../components/layout/DetailCard';
+import { DetailRow } from '../../../components/layout/DetailRow';
+import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import { formatDueTime } from '../../../utils/dates';
 import type { CardAction } from '../draft/filingDraft';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { DetailCard } from '../../../components/DetailCard';
-import { DetailRow } from '../../../components/DetailRow';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipRow';
+import { DetailCard } from '../../../components/layout/DetailCard';
+import { DetailRow } from '../../../components/layout/DetailRow';
 import { useMinuteClock } from '../../../hooks/useMinuteClock';
 import type { FilingClient } from '../draft/filingClient';
 import type { CardAction } from '../draft/filingDraft';

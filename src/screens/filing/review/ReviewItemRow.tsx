@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { DetailRow } from '../../../components/DetailRow';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { Chip } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
+import { DetailRow } from '../../../components/layout/DetailRow';
+import { AppText } from '../../../components/primitives/AppText';
+import { Icon } from '../../../components/primitives/Icon';
 import { hasPassed } from '../../../utils/dates';
 import type { ReviewItem } from '../draft/reviewItem';
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/primitives/AppText';
+import { Icon } from '../../../components/primitives/Icon';
 
 /** The reason why a client, an amount or a date is flagged. */
 export function ReviewReason({ reason }: { reason: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
+import { DiscardChangesGuard } from '../../../components/forms/DiscardChangesGuard';
 import type { RequestState } from '../../../hooks/useApi';
 import { countFlags } from '../draft/confirmation';
 import { listRemainingMissedItems } from '../draft/missedItems';

@@ -6,9 +6,9 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { Dialog } from '../../../components/Dialog';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipRow';
+import { Dialog } from '../../../components/overlays/Dialog';
 import { applyTaskChangeInput } from '../draft/itemEdits';
 import type { TaskChangeItem } from '../draft/reviewItem';
 import { DueTimeField } from './DueTimeField';
