@@ -19,8 +19,12 @@ async function openReviewQueue(page, api, texts) {
 
 async function confirmNotes(page, noteCount) {
   await confirmNote(page);
-  for (let waitingCount = noteCount - 1; waitingCount > 0; waitingCount--) {
-    await getButton(page, `Next note · ${waitingCount} left`).click();
+  for (
+    let remainingCount = noteCount - 1;
+    remainingCount > 0;
+    remainingCount--
+  ) {
+    await getButton(page, `Next note · ${remainingCount} left`).click();
     await confirmNote(page);
   }
 }

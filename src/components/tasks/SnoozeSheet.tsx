@@ -14,7 +14,7 @@ type Props = {
 
 export function SnoozeSheet({ task, onClose }: Props): ReactElement {
   const now = useMinuteClock();
-  const { snoozeWithUndo } = useTaskActions();
+  const { snoozeTaskWithUndo } = useTaskActions();
   // Keeps the options rendered during the closing animation.
   const [lastTask, setLastTask] = useState(task);
   if (task !== null && task !== lastTask) {
@@ -31,7 +31,7 @@ export function SnoozeSheet({ task, onClose }: Props): ReactElement {
         label,
         description: formatDayAndTime(dueTime, now),
         icon: 'alarm-outline',
-        onSelect: () => task && snoozeWithUndo(task, dueTime),
+        onSelect: () => task && snoozeTaskWithUndo(task, dueTime),
       }))}
     />
   );

@@ -35,12 +35,12 @@ export const TaskRow = memo(function TaskRowContent({
   const styles = useStyles();
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const { completeWithUndo } = useTaskActions();
+  const { completeTaskWithUndo } = useTaskActions();
   const clientName = useAppSelector(state =>
     showsClientName ? selectClient(state, task.clientId)?.name : undefined,
   );
   const [isChecked, setIsChecked] = useState(false);
-  // Presses are ignored meanwhile, so that the end of a swipe is not a tap.
+  // While true, presses are ignored, so that the end of a swipe is not a tap.
   const [isSwipedOpen, setIsSwipedOpen] = useState(false);
 
   function openTask(): void {
@@ -54,7 +54,7 @@ export const TaskRow = memo(function TaskRowContent({
     setIsChecked(true);
     haptics.playFeedback('success');
     setTimeout(async () => {
-      await completeWithUndo(task);
+      await completeTaskWithUndo(task);
       setIsChecked(false);
     }, COMPLETION_DELAY_MS);
   }

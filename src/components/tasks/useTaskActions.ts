@@ -11,8 +11,8 @@ import { showErrorToast, showToast } from '../overlays/toast';
 
 /** Each resolves to whether the change was saved, and never rejects. */
 type TaskActions = {
-  completeWithUndo: (task: Task) => Promise<boolean>;
-  snoozeWithUndo: (task: Task, dueTime: Date) => Promise<boolean>;
+  completeTaskWithUndo: (task: Task) => Promise<boolean>;
+  snoozeTaskWithUndo: (task: Task, dueTime: Date) => Promise<boolean>;
 };
 
 /** The task changes that work offline. A toast offers Undo, or shows the error. */
@@ -37,9 +37,9 @@ export function useTaskActions(): TaskActions {
   }
 
   return {
-    completeWithUndo: task =>
+    completeTaskWithUndo: task =>
       reportChange(dispatch(completeTask(task)), `Done: ${task.title}`),
-    snoozeWithUndo: (task, dueTime) =>
+    snoozeTaskWithUndo: (task, dueTime) =>
       reportChange(
         dispatch(snoozeTask(task, dueTime)),
         `Snoozed: ${formatDayAndTime(dueTime, new Date())}`,

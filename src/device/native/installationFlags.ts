@@ -7,7 +7,7 @@ type FlagName =
   | 'hasRefusedMicrophone'
   | 'hasRequestedNotifications';
 
-/** Facts that outlive a sign-out and are erased by an uninstall. */
+/** Booleans that outlive a sign-out and are erased by an uninstall. */
 export type InstallationFlags = {
   readFlag: (flagName: FlagName) => Promise<boolean>;
   writeFlag: (flagName: FlagName, value: boolean) => Promise<void>;

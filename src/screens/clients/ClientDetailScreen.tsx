@@ -51,7 +51,7 @@ export function ClientDetailScreen({
       navigation.replace('ClientDetail', { clientId: targetClientId });
     });
 
-  const deleteAndClose = (): Promise<void> =>
+  const deleteClientAndClose = (): Promise<void> =>
     runRemoval(async () => {
       await dispatch(deleteClient(clientId));
       navigation.popToTop();
@@ -65,7 +65,7 @@ export function ClientDetailScreen({
         <ClientMenu
           client={client}
           onMerge={mergeAndOpenTarget}
-          onDelete={deleteAndClose}
+          onDelete={deleteClientAndClose}
         />
       }
     >

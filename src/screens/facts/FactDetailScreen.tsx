@@ -44,7 +44,7 @@ export function FactDetailScreen({
     setData(await dispatch(updateFact(factId, value)));
   }
 
-  async function deleteAndClose(): Promise<void> {
+  async function deleteFactAndClose(): Promise<void> {
     await dispatch(deleteFact(factId));
     navigation.goBack();
   }
@@ -114,7 +114,7 @@ export function FactDetailScreen({
           message="It won’t show on this client or in answers. Its history is kept, in case you add it again."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => runRemoval(deleteAndClose)}
+          onConfirm={() => runRemoval(deleteFactAndClose)}
           onClose={() => setIsDeleteDialogVisible(false)}
         />
       )}

@@ -16,7 +16,7 @@ export function DoneFooter({ note }: { note: Note }): ReactElement {
     <View style={styles.buttons}>
       <Button label="Done" variant="secondary" onPress={navigation.goBack} />
       <Button
-        label={`Next note · ${nextNote.waitingCount} left`}
+        label={`Next note · ${nextNote.remainingCount} left`}
         onPress={nextNote.openNote}
         style={styles.nextButton}
       />

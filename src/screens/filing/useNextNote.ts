@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectNotesNeedingReview } from '../../store';
 import { findNextNote } from './findNextNote';
 
-type NextNote = { waitingCount: number; openNote: () => void };
+type NextNote = { remainingCount: number; openNote: () => void };
 
 /** Returns null when no note other than `currentNote` needs review. */
 export function useNextNote(currentNote: Note): NextNote | null {
@@ -17,7 +17,7 @@ export function useNextNote(currentNote: Note): NextNote | null {
     return null;
   }
   return {
-    waitingCount: otherNotes.length,
+    remainingCount: otherNotes.length,
     openNote: () =>
       navigation.dispatch(
         StackActions.replace('FilingResult', { noteId: nextNote.id }),

@@ -11,7 +11,7 @@ import { SettingRow } from './SettingRow';
 type RowState = {
   value: string;
   warning?: string;
-  action: () => Promise<void>;
+  changePermission: () => Promise<void>;
 };
 
 export function NotificationsRow(): ReactElement {
@@ -25,33 +25,36 @@ export function NotificationsRow(): ReactElement {
     if (status === 'undetermined') {
       return {
         value: 'Turn on',
-        action: () => dispatch(requestReminderPermission()),
+        changePermission: () => dispatch(requestReminderPermission()),
       };
     }
     if (status === 'denied') {
       return {
         value: 'Off',
         warning: 'Turn on in Settings to get reminders.',
-        action: reminders.openNotificationSettings,
+        changePermission: reminders.openNotificationSettings,
       };
     }
     if (!allowsExactAlarms) {
       return {
         value: 'On',
         warning: 'Reminders may be late. Allow alarms in Settings.',
-        action: reminders.openAlarmSettings,
+        changePermission: reminders.openAlarmSettings,
       };
     }
-    return { value: 'On', action: reminders.openNotificationSettings };
+    return {
+      value: 'On',
+      changePermission: reminders.openNotificationSettings,
+    };
   }
 
-  const { action, ...rowProps } = getRowState();
+  const { changePermission, ...rowProps } = getRowState();
   return (
     <SettingRow
       {...rowProps}
       icon="notifications-outline"
       label="Notifications"
-      onPress={() => action().catch(showErrorToast)}
+      onPress={() => changePermission().catch(showErrorToast)}
     />
   );
 }

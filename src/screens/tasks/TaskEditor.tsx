@@ -27,7 +27,7 @@ type Props = { task: Task; runRemoval: RunRemoval; onClose: () => void };
 export function TaskEditor({ task, runRemoval, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
-  const { completeWithUndo } = useTaskActions();
+  const { completeTaskWithUndo } = useTaskActions();
   const form = useTaskForm(task);
   const { errors, dirtyFields, isDirty, isSubmitting } = form.formState;
   const completion = useSubmission();
@@ -42,14 +42,14 @@ export function TaskEditor({ task, runRemoval, onClose }: Props): ReactElement {
     }
   }, [form.isSaved, onClose]);
 
-  async function completeAndClose(): Promise<void> {
-    if (await completeWithUndo(task)) {
+  async function completeTaskAndClose(): Promise<void> {
+    if (await completeTaskWithUndo(task)) {
       haptics.playFeedback('success');
       onClose();
     }
   }
 
-  async function deleteAndClose(): Promise<void> {
+  async function deleteTaskAndClose(): Promise<void> {
     await dispatch(deleteTask(task.id));
     onClose();
   }
@@ -89,7 +89,9 @@ export function TaskEditor({ task, runRemoval, onClose }: Props): ReactElement {
       <Button
         label="Complete"
         icon="checkmark"
-        onPress={() => completion.runAction(() => runRemoval(completeAndClose))}
+        onPress={() =>
+          completion.runAction(() => runRemoval(completeTaskAndClose))
+        }
         style={styles.button}
       />
     </View>
@@ -134,7 +136,7 @@ export function TaskEditor({ task, runRemoval, onClose }: Props): ReactElement {
           message="It leaves your list, and you won’t be reminded of it."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => runRemoval(deleteAndClose)}
+          onConfirm={() => runRemoval(deleteTaskAndClose)}
           onClose={() => setIsDeleteDialogVisible(false)}
         />
       )}

@@ -41,7 +41,7 @@ export function startCacheWriter(
   store: AppStore,
   { cacheDatabase, jobs }: SessionServices,
 ): Unsubscribe[] {
-  function writeOnChange<Value>(
+  function writeListOnChange<Value>(
     listName: keyof CachedData,
     selectValue: (state: RootState) => Value | null,
     getItems: (value: Value) => unknown[],
@@ -57,18 +57,18 @@ export function startCacheWriter(
   }
 
   return [
-    writeOnChange('user', selectUser, user => [user]),
-    writeOnChange(
+    writeListOnChange('user', selectUser, user => [user]),
+    writeListOnChange(
       'clients',
       ({ clients }) => (clients.loadState.isComplete ? clients.entities : null),
       Object.values,
     ),
-    writeOnChange(
+    writeListOnChange(
       'tasks',
       ({ tasks }) => (tasks.loadState.isComplete ? tasks.entities : null),
       Object.values,
     ),
-    writeOnChange(
+    writeListOnChange(
       'notes',
       state =>
         state.notes.loadState.isComplete ? selectCacheableNotes(state) : null,

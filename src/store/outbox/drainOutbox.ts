@@ -10,7 +10,7 @@ import { sendOutboxItem } from './sendOutboxItem';
 const POLL_INTERVAL_MS = 2000;
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
-/** After this many retries, an upload no longer holds back the later items. */
+/** After this many retries, an upload no longer blocks the later items. */
 const MAX_BLOCKING_RETRY_COUNT = 3;
 
 function selectPendingItems(state: RootState): OutboxItem[] {

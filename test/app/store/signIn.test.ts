@@ -149,6 +149,13 @@ describe('signing in', () => {
     await app.dispatch(setPassword({ newPassword: 'test password' }));
 
     expect(app.select(selectPasswordOffer)).toBeNull();
+  });
+
+  test('marks the user as having a password once one is set', async () => {
+    await signInWithCode({});
+
+    await app.dispatch(setPassword({ newPassword: 'test password' }));
+
     expect(app.select(selectUser).hasPassword).toBe(true);
   });
 });

@@ -17,7 +17,7 @@ function getClientKey({ client }: ReviewCard): string | null {
   return client?.kind === 'new' ? normalizeText(client.name) : null;
 }
 
-/** Returns the label of a fact that two cards change for one client. Only the last would stay. */
+/** Returns the label of a fact that two cards change for one client. The later change would overwrite the earlier. */
 function findRepeatedFactLabel(cards: ReviewCard[]): string | undefined {
   const facts = cards.flatMap(card =>
     listIncludedItems(card).flatMap(({ id, kind, change }) =>

@@ -12,7 +12,7 @@ import { formatTimeSince } from '../../../utils/dates';
 
 type Props = { candidate: ClientReference; onPress: () => void };
 
-/** A client that the note may be about, with the values that distinguish namesakes. */
+/** A client that the note may be about, with the values that distinguish clients of the same name. */
 export function CandidateButton({ candidate, onPress }: Props): ReactElement {
   const styles = useStyles();
   const now = useMinuteClock();
