@@ -12,6 +12,11 @@ const SERVER_IMPORTS = {
   regex: '^(\\.\\.?/)+server/',
   message: 'Share code with the server through @curbnote/common.',
 };
+const DATE_FNS_INDEX_IMPORTS = {
+  regex: '^date-fns$',
+  message:
+    'Metro does not tree-shake. Import a subpath, such as date-fns/format.',
+};
 const APP_IMPORTS = {
   regex: '^(\\.\\./)+(src/|App$)',
   message: 'Share code with the app through @curbnote/common.',
@@ -20,6 +25,7 @@ const APP_BOUNDARIES = [
   TOOLING_IMPORTS,
   NATIVE_ADAPTER_IMPORTS,
   SERVER_IMPORTS,
+  DATE_FNS_INDEX_IMPORTS,
 ];
 const SERVER_BOUNDARIES = [TOOLING_IMPORTS, APP_IMPORTS];
 const UI_LAYERS = ['screens', 'components', 'navigation', 'hooks'];
