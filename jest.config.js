@@ -56,8 +56,8 @@ module.exports = {
         customExportConditions: ['node', 'node-addons', 'module-sync'],
       },
       testMatch: ['<rootDir>/test/{common,dev,scripts,server}/**/*.test.ts'],
-      globalSetup: '<rootDir>/test/support/createTemplateDatabase.ts',
-      globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.ts',
+      globalSetup: '<rootDir>/test/server/support/createTemplateDatabase.ts',
+      globalTeardown: '<rootDir>/test/server/support/dropTemplateDatabase.ts',
       transform: {
         '\\.(m?js|ts)$': [
           'babel-jest',

@@ -11,7 +11,7 @@ export type {
 export * from './applyTaskUpdate';
 export * from './factIdentity';
 export * from './limits';
-export * from './names/normalizeName';
+export * from './normalizeName';
 export * from './privacyStatements';
 export * from './reviewFlag';
 export * from './schemas/account';

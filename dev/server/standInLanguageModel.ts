@@ -1,6 +1,6 @@
 import type { LanguageModel } from '../../server/src/ai/LanguageModel';
 import { standInQuestionAnswerer } from './standInAnswers/standInQuestionAnswerer';
-import { standInNoteExtractor } from './standInModel/standInNoteExtractor';
+import { standInNoteExtractor } from './standInExtraction/standInNoteExtractor';
 
 export const standInLanguageModel: LanguageModel = {
   modelVersion: 'stand-in',

@@ -4,7 +4,7 @@ import { DEMO_NOTES } from '../../dev/server/demo/demoNotes';
 import { seedDemoAccount } from '../../dev/server/demo/seedDemoAccount';
 import { users } from '../../server/src/database/schema';
 import { TEST_TIME_ZONE } from '../fakes/fakeClock';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { setUpTestServer } from '../server/support/setUpTestServer';
 
 const context = setUpTestServer();
 

@@ -1,10 +1,10 @@
 import { standInQuestionAnswerer } from '../../dev/server/standInAnswers/standInQuestionAnswerer';
-import { AMY_NOTE, fileNote } from '../support/noteHelpers';
 import {
   createClientWithFacts,
   fileClientNote,
-} from '../support/questionHelpers';
-import { setUpTestServer } from '../support/setUpTestServer';
+} from '../server/support/questionHelpers';
+import { setUpTestServer } from '../server/support/setUpTestServer';
+import { AMY_NOTE, fileNote } from '../support/noteHelpers';
 
 const WILL_NOTE_TEXT = 'Will Ortiz moves from Reno to rent near his daughter';
 

@@ -1,4 +1,4 @@
-import { standInNoteExtractor } from '../../dev/server/standInModel/standInNoteExtractor';
+import { standInNoteExtractor } from '../../dev/server/standInExtraction/standInNoteExtractor';
 
 async function extractMentions(text, clientNames = []) {
   const { mentions } = await standInNoteExtractor.extractNote({

@@ -5,8 +5,8 @@ import {
   signInCodes,
   users,
 } from '../../server/src/database/schema';
-import { generateEmail, requestCode } from '../support/authHelpers';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { generateEmail, requestCode } from './support/authHelpers';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

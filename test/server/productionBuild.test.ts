@@ -10,10 +10,10 @@ import {
 import { PROJECT_DIRECTORY } from '../../dev/environment';
 import { startMockProvider } from '../fakes/mockProvider';
 import { startMockSmtpServer } from '../fakes/mockSmtpServer';
-import { generateEmail } from '../support/authHelpers';
 import { AMY_NOTE, buildNoteBody } from '../support/noteHelpers';
-import { pauseNextCall } from '../support/pauseNextCall';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { generateEmail } from './support/authHelpers';
+import { pauseNextCall } from './support/pauseNextCall';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const context = setUpTestServer();
 let mockProvider;

@@ -1,5 +1,5 @@
-import { createClient, createFact, createTask } from '../support/recordHelpers';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { createClient, createFact, createTask } from './support/recordHelpers';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -1,14 +1,14 @@
-import { listIdInputs } from '../support/listIdInputs';
+import { buildWav } from '../support/buildWav';
 import {
   AMY_NOTE,
   buildNoteBody,
   fileNote,
   proposeNote,
 } from '../support/noteHelpers';
-import { createClient, readUserRows } from '../support/recordHelpers';
-import { buildWav } from '../support/buildWav';
 import { createRecording } from '../support/recordingHelpers';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { listIdInputs } from './support/listIdInputs';
+import { createClient, readUserRows } from './support/recordHelpers';
+import { setUpTestServer } from './support/setUpTestServer';
 
 const AMY_TASK_DUE_AT = '2027-01-15T18:00:00.000Z';
 

@@ -6,7 +6,7 @@ import {
   overlapsSpan,
   splitWords,
   type Word,
-} from './textSearch';
+} from './text/textSearch';
 
 /** What the agent confirmed under one client, or under none. */
 type ExcerptSource = {

@@ -6,10 +6,10 @@ import type {
   TextSpan,
 } from '@curbnote/common';
 import type { ExtractedMention } from '../ai/NoteExtractor';
-import { buildFactChanges } from './buildFactChanges';
-import { buildTaskItems } from './buildTaskItems';
-import type { MentionScope } from './sourceChecks';
-import { findPhraseSpan, splitWords, type Word } from './textSearch';
+import { buildFactChanges } from './facts/buildFactChanges';
+import { buildTaskItems } from './tasks/buildTaskItems';
+import type { MentionScope } from './text/sourceChecks';
+import { findPhraseSpan, splitWords, type Word } from './text/textSearch';
 import type { NoteContext } from './types';
 
 type ProposalInput = Pick<Proposal, 'id' | 'modelVersion'> & {

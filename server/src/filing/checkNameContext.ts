@@ -6,9 +6,9 @@ import {
 } from '@curbnote/common';
 import type { ExtractedMention } from '../ai/NoteExtractor';
 import { isCommonWord } from './commonWords';
-import { isRetracted } from './isSuperseded';
-import { countSharedKeywords, getKeywords } from './keywords';
-import { getSentenceContext, getSpanContext } from './textSearch';
+import { isRetracted } from './text/isSuperseded';
+import { countSharedKeywords, getKeywords } from './text/keywords';
+import { getSentenceContext, getSpanContext } from './text/textSearch';
 
 const PREVIOUS_WORD = /(?<!\p{L})(\p{L}+)\s+$/u;
 const NEXT_WORD = /^(?:\s+|-)(?:(?:de|del|van|von) )?((?:O['’])?\p{L}+)/iu;

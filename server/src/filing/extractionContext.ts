@@ -6,10 +6,10 @@ import {
   type Task,
 } from '@curbnote/common';
 import type { ContextTask, ExtractionRequest } from '../ai/NoteExtractor';
+import { formatLocalTime } from './dueTime/localTime';
 import { findMentionedClients } from './findMentionedClients';
-import { countSharedKeywords, getKeywords } from './keywords';
-import { formatLocalTime } from './localTime';
-import { truncateText } from './truncateText';
+import { countSharedKeywords, getKeywords } from './text/keywords';
+import { truncateText } from './text/truncateText';
 
 const MAX_CLIENT_COUNT = 20;
 const VALUE_MAX_LENGTH = 80;

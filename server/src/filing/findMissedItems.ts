@@ -5,7 +5,7 @@ import {
 } from '@curbnote/common';
 import { findDayAndTimeSpans } from './dueTime/findDayAndTimeSpans';
 import { resolveDueTime } from './dueTime/resolveDueTime';
-import { overlapsSpan } from './textSearch';
+import { overlapsSpan } from './text/textSearch';
 import type { NoteContext } from './types';
 
 /** Bounds the work for a pasted schedule or price list. */

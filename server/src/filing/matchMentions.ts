@@ -16,7 +16,7 @@ import {
   findPhraseSpan,
   splitWords,
   type Word,
-} from './textSearch';
+} from './text/textSearch';
 import type { StoredMention } from './types';
 
 type Mention = ExtractedMention & Partial<StoredMention>;

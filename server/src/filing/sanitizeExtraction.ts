@@ -6,7 +6,7 @@ import {
   replaceUnstorableCharacters,
 } from '@curbnote/common';
 import type { ExtractedMention, Extraction } from '../ai/NoteExtractor';
-import { truncateText } from './truncateText';
+import { truncateText } from './text/truncateText';
 
 const NULLABLE_FIELDS = new Set([
   'name',

@@ -14,6 +14,7 @@ import { buildProposal, type BuiltProposal } from '../filing/buildProposal';
 import { findMissedItems } from '../filing/findMissedItems';
 import { createMatch } from '../filing/matchMentions';
 import { createNotFoundError } from '../http/ApiError';
+import { listOpenTasks } from '../tasks/listOpenTasks';
 import { groupBy } from './groupBy';
 import { type MatchedRow, matchProposals } from './matchProposals';
 import {
@@ -22,7 +23,6 @@ import {
   type NoteRow,
   type ProposalRow,
 } from './noteQueries';
-import { listOpenTasks } from './recordQueries';
 
 type NoteReview = Pick<Note, 'proposals' | 'possiblyMissed'>;
 

@@ -12,18 +12,18 @@ import {
   selectContextClientIds,
 } from '../filing/extractionContext';
 import { locateName, splitNameWords } from '../filing/locateName';
-import { sanitizeExtraction } from '../filing/sanitizeExtraction';
 import { matchMentions } from '../filing/matchMentions';
-import { inheritClientName } from '../recordings/inheritClientName';
+import { sanitizeExtraction } from '../filing/sanitizeExtraction';
+import { listOpenTasks } from '../tasks/listOpenTasks';
 import {
   claimExtraction,
   finishExtraction,
   storeProposals,
 } from './extractionQueries';
+import { inheritClientName } from './inheritClientName';
 import { loadNote, serializeNote } from './loadNotes';
 import { loadReviews } from './loadProposals';
 import { getNoteRow, type NoteRow, type ProposalRow } from './noteQueries';
-import { listOpenTasks } from './recordQueries';
 
 const EMPTY_MENTION: ExtractedMention = {
   name: null,

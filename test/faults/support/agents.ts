@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { TEST_TIME_ZONE } from '../../fakes/fakeClock';
-import { generateEmail, TEST_PASSWORD } from '../../support/authHelpers';
+import { generateEmail, TEST_PASSWORD } from '../../server/support/authHelpers';
 import { acceptProposal } from '../../support/noteHelpers';
 import { buildRecordingForm } from '../../support/recordingHelpers';
 import { buildNoteText } from './providerReplies';

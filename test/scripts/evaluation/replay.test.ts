@@ -6,7 +6,7 @@ import {
   summarizeMetric,
 } from '../../../scripts/evaluation/report';
 import { openReplyStore } from '../../../scripts/evaluation/storedReplies';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../../server/support/setUpTestServer';
 
 const EVALUATION_TIMEOUT_MS = 240_000;
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures');

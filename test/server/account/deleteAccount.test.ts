@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { runCleanup } from '../../../server/src/cleanupJob';
 import { scheduleErasures } from '../../../server/src/recordings/pendingErasures';
-import { postCodeRequest, signInWithCode } from '../../support/authHelpers';
 import {
   AMY_NOTE,
   buildNoteBody,
@@ -10,16 +9,17 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { buildAnswerReply } from '../../support/questionHelpers';
-import { createClient, mergeClient } from '../../support/recordHelpers';
 import {
   createRecording,
   listStoredFiles,
   SAMPLE_TRANSCRIPT,
   uploadRecording,
 } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { storeAnswer } from '../../support/storeAnswer';
+import { postCodeRequest, signInWithCode } from '../support/authHelpers';
+import { buildAnswerReply } from '../support/questionHelpers';
+import { createClient, mergeClient } from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { storeAnswer } from '../support/storeAnswer';
 
 const NO_TRACES = { rowsByTable: {}, filePaths: [] };
 

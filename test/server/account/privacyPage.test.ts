@@ -1,5 +1,5 @@
 import { PRIVACY_STATEMENTS } from '@curbnote/common';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let response;

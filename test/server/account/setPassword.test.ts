@@ -6,8 +6,8 @@ import {
   postSignUp,
   signInWithCode,
   TEST_PASSWORD,
-} from '../../support/authHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const NEW_PASSWORD = 'a brand new password';
 const RESET_WINDOW_MS = 10 * 60 * 1000;

@@ -1,5 +1,5 @@
 import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -2,7 +2,7 @@ import { createProvider } from '../../../server/src/ai/provider';
 import { createProviderLanguageModel } from '../../../server/src/ai/providerLanguageModel';
 import { startMockProvider } from '../../fakes/mockProvider';
 import { AMY_NOTE, buildNoteBody } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const REQUEST_MAX_LENGTH = 9000;
 const context = setUpTestServer();

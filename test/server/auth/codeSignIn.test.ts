@@ -11,8 +11,8 @@ import {
   requestCode,
   signInWithCode,
   TEST_PASSWORD,
-} from '../../support/authHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const CODE_LIFETIME_MS = 10 * 60 * 1000;
 

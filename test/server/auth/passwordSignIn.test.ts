@@ -8,8 +8,8 @@ import {
   postLogin,
   postSignUp,
   signInWithCode,
-} from '../../support/authHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let email;

@@ -1,4 +1,6 @@
 import { rateLimits } from '../../../server/src/database/schema';
+import { buildNoteBody } from '../../support/noteHelpers';
+import { uploadRecording } from '../../support/recordingHelpers';
 import {
   collectStatuses,
   generateEmail,
@@ -6,10 +8,8 @@ import {
   postLogin,
   postSignUp,
   signInWithCode,
-} from '../../support/authHelpers';
-import { buildNoteBody } from '../../support/noteHelpers';
-import { uploadRecording } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const MINUTE_MS = 60 * 1000;
 

@@ -2,12 +2,8 @@ import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { sessions } from '../../../server/src/database/schema';
 import { TEST_NOW } from '../../fakes/fakeClock';
-import {
-  generateEmail,
-  postLogin,
-  postSignUp,
-} from '../../support/authHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { generateEmail, postLogin, postSignUp } from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

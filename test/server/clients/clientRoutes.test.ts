@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_NOW } from '../../fakes/fakeClock';
-import {
-  createClient,
-  createFact,
-  listPages,
-} from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { createClient, createFact, listPages } from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -1,18 +1,18 @@
-import { buildBudgetNote } from '../../support/buildBudgetNote';
 import { AMY_NOTE, fileNote } from '../../support/noteHelpers';
+import {
+  createRecording,
+  listStoredFiles,
+} from '../../support/recordingHelpers';
+import { buildBudgetNote } from '../support/buildBudgetNote';
 import {
   createClient,
   createFact,
   createTask,
   mergeClient,
   readUserRows,
-} from '../../support/recordHelpers';
-import {
-  createRecording,
-  listStoredFiles,
-} from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { storeAnswer } from '../../support/storeAnswer';
+} from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { storeAnswer } from '../support/storeAnswer';
 
 const context = setUpTestServer();
 let user;

@@ -1,4 +1,3 @@
-import { buildBudgetNote } from '../../support/buildBudgetNote';
 import {
   AMY_NOTE,
   buildExtractedTask,
@@ -7,12 +6,13 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
+import { buildBudgetNote } from '../support/buildBudgetNote';
 import {
   createClient,
   mergeClient,
   createFact,
-} from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const SHARED_NOTE = buildBudgetNote({ Amy: '1.4M', Bob: '850K' });
 const ERRAND_MENTION = buildMention({

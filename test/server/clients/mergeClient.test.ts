@@ -1,13 +1,13 @@
-import { buildBudgetNote } from '../../support/buildBudgetNote';
 import { fileNote, proposeNote } from '../../support/noteHelpers';
+import { buildBudgetNote } from '../support/buildBudgetNote';
 import {
   createClient,
   createTask,
   mergeClient,
   readUserRows,
-} from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { storeAnswer } from '../../support/storeAnswer';
+} from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { storeAnswer } from '../support/storeAnswer';
 
 const context = setUpTestServer();
 let user;

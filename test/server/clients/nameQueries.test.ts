@@ -7,8 +7,8 @@ import {
   createClient,
   mergeClient,
   readUserRows,
-} from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

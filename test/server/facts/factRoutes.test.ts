@@ -1,6 +1,6 @@
 import { TEST_NOW } from '../../fakes/fakeClock';
-import { createClient, createFact } from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { createClient, createFact } from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -1,4 +1,3 @@
-import { buildBudgetNote } from '../../support/buildBudgetNote';
 import {
   acceptProposal,
   AMY_NOTE,
@@ -6,7 +5,8 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { buildBudgetNote } from '../support/buildBudgetNote';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -1,12 +1,12 @@
 import { TEST_NOW } from '../../fakes/fakeClock';
-import { buildBudgetNote } from '../../support/buildBudgetNote';
 import { fileNote } from '../../support/noteHelpers';
+import { buildBudgetNote } from '../support/buildBudgetNote';
 import {
   createClient,
   createFact,
   mergeClient,
-} from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

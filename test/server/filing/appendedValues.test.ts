@@ -1,7 +1,4 @@
-import {
-  buildStoredFact,
-  listFactChanges,
-} from '../../support/buildTestProposal';
+import { buildStoredFact, listFactChanges } from '../support/buildTestProposal';
 
 function appendTiming(currentValue, value) {
   return listFactChanges(

@@ -1,9 +1,9 @@
+import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
 import {
   buildStoredFact,
   buildTestProposal,
   listFactChanges,
-} from '../../support/buildTestProposal';
-import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
+} from '../support/buildTestProposal';
 
 test.each([
   ['went from 1.2 to 1.4 million', '1.4 million', '1.4M'],

@@ -1,9 +1,9 @@
+import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
 import {
   buildStoredFact,
   buildTestProposal,
   listFactChanges,
-} from '../../support/buildTestProposal';
-import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
+} from '../support/buildTestProposal';
 
 test.each([
   ['Oakdale', 'append', 'Maplewood', 'Oakdale, Maplewood', false],

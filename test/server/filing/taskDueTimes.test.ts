@@ -1,5 +1,5 @@
-import { buildTestProposal } from '../../support/buildTestProposal';
 import { buildExtractedTask } from '../../support/noteHelpers';
+import { buildTestProposal } from '../support/buildTestProposal';
 
 const FRIDAY_AT_10 = '2027-01-15T18:00:00.000Z';
 

@@ -1,11 +1,8 @@
 import {
-  buildTestProposal,
-  TEST_CLIENT,
-} from '../../support/buildTestProposal';
-import {
   buildExtractedTask,
   buildExtractedTaskChange,
 } from '../../support/noteHelpers';
+import { buildTestProposal, TEST_CLIENT } from '../support/buildTestProposal';
 
 const FRIDAY_AT_10 = '2027-01-15T18:00:00.000Z';
 const MONDAY_AT_2 = '2027-01-18T22:00:00.000Z';

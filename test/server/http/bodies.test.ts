@@ -9,7 +9,7 @@ import {
   CLIENT_NAME_MAX_LENGTH,
 } from '@curbnote/common';
 import { JSON_BODY_MAX_BYTES } from '../../../server/src/http/requestBodies';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

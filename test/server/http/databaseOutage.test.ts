@@ -8,8 +8,8 @@ import {
 } from '../../../server/src/database/connection';
 import { isConnectionError } from '../../../server/src/database/isConnectionError';
 import { runTransaction } from '../../../server/src/database/runTransaction';
-import { generateEmail } from '../../support/authHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { generateEmail } from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const TERMINATE_CONNECTION = sql`SELECT pg_terminate_backend(pg_backend_pid())`;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -4,16 +4,16 @@ import { createProviderLanguageModel } from '../../../server/src/ai/providerLang
 import { createSmtpMailer } from '../../../server/src/mail/smtpMailer';
 import { startMockProvider } from '../../fakes/mockProvider';
 import { startMockSmtpServer } from '../../fakes/mockSmtpServer';
+import { AMY_NOTE, buildNoteBody, fileNote } from '../../support/noteHelpers';
+import { createRecording } from '../../support/recordingHelpers';
 import {
   generateEmail,
   postCodeRequest,
   postSignUp,
   signInWithCode,
   TEST_PASSWORD,
-} from '../../support/authHelpers';
-import { AMY_NOTE, buildNoteBody, fileNote } from '../../support/noteHelpers';
-import { createRecording } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/authHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import { generateEmail } from '../../support/authHelpers';
-import { pauseNextCall } from '../../support/pauseNextCall';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { generateEmail } from '../support/authHelpers';
+import { pauseNextCall } from '../support/pauseNextCall';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let serverUrl;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { standInLanguageModel } from '../../../dev/server/standInLanguageModel';
 import { listRoutes } from '../../../scripts/openapi/listRoutes';
 import { SAMPLE_TRANSCRIPT } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 import { encodeRequest } from './encodeRequest';
 import {
   applyMutation,

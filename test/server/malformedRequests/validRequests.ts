@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_TIME_ZONE } from '../../fakes/fakeClock';
-import {
-  generateEmail,
-  postSignUp,
-  requestCode,
-  TEST_PASSWORD,
-} from '../../support/authHelpers';
+import { buildWav } from '../../support/buildWav';
 import {
   acceptProposal,
   AMY_NOTE,
@@ -13,13 +8,14 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import {
-  createClient,
-  createFact,
-  createTask,
-} from '../../support/recordHelpers';
-import { buildWav } from '../../support/buildWav';
 import { createRecording } from '../../support/recordingHelpers';
+import {
+  generateEmail,
+  postSignUp,
+  requestCode,
+  TEST_PASSWORD,
+} from '../support/authHelpers';
+import { createClient, createFact, createTask } from '../support/recordHelpers';
 
 const INSTANT = '2027-01-15T18:00:00.000Z';
 

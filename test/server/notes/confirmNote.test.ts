@@ -8,7 +8,7 @@ import {
   OPEN_HOUSE_NOTE,
   proposeNote,
 } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

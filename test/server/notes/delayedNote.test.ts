@@ -3,7 +3,7 @@ import {
   buildMention,
   proposeNote,
 } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 

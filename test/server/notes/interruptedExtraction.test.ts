@@ -1,6 +1,6 @@
-import { dropConnectionOnWrite } from '../../support/dropConnectionOnWrite';
 import { AMY_NOTE, buildNoteBody } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { dropConnectionOnWrite } from '../support/dropConnectionOnWrite';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let sendNote;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recordings } from '../../../server/src/database/schema';
 import { AMY_NOTE, buildNoteBody } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -5,7 +5,7 @@ import {
   confirmNote,
   fileNote,
 } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -7,7 +7,7 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 const EXTRACTION = { mentions: AMY_NOTE.mentions };

@@ -6,7 +6,7 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 function buildChangeNote(text, change, name = 'Amy') {
   const taskChange = buildExtractedTaskChange({

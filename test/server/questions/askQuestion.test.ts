@@ -6,8 +6,8 @@ import {
   buildClaim,
   NOT_FOUND,
   replyWithClaim,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -7,8 +7,8 @@ import {
   fileClientNote,
   NOT_FOUND,
   replyWithClaim,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

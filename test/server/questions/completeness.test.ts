@@ -12,8 +12,8 @@ import {
   askQuestion,
   buildBudgetRange,
   buildClaim,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 

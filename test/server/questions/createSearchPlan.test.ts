@@ -1,6 +1,6 @@
 import { createSearchPlan } from '../../../server/src/questions/planning/createSearchPlan';
 import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
-import { buildPlanReply } from '../../support/questionHelpers';
+import { buildPlanReply } from '../support/questionHelpers';
 
 const CLIENTS = [
   'Amy Chen',

@@ -1,12 +1,9 @@
-import { findMentionedClients } from '../../../server/src/filing/findMentionedClients';
 import { standInQuestionAnswerer } from '../../../dev/server/standInAnswers/standInQuestionAnswerer';
+import { findMentionedClients } from '../../../server/src/filing/findMentionedClients';
 import cases from '../../fixtures/questions.json';
 import { buildMention, fileNote } from '../../support/noteHelpers';
-import {
-  buildAnswerReply,
-  listContextNames,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { buildAnswerReply, listContextNames } from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 

@@ -12,8 +12,8 @@ import {
   fileClientNote,
   listContextNames,
   replyWithClaim,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -11,8 +11,8 @@ import {
   createClientWithFacts,
   NOT_FOUND,
   replyWithClaim,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

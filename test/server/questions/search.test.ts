@@ -6,8 +6,8 @@ import {
   fileClientNote,
   listContextNames,
   NOT_FOUND,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -8,8 +8,8 @@ import {
   createClientWithFacts,
   fileClientNote,
   replyWithClaim,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -3,8 +3,8 @@ import {
   buildPlanReply,
   fileClientNote,
   listContextNames,
-} from '../../support/questionHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/questionHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -1,6 +1,6 @@
 import { buildWav } from '../../support/buildWav';
 import { createRecording } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 const audio = buildWav(200);

@@ -16,7 +16,7 @@ import {
   listStoredFiles,
   uploadRecording,
 } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

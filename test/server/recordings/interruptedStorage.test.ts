@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buildWav } from '../../support/buildWav';
-import { dropConnectionOnWrite } from '../../support/dropConnectionOnWrite';
 import {
   createRecording,
   listStoredFiles,
   uploadRecording,
 } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { dropConnectionOnWrite } from '../support/dropConnectionOnWrite';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 const id = randomUUID();

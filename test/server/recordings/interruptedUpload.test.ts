@@ -8,7 +8,7 @@ import {
   buildRecordingForm,
   listStoredFiles,
 } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const FIRST_CHUNK_BYTES = 10_000;
 

@@ -6,7 +6,7 @@ import {
   SAMPLE_TRANSCRIPT,
   uploadRecording,
 } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const TRANSCRIPT_REPLY = { kind: 'json', value: { text: SAMPLE_TRANSCRIPT } };
 

@@ -7,7 +7,7 @@ import {
   SAMPLE_TRANSCRIPT,
   uploadRecording,
 } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;

@@ -4,8 +4,8 @@ import {
   createClient,
   createTask,
   readUserRows,
-} from '../../support/recordHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+} from '../support/recordHelpers';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const FRIDAY = '2027-01-15T18:00:00.000Z';
 const MONDAY = '2027-01-18T18:00:00.000Z';

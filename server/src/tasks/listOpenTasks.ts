@@ -4,7 +4,7 @@ import type { QueryExecutor } from '../database/connection';
 import { memoizeByObject } from '../database/memoizeByObject';
 import { CLIENT_IDS, matchIds, USER_ID } from '../database/placeholders';
 import { tasks } from '../database/schema';
-import { serializeTask } from '../tasks/taskQueries';
+import { serializeTask } from './taskQueries';
 
 const getOpenTasksQuery = memoizeByObject((executor: QueryExecutor) =>
   executor

@@ -2,13 +2,13 @@ import {
   buildDatabaseUrl,
   createDatabase,
   generateDatabaseName,
-} from '../../dev/databaseAdmin';
-import { loadEnvironmentFile } from '../../dev/environment';
+} from '../../../dev/databaseAdmin';
+import { loadEnvironmentFile } from '../../../dev/environment';
 import {
   closeDatabase,
   openDatabase,
-} from '../../server/src/database/connection';
-import { migrateDatabase } from '../../server/src/database/migrateDatabase';
+} from '../../../server/src/database/connection';
+import { migrateDatabase } from '../../../server/src/database/migrateDatabase';
 
 /** Jest's global set-up: migrates the database that each test file clones. */
 export default async function createTemplateDatabase() {

@@ -8,10 +8,10 @@ import {
   parseFactValue,
   type TextSpan,
 } from '@curbnote/common';
-import type { ExtractedFact } from '../ai/NoteExtractor';
+import type { ExtractedFact } from '../../ai/NoteExtractor';
+import { locatePhrase, type MentionScope } from '../text/sourceChecks';
+import { findPhraseSpan, splitWords } from '../text/textSearch';
 import { checkAmountContext, isDifference } from './checkAmountContext';
-import { locatePhrase, type MentionScope } from './sourceChecks';
-import { findPhraseSpan, splitWords } from './textSearch';
 
 export type CheckedValue = FactValue & { reviewReason: string | null };
 

@@ -1,4 +1,4 @@
-import { normalizeText } from '../text';
+import { normalizeText } from './text';
 
 const TITLES = new Set([
   'mr',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { TEST_TIME_ZONE } from '../fakes/fakeClock';
+import { TEST_TIME_ZONE } from '../../fakes/fakeClock';
 
 export const TEST_PASSWORD = 'correct horse battery';
 

@@ -10,12 +10,12 @@ import {
   type Proposal,
   type TextSpan,
 } from '@curbnote/common';
-import type { ExtractedFact } from '../ai/NoteExtractor';
+import type { ExtractedFact } from '../../ai/NoteExtractor';
+import { locateSource, type MentionScope } from '../text/sourceChecks';
+import { findPhraseSpan, getSpanContext, splitWords } from '../text/textSearch';
+import { truncateText } from '../text/truncateText';
 import { applyFactOperation } from './applyFactOperation';
 import { readFactValue } from './readFactValue';
-import { locateSource, type MentionScope } from './sourceChecks';
-import { findPhraseSpan, getSpanContext, splitWords } from './textSearch';
-import { truncateText } from './truncateText';
 
 type ProposedFactChange = Proposal['factChanges'][number];
 

@@ -1,6 +1,6 @@
 import type { ClientMatch, Task } from '@curbnote/common';
-import type { ExtractedTaskChange } from '../ai/NoteExtractor';
-import { countSharedKeywords, getKeywords } from './keywords';
+import type { ExtractedTaskChange } from '../../ai/NoteExtractor';
+import { countSharedKeywords, getKeywords } from '../text/keywords';
 
 type TaskMatch = { task: Task; reviewReason: string | null };
 

@@ -1,8 +1,8 @@
 import { parseFactValue } from '@curbnote/common';
-import { buildProposal } from '../../server/src/filing/buildProposal';
-import { createMatch } from '../../server/src/filing/matchMentions';
-import { TEST_NOW, TEST_TIME_ZONE } from '../fakes/fakeClock';
-import { buildExtractedFact, buildMention } from './noteHelpers';
+import { buildProposal } from '../../../server/src/filing/buildProposal';
+import { createMatch } from '../../../server/src/filing/matchMentions';
+import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
+import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
 
 export const TEST_CLIENT = { id: 'amy-chen', name: 'Amy Chen', aliases: [] };
 

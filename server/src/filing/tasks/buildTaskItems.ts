@@ -13,11 +13,11 @@ import type {
   ExtractedMention,
   ExtractedTask,
   ExtractedTaskChange,
-} from '../ai/NoteExtractor';
+} from '../../ai/NoteExtractor';
+import { locateSource, type MentionScope } from '../text/sourceChecks';
+import { truncateText } from '../text/truncateText';
 import { isSimilarTitle, matchTask } from './matchTask';
 import { readDueTime } from './readDueTime';
-import { locateSource, type MentionScope } from './sourceChecks';
-import { truncateText } from './truncateText';
 
 type ProposedTask = Proposal['tasks'][number];
 type ProposedTaskChange = Proposal['taskChanges'][number];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listRoutes } from '../../scripts/openapi/listRoutes';
+import { listRoutes } from '../../../scripts/openapi/listRoutes';
 
 function findUuidPaths(jsonSchema, path) {
   if (jsonSchema.format === 'uuid') {

@@ -1,4 +1,4 @@
-import { buildExtractedFact, buildMention } from './noteHelpers';
+import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
 
 function buildBudgetMention(name, amountText) {
   return buildMention({

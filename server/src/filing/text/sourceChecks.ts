@@ -1,4 +1,5 @@
 import type { TextSpan } from '@curbnote/common';
+import type { NoteContext } from '../types';
 import { isSuperseded } from './isSuperseded';
 import {
   containsSpan,
@@ -7,7 +8,6 @@ import {
   overlapsSpan,
   type Word,
 } from './textSearch';
-import type { NoteContext } from './types';
 
 /** The note, as one of its mentions sees it. */
 export type MentionScope = NoteContext & {

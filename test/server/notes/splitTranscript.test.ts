@@ -6,7 +6,7 @@ import {
   proposeNote,
 } from '../../support/noteHelpers';
 import { createRecording } from '../../support/recordingHelpers';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const UNNAMED_PART = {
   text: 'He could go to 700k.',

@@ -1,27 +1,27 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TextSpan } from '@curbnote/common';
-import { findDayAndTimeSpans } from './dueTime/findDayAndTimeSpans';
+import { findDayAndTimeSpans } from '../dueTime/findDayAndTimeSpans';
 import {
   findLeadingTimeWords,
   findTrailingTimeWords,
   hasDayOrTime,
   hasDayOtherThanToday,
-} from './dueTime/findTimeWords';
-import { normalizeDuePhrase } from './dueTime/normalizeDuePhrase';
-import { resolveDueTime } from './dueTime/resolveDueTime';
-import { splitDuePhrase } from './dueTime/splitDuePhrase';
+} from '../dueTime/findTimeWords';
+import { normalizeDuePhrase } from '../dueTime/normalizeDuePhrase';
+import { resolveDueTime } from '../dueTime/resolveDueTime';
+import { splitDuePhrase } from '../dueTime/splitDuePhrase';
 import {
   checkUnquotedValues,
   locatePhrase,
   type MentionScope,
-} from './sourceChecks';
+} from '../text/sourceChecks';
 import {
   containsSpan,
   findPhraseSpan,
   getSentenceContext,
   overlapsSpan,
   splitWords,
-} from './textSearch';
+} from '../text/textSearch';
 
 const PARTIAL_QUOTE_REASON = 'Your note says more about when';
 /** In "call at 5 to confirm Saturday", the day is that of something else. */

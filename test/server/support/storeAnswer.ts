@@ -1,4 +1,7 @@
-import { questionClients, questions } from '../../server/src/database/schema';
+import {
+  questionClients,
+  questions,
+} from '../../../server/src/database/schema';
 
 /** Stores an answer about `clients`, with no model call; returns its id. */
 export async function storeAnswer(

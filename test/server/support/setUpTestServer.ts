@@ -7,16 +7,16 @@ import {
   createDatabase,
   dropDatabase,
   generateDatabaseName,
-} from '../../dev/databaseAdmin';
-import { createSession } from '../../server/src/auth/sessions';
-import { buildServer } from '../../server/src/buildServer';
+} from '../../../dev/databaseAdmin';
+import { createSession } from '../../../server/src/auth/sessions';
+import { buildServer } from '../../../server/src/buildServer';
 import {
   closeDatabase,
   openDatabase,
-} from '../../server/src/database/connection';
-import { rateLimits, users } from '../../server/src/database/schema';
-import { createFileRecordingStore } from '../../server/src/recordings/fileRecordingStore';
-import { createFakeClock, TEST_TIME_ZONE } from '../fakes/fakeClock';
+} from '../../../server/src/database/connection';
+import { rateLimits, users } from '../../../server/src/database/schema';
+import { createFileRecordingStore } from '../../../server/src/recordings/fileRecordingStore';
+import { createFakeClock, TEST_TIME_ZONE } from '../../fakes/fakeClock';
 
 /** Returns `get`, `post`, `patch`, `put` and `delete`, which send `token`. */
 function createRequester(context, token) {

@@ -1,4 +1,4 @@
-import { dropDatabase } from '../../dev/databaseAdmin';
+import { dropDatabase } from '../../../dev/databaseAdmin';
 
 export default async function dropTemplateDatabase() {
   await dropDatabase(process.env.TEMPLATE_DATABASE_NAME);

@@ -1,4 +1,8 @@
-import { buildExtractedFact, buildMention, fileNote } from './noteHelpers';
+import {
+  buildExtractedFact,
+  buildMention,
+  fileNote,
+} from '../../support/noteHelpers';
 import { createClient, createFact } from './recordHelpers';
 
 export const NOT_FOUND = {

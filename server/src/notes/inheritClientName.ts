@@ -2,7 +2,7 @@ import { and, desc, eq, lt, ne } from 'drizzle-orm';
 import type { ExtractedMention } from '../ai/NoteExtractor';
 import type { QueryExecutor } from '../database/connection';
 import { notes, proposals } from '../database/schema';
-import type { NoteRow } from '../notes/noteQueries';
+import type { NoteRow } from './noteQueries';
 
 /** Returns the last client name in the earlier notes of `note`'s recording. */
 async function findPrecedingName(

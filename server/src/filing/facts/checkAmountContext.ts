@@ -6,9 +6,13 @@ import {
   RANGE_SEPARATOR,
   type TextSpan,
 } from '@curbnote/common';
-import type { ExtractedFact } from '../ai/NoteExtractor';
-import { checkUnquotedValues, type MentionScope } from './sourceChecks';
-import { expandToSentences, getSpanContext, overlapsSpan } from './textSearch';
+import type { ExtractedFact } from '../../ai/NoteExtractor';
+import { checkUnquotedValues, type MentionScope } from '../text/sourceChecks';
+import {
+  expandToSentences,
+  getSpanContext,
+  overlapsSpan,
+} from '../text/textSearch';
 
 /** The normalized words on each side of an amount, within its clause. */
 type Clause = { before: string; after: string };

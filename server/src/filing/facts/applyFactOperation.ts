@@ -5,8 +5,12 @@ import {
   normalizeText,
   RANGE_SEPARATOR,
 } from '@curbnote/common';
-import type { ExtractedFact } from '../ai/NoteExtractor';
-import { CONJUNCTION, EMPTY_LIST_VALUE, splitList } from '../facts/valueItems';
+import type { ExtractedFact } from '../../ai/NoteExtractor';
+import {
+  CONJUNCTION,
+  EMPTY_LIST_VALUE,
+  splitList,
+} from '../../facts/valueItems';
 import { isDifference } from './checkAmountContext';
 import { type CheckedValue, createPlainValue } from './readFactValue';
 

@@ -1,9 +1,9 @@
 import type { TextSpan } from '@curbnote/common';
-import type { ExtractedTask } from '../ai/NoteExtractor';
+import type { ExtractedTask } from '../../ai/NoteExtractor';
+import { parseLocalTime } from '../dueTime/localTime';
+import { resolveDueTime } from '../dueTime/resolveDueTime';
+import type { MentionScope } from '../text/sourceChecks';
 import { checkDueContext } from './checkDueContext';
-import { resolveDueTime } from './dueTime/resolveDueTime';
-import { parseLocalTime } from './localTime';
-import type { MentionScope } from './sourceChecks';
 
 export type CheckedDueTime = {
   dueAt: string | null;

@@ -3,7 +3,7 @@ import {
   NUMBER_BY_WORD,
   type TextSpan,
 } from '@curbnote/common';
-import { listSpellings, MONTHS, WEEKDAYS } from './dueTime/vocabulary';
+import { listSpellings, MONTHS, WEEKDAYS } from '../dueTime/vocabulary';
 import { getSpanContext } from './textSearch';
 
 const DAY_WORDS = [...WEEKDAYS, ...MONTHS, 'today', 'tomorrow', 'next'];
