@@ -13,7 +13,7 @@ export const METRICS = [
  * `missing` is an expected item that was not proposed, and `extra` the reverse.
  */
 export const VERDICTS = [
-  'right',
+  'correct',
   'missing',
   'extra',
   'flagged',
@@ -24,7 +24,7 @@ export type Verdict = (typeof VERDICTS)[number];
 export type Check = {
   metric: (typeof METRICS)[number];
   verdict: Verdict;
-  /** The reason with which the actual value is flagged, right or wrong. */
+  /** The reason with which the actual value is flagged, correct or wrong. */
   reviewReason?: string | null;
   expected: unknown;
   actual: unknown;
@@ -33,11 +33,11 @@ export type Check = {
 export type CaseResult = { caseId: string; checks: Check[] };
 
 export function scoreValue(
-  isRight: boolean,
+  isCorrect: boolean,
   { needsReview, reviewReason }: ReviewFlag,
 ): Pick<Check, 'verdict' | 'reviewReason'> {
   const wrongVerdict = needsReview ? 'flagged' : 'unflagged';
-  return { verdict: isRight ? 'right' : wrongVerdict, reviewReason };
+  return { verdict: isCorrect ? 'correct' : wrongVerdict, reviewReason };
 }
 
 export function matchesKeywords(text: string, keywords: RegExp[]): boolean {

@@ -15,10 +15,7 @@ export type EvaluationContext = Pick<
 };
 
 /** Resolves to null on a 5xx, so that a failed model call scores as missing. */
-export type PostRequest = <Body>(
-  url: string,
-  payload: object,
-) => Promise<Body | null>;
+type PostRequest = <Body>(url: string, payload: object) => Promise<Body | null>;
 
 export type EvaluationAccount = {
   /** Runs `operation` against the real routes, with the model of `caseId`. */

@@ -22,7 +22,10 @@ async function fileNotes(
     .flatMap(client =>
       client.notes.map(note => ({ ...note, name: client.name })),
     )
-    .sort((a, b) => Date.parse(a.capturedAt) - Date.parse(b.capturedAt));
+    .sort(
+      (first, second) =>
+        Date.parse(first.capturedAt) - Date.parse(second.capturedAt),
+    );
 
   for (const { id: caseId, name, text, capturedAt } of notes) {
     const id = randomUUID();
@@ -52,8 +55,8 @@ async function fileNotes(
   return noteIdsByCaseId;
 }
 
-/** A right answer also cites one of `evidenceNoteIds`, where there are any. */
-export function scoreAnswer(
+/** A correct answer also cites one of `evidenceNoteIds`, where there are any. */
+function scoreAnswer(
   expected: QuestionCase,
   evidenceNoteIds: string[],
   answer: Answer | null,
@@ -63,14 +66,14 @@ export function scoreAnswer(
     expected,
     actual: answer?.answer,
   };
-  const isRight =
+  const isCorrect =
     answer?.outcome === expected.outcome &&
     matchesKeywords(answer.answer, expected.keywords) &&
     !expected.forbiddenKeywords.some(keyword => keyword.test(answer.answer)) &&
     (evidenceNoteIds.length === 0 ||
       evidenceNoteIds.some(id => answer.citedNoteIds.includes(id)));
-  if (isRight) {
-    return { ...check, verdict: 'right' };
+  if (isCorrect) {
+    return { ...check, verdict: 'correct' };
   }
   return {
     ...check,

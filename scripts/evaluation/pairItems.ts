@@ -16,7 +16,7 @@ export function pairItems<Expected, Actual>(
       })),
     )
     .filter(({ similarity }) => similarity > 0)
-    .sort((a, b) => b.similarity - a.similarity);
+    .sort((first, second) => second.similarity - first.similarity);
 
   const unpairedExpected = new Set(expectedItems);
   const unpairedActual = new Set(actualItems);

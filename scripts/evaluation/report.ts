@@ -8,14 +8,14 @@ import {
 } from './Check';
 
 type MetricSummary = Record<Verdict, number> & {
-  /** The right checks over the checks that are not `extra`. */
-  rightShare: number;
-  /** The right values that the agent is nevertheless asked to check. */
-  flaggedRightCount: number;
+  /** The correct checks over the checks that are not `extra`. */
+  accuracy: number;
+  /** The correct values that the agent is nevertheless asked to check. */
+  flaggedCorrectCount: number;
 };
 
-function isFlaggedRight({ verdict, reviewReason }: Check): boolean {
-  return verdict === 'right' && Boolean(reviewReason);
+function isFlaggedCorrect({ verdict, reviewReason }: Check): boolean {
+  return verdict === 'correct' && Boolean(reviewReason);
 }
 
 export function summarizeMetric(
@@ -33,24 +33,24 @@ export function summarizeMetric(
   ) as Record<Verdict, number>;
   return {
     ...counts,
-    rightShare: counts.right / (checks.length - counts.extra),
-    flaggedRightCount: checks.filter(isFlaggedRight).length,
+    accuracy: counts.correct / (checks.length - counts.extra),
+    flaggedCorrectCount: checks.filter(isFlaggedCorrect).length,
   };
 }
 
-export function countFullyRightCases(results: CaseResult[]): number {
+export function countFullyCorrectCases(results: CaseResult[]): number {
   return results.filter(({ checks }) =>
-    checks.every(({ verdict }) => verdict === 'right'),
+    checks.every(({ verdict }) => verdict === 'correct'),
   ).length;
 }
 
-/** Maps each review reason that a right value has to the ids of its cases. */
-export function groupFlaggedRightCases(
+/** Maps each review reason that a correct value has to the ids of its cases. */
+export function groupFlaggedCorrectCases(
   results: CaseResult[],
 ): Map<string, string[]> {
   const caseIdsByReason = new Map<string, string[]>();
   for (const { caseId, checks } of results) {
-    for (const { metric, reviewReason } of checks.filter(isFlaggedRight)) {
+    for (const { metric, reviewReason } of checks.filter(isFlaggedCorrect)) {
       const reason = `${metric}: ${reviewReason}`;
       caseIdsByReason.set(reason, [
         ...(caseIdsByReason.get(reason) ?? []),
@@ -67,28 +67,28 @@ function formatValue(value: unknown): string {
 
 export function printReport(title: string, results: CaseResult[]): void {
   console.log(
-    `\n${title}: ${countFullyRightCases(results)} of ${results.length} cases fully right`,
+    `\n${title}: ${countFullyCorrectCases(results)} of ${results.length} cases fully correct`,
   );
   const rows = METRICS.flatMap(metric => {
-    const { rightShare, flaggedRightCount, flagged, unflagged, ...counts } =
+    const { accuracy, flaggedCorrectCount, flagged, unflagged, ...counts } =
       summarizeMetric(results, metric);
     const row = {
-      'right %': Number((100 * rightShare).toFixed(1)),
+      'accuracy %': Number((100 * accuracy).toFixed(1)),
       ...counts,
-      'right, flagged': flaggedRightCount,
+      'correct, flagged': flaggedCorrectCount,
       'wrong, flagged': flagged,
       'WRONG, NO FLAG': unflagged,
     };
-    return Number.isNaN(rightShare) ? [] : [[metric, row]];
+    return Number.isNaN(accuracy) ? [] : [[metric, row]];
   });
   console.table(Object.fromEntries(rows));
 
-  for (const [reason, caseIds] of groupFlaggedRightCases(results)) {
-    console.log(`right, flagged ${reason} (${caseIds.join(', ')})`);
+  for (const [reason, caseIds] of groupFlaggedCorrectCases(results)) {
+    console.log(`correct, flagged ${reason} (${caseIds.join(', ')})`);
   }
   for (const { caseId, checks } of results) {
     for (const { metric, verdict, expected, actual } of checks) {
-      if (verdict !== 'right') {
+      if (verdict !== 'correct') {
         console.log(`${caseId}, ${metric}: ${verdict}`);
         console.log(
           `  expected ${formatValue(expected)}\n  actual   ${formatValue(actual)}`,

@@ -28,11 +28,11 @@ export function scoreDueTimeParser({
     timezone: 'UTC',
   });
   const expectedPrefix = `${expectedDate}T${expectedTime ?? ''}`;
-  const isRight = actual?.dueAt?.startsWith(expectedPrefix) ?? false;
+  const isCorrect = actual?.dueAt?.startsWith(expectedPrefix) ?? false;
   return {
     metric: 'due times',
     verdict: 'missing',
-    ...(actual && scoreValue(isRight, actual)),
+    ...(actual && scoreValue(isCorrect, actual)),
     expected: { phrase, expectedDate, expectedTime },
     actual,
   };

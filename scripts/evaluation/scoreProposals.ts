@@ -4,7 +4,7 @@ import {
   normalizeName,
   type Proposal,
 } from '@curbnote/common';
-import { DateTime } from 'luxon';
+import { formatLocalTime } from '../../server/src/filing/dueTime/localTime';
 import type { ExpectedFact, ExpectedProposal, ExpectedTask } from './caseFiles';
 import { type Check, matchesKeywords, scoreValue } from './Check';
 import { pairItems } from './pairItems';
@@ -12,7 +12,7 @@ import { pairItems } from './pairItems';
 type ProposedFact = Proposal['factChanges'][number];
 type ProposedTask = Proposal['tasks'][number];
 
-function isRightClient(
+function isCorrectClient(
   expected: ExpectedProposal,
   actual: ClientMatch,
 ): boolean {
@@ -35,8 +35,8 @@ function scoreClient(expected?: ExpectedProposal, actual?: ClientMatch): Check {
   if (!expected && actual.status !== 'matched') {
     return { ...check, verdict: 'extra' };
   }
-  const isRight = expected !== undefined && isRightClient(expected, actual);
-  return { ...check, ...scoreValue(isRight, actual) };
+  const isCorrect = expected !== undefined && isCorrectClient(expected, actual);
+  return { ...check, ...scoreValue(isCorrect, actual) };
 }
 
 function hasFactKeywords(
@@ -70,23 +70,19 @@ function scoreFact(expected?: ExpectedFact, actual?: ProposedFact): Check[] {
   if (!actual) {
     return [{ metric, verdict: 'missing', expected, actual }];
   }
-  const isRight =
+  const isCorrect =
     expected !== undefined &&
     hasFactKeywords(expected, actual) &&
     (metric === 'other facts' || expected.amountCents === actual.amountCents);
-  return [{ metric, ...scoreValue(isRight, actual), expected, actual }];
+  return [{ metric, ...scoreValue(isCorrect, actual), expected, actual }];
 }
 
-function isRightDueTime(
+function isCorrectDueTime(
   expected: ExpectedTask,
   actual: ProposedTask,
   timezone: string,
 ): boolean {
-  const dueLocal =
-    actual.dueAt &&
-    DateTime.fromISO(actual.dueAt, { zone: timezone }).toFormat(
-      "yyyy-MM-dd'T'HH:mm",
-    );
+  const dueLocal = actual.dueAt && formatLocalTime(actual.dueAt, timezone);
   return dueLocal === expected.dueLocal;
 }
 
@@ -97,7 +93,7 @@ function scoreTasks(
 ): Check[] {
   const pairs = pairItems(expectedTasks, tasks, (expected, actual) =>
     matchesKeywords(actual.title, expected.keywords)
-      ? 1 + Number(isRightDueTime(expected, actual, timezone))
+      ? 1 + Number(isCorrectDueTime(expected, actual, timezone))
       : 0,
   );
   return pairs.map(({ expected, actual }) => {
@@ -107,7 +103,7 @@ function scoreTasks(
     }
     return {
       ...check,
-      ...scoreValue(isRightDueTime(expected, actual, timezone), actual),
+      ...scoreValue(isCorrectDueTime(expected, actual, timezone), actual),
     };
   });
 }
@@ -138,10 +134,10 @@ export function scoreProposals(
   // The client decides first, so that an item under the wrong client is wrong.
   const pairs = pairItems(expectedProposals, proposals, (expected, actual) => {
     const checks = scoreProposal(expected, actual, timezone);
-    const rightShare =
-      checks.filter(({ verdict }) => verdict === 'right').length /
+    const accuracy =
+      checks.filter(({ verdict }) => verdict === 'correct').length /
       checks.length;
-    return 1 + Number(isRightClient(expected, actual.clientMatch)) + rightShare;
+    return 1 + Number(isCorrectClient(expected, actual.clientMatch)) + accuracy;
   });
   return pairs.flatMap(({ expected, actual }) =>
     scoreProposal(expected, actual, timezone),

@@ -10,7 +10,7 @@ import {
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
 
-export type CleanupJob = {
+type CleanupJob = {
   /** Resolves when the run in progress has finished. */
   stop: () => Promise<void>;
 };

@@ -44,7 +44,6 @@ const listenerSchema = z
     port: variables.PORT,
     trustProxy: variables.TRUST_PROXY,
   }));
-export type ListenerSettings = z.infer<typeof listenerSchema>;
 
 const requestCountSchema = z.coerce
   .number('must be a positive integer')

@@ -12,13 +12,13 @@ import { readStatedAmount, type StatedAmount } from './readStatedAmount';
 import { resolveAmountPhrase, type ParsedAmount } from './resolveAmountPhrase';
 import { getTokenText, splitTokens, type Token } from './tokens';
 
-export type FoundAmount = ParsedAmount & {
+type FoundAmount = ParsedAmount & {
   span: TextSpan;
   /** False for "27,000", which only its digit grouping marks as an amount. */
   hasUnit: boolean;
 };
 
-export type FoundNumber = {
+type FoundNumber = {
   /** With its scale applied, to two decimal places: "1.4M" is 1400000. */
   value: number;
   span: TextSpan;

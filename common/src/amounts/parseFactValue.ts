@@ -43,7 +43,8 @@ function isBareAmount(text: string, currency: string): boolean {
   );
 }
 
-function createTextValue(
+/** Returns a value that holds no amount. */
+export function createTextValue(
   value: string,
   reviewReason: string | null,
 ): ParsedAmount {

@@ -12,7 +12,7 @@ import {
 } from './tokens';
 
 /** `scale` is that of the first scale word, or 1 where there is none. */
-export type NumberResult = ReadResult<number> & { scale: number };
+type NumberResult = ReadResult<number> & { scale: number };
 
 const SCALE_BY_WORD = new Map([
   ['thousand', 1e3],

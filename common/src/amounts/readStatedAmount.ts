@@ -27,7 +27,7 @@ const MONTHLY_SUFFIXES = createPhraseIndex([
 const RETIREMENT_PLANS = new Set(['401 k', '403 b', '457 b']);
 
 /** Whether `tokens[index]` is a number with no space before it. */
-function touchesNumber(tokens: Token[], index: number): boolean {
+function isAdjacentNumber(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   return token?.start === tokens[index - 1].end && /^\d/.test(token.text);
 }
@@ -47,7 +47,7 @@ export function readStatedAmount(
   const nextCurrency = readCurrency(tokens, number.nextIndex, userCurrency);
   // In "unit 4 $900k" the sign belongs to the number that it touches.
   const suffix =
-    nextCurrency && !touchesNumber(tokens, nextCurrency.nextIndex)
+    nextCurrency && !isAdjacentNumber(tokens, nextCurrency.nextIndex)
       ? nextCurrency
       : null;
   const currency = (suffix ?? prefix)?.value ?? null;

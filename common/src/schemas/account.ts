@@ -32,7 +32,7 @@ const passwordSchema = z
     `A password can be up to ${PASSWORD_MAX_LENGTH} characters.`,
   );
 
-export const newPasswordSchema = passwordSchema.min(
+const newPasswordSchema = passwordSchema.min(
   PASSWORD_MIN_LENGTH,
   `Use a password of at least ${PASSWORD_MIN_LENGTH} characters.`,
 );

@@ -34,7 +34,6 @@ export type NoteStatus = z.infer<typeof noteStatusSchema>;
 
 export const INPUT_MODES = ['typed', 'voice'] as const;
 export const inputModeSchema = z.enum(INPUT_MODES);
-export type InputMode = z.infer<typeof inputModeSchema>;
 
 export const noteTextSchema = createTextSchema('note', NOTE_TEXT_MAX_LENGTH);
 

@@ -17,7 +17,7 @@ export const instantInputSchema = z.iso
     return year >= 1970 && year <= 2200;
   }, 'Choose a date between 1970 and 2200.');
 
-/** Intl is slow to ask. Lower-case keys bound this by the number of zones. */
+/** Caches the slow Intl check. Lower-case keys give one entry for each zone. */
 const knownTimeZones = new Set<string>();
 
 function isTimeZone(timeZone: string): boolean {

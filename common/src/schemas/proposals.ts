@@ -18,7 +18,7 @@ import {
 import { taskStatusSchema, taskTitleSchema } from './tasks';
 
 /** `reviewReason` is shown to the agent, and is set when `needsReview` is. */
-export const reviewFlagSchema = z.object({
+const reviewFlagSchema = z.object({
   needsReview: z.boolean(),
   reviewReason: z.string().nullable(),
 });
@@ -43,7 +43,7 @@ export const factChangeSchema = factValueSchema.extend({
 });
 export type FactChange = z.infer<typeof factChangeSchema>;
 
-export const newTaskSchema = z.object({
+const newTaskSchema = z.object({
   title: z.string(),
   dueAt: instantSchema.nullable(),
   sourceSpan: textSpanSchema.nullable(),

@@ -27,7 +27,6 @@ export const claimSchema = z.object({
   text: z.string(),
   citations: z.array(citationSchema),
 });
-export type Claim = z.infer<typeof claimSchema>;
 
 export const answerSchema = z.object({
   id: z.string(),

@@ -68,7 +68,7 @@ async function sendRequest<Body = void>(
 }
 
 /** A code verifies the email, so a later code sign-in keeps the password. */
-async function signInByCode(
+async function signInWithCode(
   session: SeedSession,
   email: string,
 ): Promise<string> {
@@ -105,7 +105,7 @@ async function fileDemoNote(
   });
 }
 
-async function fillAccount(session: SeedSession): Promise<void> {
+async function populateAccount(session: SeedSession): Promise<void> {
   const today = DateTime.fromJSDate(session.state.now, {
     zone: session.timezone,
   }).startOf('day');
@@ -147,8 +147,8 @@ export async function seedDemoAccount(
   const server = buildSeedServer(dependencies, state);
   const session: SeedSession = { server, state, timezone, token: '' };
   try {
-    session.token = await signInByCode(session, email);
-    await fillAccount(session);
+    session.token = await signInWithCode(session, email);
+    await populateAccount(session);
   } catch (error) {
     // The next start would take a partial account for a seeded one.
     if (session.token) {

@@ -6,17 +6,9 @@ import {
   type SearchPlanReply,
   type SearchPlanRequest,
 } from '../../../server/src/ai/questions/QuestionAnswerer';
+import { WEEKDAYS } from '../../../server/src/filing/dueTime/vocabulary';
 import { parseModelTime, parseQuestion } from './parseQuestion';
 
-const WEEKDAYS = [
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-  'sunday',
-];
 /** "Dana Ruiz's" and "does Dana", but not the "What's" that opens a question. */
 const NAME =
   /(?<= )(?!today|tomorrow|week)(?:\p{Lu}\p{L}+ )?\p{L}+(?=['’]s\b)|(?<=\b(?:is|does|did|owe|me on) )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)?/gu;

@@ -9,7 +9,7 @@ export type ContextTask = {
   dueLocal: string | null;
 };
 
-export type ContextClient = {
+type ContextClient = {
   name: string;
   facts: Pick<Fact, 'key' | 'label' | 'value'>[];
   openTasks: ContextTask[];

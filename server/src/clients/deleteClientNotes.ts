@@ -8,6 +8,7 @@ import {
   proposals,
   tasks,
 } from '../database/schema';
+import { listMentions } from '../notes/listMentions';
 import { belongsToClient } from './clientQueries';
 
 type DeletedNote = { id: string; recordingId: string | null };
@@ -55,20 +56,10 @@ async function listDiscardedNoteIds(
       ),
     );
   const matchedClientId = sql`(${proposals.payload} ->> 'matchedClientId')::uuid`;
-  const rows = await transaction
-    .select({ noteId: notes.id })
-    .from(notes)
-    .innerJoin(
-      proposals,
-      and(eq(proposals.userId, userId), eq(proposals.noteId, notes.id)),
-    )
-    .where(
-      and(
-        eq(notes.userId, userId),
-        eq(notes.status, 'discarded'),
-        inArray(matchedClientId, clientIds),
-      ),
-    );
+  const rows = await listMentions(transaction, userId, [
+    eq(notes.status, 'discarded'),
+    inArray(matchedClientId, clientIds),
+  ]);
   return rows.map(row => row.noteId);
 }
 
@@ -92,20 +83,10 @@ async function findSharedNoteIds(
         ne(filings.clientId, clientId),
       ),
     );
-  const openProposals = await transaction
-    .select({ noteId: proposals.noteId, mention: proposals.payload })
-    .from(notes)
-    .innerJoin(
-      proposals,
-      and(eq(proposals.userId, userId), eq(proposals.noteId, notes.id)),
-    )
-    .where(
-      and(
-        eq(notes.userId, userId),
-        inArray(notes.id, noteIds),
-        eq(notes.status, 'proposed'),
-      ),
-    );
+  const openProposals = await listMentions(transaction, userId, [
+    inArray(notes.id, noteIds),
+    eq(notes.status, 'proposed'),
+  ]);
   const otherProposals = openProposals.filter(
     ({ mention }) =>
       mention.name !== null && mention.matchedClientId !== clientId,
@@ -119,7 +100,7 @@ async function deleteNotes(
   noteIds: string[],
 ): Promise<DeletedNote[]> {
   // The agent's own errands, and versions reverted under another client,
-  // outlive their source note.
+  // are kept after their source note is deleted.
   for (const table of [tasks, factVersions]) {
     await transaction
       .update(table)

@@ -6,7 +6,7 @@ import { type Database, ignoreConnectionError } from './connection';
 
 const MIGRATION_LOCK_ID = 1;
 
-/** Applies pending migrations. Instances that start together take turns. */
+/** Applies pending migrations. An advisory lock serializes concurrent instances. */
 export async function migrateDatabase(database: Database): Promise<void> {
   // Not a pooled connection: a migration can outlast the pool's query timeout.
   const { connectionString, connectionTimeoutMillis } =

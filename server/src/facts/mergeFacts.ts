@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { belongsToClient } from '../clients/clientQueries';
 import type { Transaction } from '../database/connection';
 import { facts, factVersions } from '../database/schema';
 import type { FactRow } from './factQueries';
@@ -44,7 +45,7 @@ async function joinHistories(
   source: FactRow,
   target: FactRow,
 ): Promise<void> {
-  // A deleted fact must not lend its key and label to one that has a value.
+  // The retained row supplies the key and label, so it must not be a deleted fact.
   const [retained, removed] =
     target.currentVersionId === null ? [source, target] : [target, source];
   await promoteNewestVersion(transaction, userId, [source, target]);
@@ -90,5 +91,5 @@ export async function mergeFacts(
   await transaction
     .update(facts)
     .set({ clientId: targetClientId })
-    .where(and(eq(facts.userId, userId), eq(facts.clientId, sourceClientId)));
+    .where(belongsToClient(facts, userId, sourceClientId));
 }

@@ -125,6 +125,18 @@ function findOtherFullName(
   return continuesName && isUnknownName(nextWord) ? name + suffix : null;
 }
 
+/** The result tests whether the text before or after a span matches its pattern. */
+function createContextPredicate(
+  text: string,
+  beforePattern: RegExp,
+  afterPattern: RegExp,
+): (span: TextSpan) => boolean {
+  return span => {
+    const { before, after } = getSpanContext(text, span);
+    return beforePattern.test(before) || afterPattern.test(after);
+  };
+}
+
 /** Returns a reason to doubt that the name at `spans` means `client`. */
 export function checkNameContext(
   text: string,
@@ -138,20 +150,24 @@ export function checkNameContext(
   if (otherFullName) {
     return `Your note says “${otherFullName}”`;
   }
-  const isBeside =
-    (beforePattern: RegExp, afterPattern: RegExp) =>
-    (span: TextSpan): boolean => {
-      const { before, after } = getSpanContext(text, span);
-      return beforePattern.test(before) || afterPattern.test(after);
-    };
-  if (spans.some(isBeside(NEW_CLIENT_BEFORE, NEW_CLIENT_AFTER))) {
+  if (
+    spans.some(
+      createContextPredicate(text, NEW_CLIENT_BEFORE, NEW_CLIENT_AFTER),
+    )
+  ) {
     return 'This may be a new client';
   }
-  if (spans.every(isBeside(ACQUAINTANCE_BEFORE, ACQUAINTANCE_AFTER))) {
+  if (
+    spans.every(
+      createContextPredicate(text, ACQUAINTANCE_BEFORE, ACQUAINTANCE_AFTER),
+    )
+  ) {
     return 'This may be about someone they know';
   }
   if (
-    spans.every(isBeside(PROFESSION_BEFORE, PROFESSION_AFTER)) ||
+    spans.every(
+      createContextPredicate(text, PROFESSION_BEFORE, PROFESSION_AFTER),
+    ) ||
     spans.every(span => isStreetName(text, span))
   ) {
     return 'This may not be your client';

@@ -16,7 +16,7 @@ const VALUE_MAX_LENGTH = 80;
 /** The context may take this many characters, and more for a longer note. */
 const BASE_CONTEXT_LENGTH = 1600;
 const CONTEXT_LENGTH_PER_NOTE_CHARACTER = 4;
-/** Namesakes may take this share of it, which leaves room for records. */
+/** The maximum share of that length for client names; records get the rest. */
 const NAME_LENGTH_RATIO = 0.4;
 /** Characters that the serialized request adds to each entry. */
 const ENTRY_OVERHEAD = { client: 46, fact: 7, task: 29 };

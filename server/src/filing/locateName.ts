@@ -2,7 +2,7 @@ import { findTitles, normalizeName, type TextSpan } from '@curbnote/common';
 import { listSingularForms } from './clientNameIndex';
 import { findWordSequence, splitWords, type Word } from './text/textSearch';
 
-export type LocatedName = {
+type LocatedName = {
   /** The part of the model's name that the note really holds. */
   name: string;
   isComplete: boolean;

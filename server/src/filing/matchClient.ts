@@ -86,7 +86,10 @@ function capitalizeName(name: string): string {
     : name.replace(/^the /, 'The ');
 }
 
-function createMatched(mention: ParsedName, names: IndexedName[]): ClientMatch {
+function createUniqueMatch(
+  mention: ParsedName,
+  names: IndexedName[],
+): ClientMatch {
   const { id, name } = names[0].client;
   return {
     status: 'matched',
@@ -101,7 +104,7 @@ function createMatched(mention: ParsedName, names: IndexedName[]): ClientMatch {
   };
 }
 
-function createUnmatched(
+function createUnresolvedMatch(
   status: Exclude<ClientMatch['status'], 'matched'>,
   name: string | null,
   candidates: ClientNames[],
@@ -130,7 +133,7 @@ export function matchClient(
     (name ?? '').trim().replace(TRAILING_POSSESSIVE, ''),
   );
   if (mention.tokens.length === 0) {
-    return createUnmatched('unnamed', null, [], null);
+    return createUnresolvedMatch('unnamed', null, [], null);
   }
   const names = findMatchingNames(mention, clients);
   const matches = listDistinctClients(names);
@@ -140,7 +143,7 @@ export function matchClient(
     ];
     const reason =
       candidates.length > 0 ? 'You have a client with a similar name' : null;
-    return createUnmatched(
+    return createUnresolvedMatch(
       'new',
       capitalizeName(mention.text),
       candidates,
@@ -148,8 +151,8 @@ export function matchClient(
     );
   }
   return matches.length === 1
-    ? createMatched(mention, names)
-    : createUnmatched(
+    ? createUniqueMatch(mention, names)
+    : createUnresolvedMatch(
         'ambiguous',
         mention.text,
         matches,

@@ -64,7 +64,7 @@ function matchByName(mention: Mention, scope: MatchScope): ClientMatch {
     : matchClient(statedMention, clients);
   if (!located) {
     return match === selectedMatch
-      ? suggestClients(match, findOverlookedClients(scope))
+      ? suggestClients(match, findUnextractedClients(scope))
       : addFlag(match, 'This name is not in your note');
   }
   const client = clients.find(({ id }) => id === match.clientId);
@@ -90,7 +90,7 @@ function matchByName(mention: Mention, scope: MatchScope): ClientMatch {
 }
 
 /** Returns the clients whose names the note holds but no mention does. */
-function findOverlookedClients({
+function findUnextractedClients({
   text,
   nameWords,
   mentions,
@@ -170,7 +170,10 @@ export function matchMentions(
   const countMatches = (id: string | null): number =>
     nameMatches.filter(match => id !== null && match.clientId === id).length;
 
-  function matchUnnamed(mention: Mention, match: ClientMatch): ClientMatch {
+  function matchUnnamedMention(
+    mention: Mention,
+    match: ClientMatch,
+  ): ClientMatch {
     // Beside the selected client's own mention, one with no facts is an errand.
     const isErrand =
       mention.facts.length === 0 &&
@@ -178,11 +181,11 @@ export function matchMentions(
         mention !== mentions.find(({ name }) => name === null));
     return suggestClients(
       selectedClient && !isErrand ? createMatch(selectedClient) : match,
-      findOverlookedClients(scope),
+      findUnextractedClients(scope),
     );
   }
 
-  function checkNamed(match: ClientMatch): string | null {
+  function checkNamedMatch(match: ClientMatch): string | null {
     if (selectedClient && match.clientId !== selectedClient.id) {
       return `You added this note for ${selectedClient.name}`;
     }
@@ -195,8 +198,8 @@ export function matchMentions(
     const nameMatch = nameMatches[index];
     const match =
       mention.name === null
-        ? matchUnnamed(mention, nameMatch)
-        : addFlag(nameMatch, checkNamed(nameMatch));
+        ? matchUnnamedMention(mention, nameMatch)
+        : addFlag(nameMatch, checkNamedMatch(nameMatch));
     return checkEarlierMatch(mention, match, clients);
   });
 }

@@ -18,7 +18,7 @@ const NULLABLE_FIELDS = new Set([
 ]);
 const PRONOUN = /^(?:she|he|they|her|him|them|(?:the |my )?clients?)$/i;
 
-function cleanField(fieldName: string, value: unknown): unknown {
+function sanitizeField(fieldName: string, value: unknown): unknown {
   if (typeof value !== 'string') {
     return value;
   }
@@ -27,7 +27,7 @@ function cleanField(fieldName: string, value: unknown): unknown {
   return isBlank && NULLABLE_FIELDS.has(fieldName) ? null : text;
 }
 
-function cleanName(name: string | null): string | null {
+function sanitizeName(name: string | null): string | null {
   if (name === null || PRONOUN.test(name) || normalizeName(name).length === 0) {
     return null;
   }
@@ -41,11 +41,11 @@ export function sanitizeExtraction(
 ): ExtractedMention[] {
   const mentions: ExtractedMention[] = JSON.parse(
     JSON.stringify(extraction.mentions.slice(0, NOTE_MAX_PROPOSAL_COUNT)),
-    cleanField,
+    sanitizeField,
   );
   return mentions.map(mention => ({
     ...mention,
-    name: cleanName(mention.name),
+    name: sanitizeName(mention.name),
     facts: mention.facts.slice(0, PROPOSAL_MAX_ITEM_COUNT),
     tasks: mention.tasks.slice(0, PROPOSAL_MAX_ITEM_COUNT),
     taskChanges: mention.taskChanges

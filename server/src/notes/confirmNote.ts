@@ -26,7 +26,7 @@ import {
 } from './resolveFilingTargets';
 import { applyTaskChanges } from './taskChangeQueries';
 
-/** Stands in for an empty list, so that every filed note has a filing. */
+/** Replaces an empty `confirmedProposals`, so that every filed note has a filing. */
 const NOTE_ONLY_PROPOSAL: ConfirmedProposal = {
   client: null,
   factChanges: [],

@@ -8,7 +8,7 @@ import { notes, proposals } from '../database/schema';
 import { getRecording } from '../recordings/recordingQueries';
 import type { NoteRow, ProposalRow } from './noteQueries';
 
-/** After this time, the instance that began an extraction is presumed dead. */
+/** After this time, another request may claim a `pending` note. */
 const EXTRACTION_LEASE_MS = 30_000;
 
 /** A retry replaces these fields, so that the text last sent is the one read. */

@@ -1,7 +1,8 @@
-import { and, desc, eq, lt, ne } from 'drizzle-orm';
+import { eq, lt, ne } from 'drizzle-orm';
 import type { ExtractedMention } from '../ai/NoteExtractor';
 import type { QueryExecutor } from '../database/connection';
-import { notes, proposals } from '../database/schema';
+import { notes } from '../database/schema';
+import { listMentions } from './listMentions';
 import type { NoteRow } from './noteQueries';
 
 /** Returns the last client name in the earlier notes of `note`'s recording. */
@@ -12,23 +13,12 @@ async function findPrecedingName(
   if (recordingId === null) {
     return null;
   }
-  const rows = await executor
-    .select({ payload: proposals.payload })
-    .from(notes)
-    .innerJoin(
-      proposals,
-      and(eq(proposals.userId, userId), eq(proposals.noteId, notes.id)),
-    )
-    .where(
-      and(
-        eq(notes.userId, userId),
-        eq(notes.recordingId, recordingId),
-        lt(notes.capturedAt, capturedAt),
-        ne(notes.status, 'discarded'),
-      ),
-    )
-    .orderBy(desc(notes.capturedAt), desc(proposals.mentionIndex));
-  return rows.find(row => row.payload.name !== null)?.payload.name ?? null;
+  const rows = await listMentions(executor, userId, [
+    eq(notes.recordingId, recordingId),
+    lt(notes.capturedAt, capturedAt),
+    ne(notes.status, 'discarded'),
+  ]);
+  return rows.find(row => row.mention.name !== null)?.mention.name ?? null;
 }
 
 /**

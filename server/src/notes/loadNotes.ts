@@ -32,7 +32,7 @@ export function serializeNote(
   };
 }
 
-function listIds(rows: NoteRow[], status: NoteStatus): string[] {
+function listIdsByStatus(rows: NoteRow[], status: NoteStatus): string[] {
   return rows.filter(row => row.status === status).map(row => row.id);
 }
 
@@ -46,9 +46,17 @@ export async function loadNotes(
     database,
     user,
     rows.filter(row => row.status === 'proposed'),
-    await listProposalRows(database, user.id, listIds(rows, 'proposed')),
+    await listProposalRows(
+      database,
+      user.id,
+      listIdsByStatus(rows, 'proposed'),
+    ),
   );
-  const filings = await loadFilings(database, user.id, listIds(rows, 'filed'));
+  const filings = await loadFilings(
+    database,
+    user.id,
+    listIdsByStatus(rows, 'filed'),
+  );
   return rows.map(row =>
     serializeNote(row, {
       ...reviews.get(row.id),

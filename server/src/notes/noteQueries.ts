@@ -26,7 +26,7 @@ const WRONG_STATUS_MESSAGES: Record<NoteStatus, string> = {
 
 const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
-export function isNote(userId: string, noteId: string): SQL | undefined {
+function matchNote(userId: string, noteId: string): SQL | undefined {
   return and(eq(notes.userId, userId), eq(notes.id, noteId));
 }
 
@@ -39,7 +39,7 @@ export async function getNoteRow(
   const [note] = await executor
     .select()
     .from(notes)
-    .where(isNote(userId, noteId));
+    .where(matchNote(userId, noteId));
   if (!note) {
     throw createNotFoundError('note');
   }
@@ -89,7 +89,7 @@ export async function changeNoteStatus(
   const [updatedNote] = await executor
     .update(notes)
     .set({ status: to })
-    .where(and(isNote(note.userId, note.id), inArray(notes.status, from)))
+    .where(and(matchNote(note.userId, note.id), inArray(notes.status, from)))
     .returning();
   if (!updatedNote) {
     throw new ApiError('wrong_status', WRONG_STATUS_MESSAGES[note.status]);

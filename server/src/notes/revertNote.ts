@@ -20,8 +20,8 @@ export async function revertNote(
   );
   await revertFactVersions(transaction, userId, noteId, now);
   await revertTaskChanges(transaction, note, now);
-  // The rows go, so that neither a queued update from a phone nor the revert
-  // of another note can reopen a withdrawn task.
+  // Deletes the rows instead of setting their status, so that neither a queued
+  // update nor the revert of another note can reopen these tasks.
   await transaction
     .delete(tasks)
     .where(and(eq(tasks.userId, userId), eq(tasks.sourceNoteId, noteId)));

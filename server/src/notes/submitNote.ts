@@ -84,7 +84,8 @@ async function extractProposals(
   if (mentions.length === 0 && note.clientId !== null) {
     mentions.push(EMPTY_MENTION);
   }
-  // `clientNames` still has a client that was deleted during the model call.
+  // Reusing `clientNames` records a match with a client that was deleted during
+  // the model call, so that the proposal is flagged.
   const absentNames = listAbsentNames(mentions, note.text);
   const candidates =
     absentNames.length === 0

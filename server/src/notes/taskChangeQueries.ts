@@ -2,17 +2,10 @@ import type { ConfirmedProposal, UpdateTaskBody } from '@curbnote/common';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
 import { taskChanges } from '../database/schema';
-import { getTask, parseInstant, updateTask } from '../tasks/taskQueries';
+import { isSameInstant, parseInstant } from '../tasks/instants';
+import { getTask, updateTask } from '../tasks/taskQueries';
 import type { NoteRow } from './noteQueries';
 import { createStaleProposalError } from './resolveFilingTargets';
-
-type Instant = Date | string | null;
-
-function isSameInstant(first: Instant, second: Instant): boolean {
-  return first === null || second === null
-    ? first === second
-    : new Date(first).getTime() === new Date(second).getTime();
-}
 
 /**
  * Applies the changes, and stores the values that undo them. Throws

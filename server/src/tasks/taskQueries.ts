@@ -16,6 +16,7 @@ import { buildDueSortKey, tasks } from '../database/schema';
 import { buildSearchVector } from '../database/searchVector';
 import { createNotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor } from '../http/pagination';
+import { isSameInstant, parseInstant } from './instants';
 
 type TaskRow = typeof tasks.$inferSelect;
 
@@ -29,10 +30,6 @@ type TaskInput = Pick<
 >;
 
 const sortKeySchema = z.tuple([instantInputSchema.nullable(), idSchema]);
-
-export function parseInstant(instant: string | null): Date | null {
-  return instant === null ? null : new Date(instant);
-}
 
 export function serializeTask(row: TaskRow): Task {
   return {
@@ -162,16 +159,14 @@ export async function updateTask(
 ): Promise<Task> {
   const previous = await getTask(executor, userId, taskId);
   const next = applyTaskUpdate(previous, update, now);
-  const dueAt = parseInstant(next.dueAt);
   const isEdited =
-    next.title !== previous.title ||
-    dueAt?.getTime() !== parseInstant(previous.dueAt)?.getTime();
+    next.title !== previous.title || !isSameInstant(next.dueAt, previous.dueAt);
   const [row] = await executor
     .update(tasks)
     .set({
       title: next.title,
       searchVector: buildSearchVector(next.title),
-      dueAt,
+      dueAt: parseInstant(next.dueAt),
       reminderAt: parseInstant(next.reminderAt),
       status: next.status,
       completedAt: parseInstant(next.completedAt),

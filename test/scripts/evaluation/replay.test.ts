@@ -2,7 +2,7 @@ import path from 'node:path';
 import { standInLanguageModel } from '../../../dev/server/standInLanguageModel';
 import { evaluateFile } from '../../../scripts/evaluation/evaluateFile';
 import {
-  countFullyRightCases,
+  countFullyCorrectCases,
   summarizeMetric,
 } from '../../../scripts/evaluation/report';
 import { openReplyStore } from '../../../scripts/evaluation/storedReplies';
@@ -35,11 +35,11 @@ describe('the note cases with the stored model replies', () => {
   }, EVALUATION_TIMEOUT_MS);
 
   test.each(['clients', 'amounts', 'due times'])(
-    'at least 95 percent of %s are right',
+    'at least 95 percent of %s are correct',
     metric => {
-      expect(
-        summarizeMetric(results, metric).rightShare,
-      ).toBeGreaterThanOrEqual(0.95);
+      expect(summarizeMetric(results, metric).accuracy).toBeGreaterThanOrEqual(
+        0.95,
+      );
     },
   );
 
@@ -60,13 +60,13 @@ test(
       replyStore.createLanguageModel,
     );
 
-    expect(countFullyRightCases(results)).toBeGreaterThanOrEqual(27);
+    expect(countFullyCorrectCases(results)).toBeGreaterThanOrEqual(27);
   },
   EVALUATION_TIMEOUT_MS,
 );
 
 test(
-  'the stand-in model files 80 percent of the short notes fully right',
+  'the stand-in model files 80 percent of the short notes fully correct',
   async () => {
     const results = await evaluateFixture(
       'notes.jsonl',
@@ -75,7 +75,7 @@ test(
     );
 
     expect(
-      countFullyRightCases(results) / results.length,
+      countFullyCorrectCases(results) / results.length,
     ).toBeGreaterThanOrEqual(0.8);
   },
   EVALUATION_TIMEOUT_MS,

@@ -1,5 +1,5 @@
 import {
-  groupFlaggedRightCases,
+  groupFlaggedCorrectCases,
   summarizeMetric,
 } from '../../../scripts/evaluation/report';
 
@@ -8,21 +8,21 @@ function buildResult(caseId, verdict, reviewReason) {
 }
 
 const RESULTS = [
-  buildResult('first', 'right', 'No time given'),
-  buildResult('second', 'right', 'No time given'),
-  buildResult('no flag', 'right', null),
+  buildResult('first', 'correct', 'No time given'),
+  buildResult('second', 'correct', 'No time given'),
+  buildResult('no flag', 'correct', null),
   buildResult('wrong', 'flagged', 'No time given'),
 ];
 
-test('a flagged right value counts as right and as flagged right', () => {
+test('a flagged correct value counts as correct and as flagged correct', () => {
   expect(summarizeMetric(RESULTS, 'due times')).toMatchObject({
-    right: 3,
-    flaggedRightCount: 2,
+    correct: 3,
+    flaggedCorrectCount: 2,
   });
 });
 
-test('flagged right values are grouped by their reason', () => {
-  expect([...groupFlaggedRightCases(RESULTS)]).toEqual([
+test('flagged correct values are grouped by their reason', () => {
+  expect([...groupFlaggedCorrectCases(RESULTS)]).toEqual([
     ['due times: No time given', ['first', 'second']],
   ]);
 });

@@ -32,7 +32,7 @@ const PROPOSAL = {
 
 function listErrors(proposals) {
   return scoreProposals([EXPECTED], proposals, 'America/Los_Angeles')
-    .filter(({ verdict }) => verdict !== 'right')
+    .filter(({ verdict }) => verdict !== 'correct')
     .map(({ metric, verdict }) => `${metric} ${verdict}`);
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** The Luxon format of the times in a request, in the user's time zone. */
 export const MODEL_TIME_FORMAT = 'ccc yyyy-MM-dd HH:mm';
 
-export type QuestionRequest = { question: string; currentTime: string };
+type QuestionRequest = { question: string; currentTime: string };
 
 export type SearchPlanRequest = QuestionRequest & {
   /** Clients whose name resembles a word in the question. */

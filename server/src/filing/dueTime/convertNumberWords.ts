@@ -10,21 +10,21 @@ const NUMBER_BY_ORDINAL = new Map([
 ]);
 
 /** Returns a pattern for the number words from `minimum` to `maximum`. */
-function createWordPattern(minimum: number, maximum: number): string {
+function createNumberWordPattern(minimum: number, maximum: number): string {
   const words = [...NUMBER_BY_WORD]
     .filter(([, value]) => value >= minimum && value <= maximum)
     .map(([word]) => word);
   return `(?:${words.join('|')})\\b`;
 }
 
-const ONES = createWordPattern(1, 9);
-const TWO_DIGITS = `${createWordPattern(10, 19)}|${createWordPattern(20, 90)}(?:[ -]${ONES})?`;
+const ONES = createNumberWordPattern(1, 9);
+const TWO_DIGITS = `${createNumberWordPattern(10, 19)}|${createNumberWordPattern(20, 90)}(?:[ -]${ONES})?`;
 
 export const ORDINAL_PATTERN = `(?:(?:twenty|thirty)[ -])?(?:${[...NUMBER_BY_ORDINAL.keys()].join('|')})`;
 const ORDINAL = new RegExp(`\\b${ORDINAL_PATTERN}\\b`, 'g');
 /** An hour with its minutes ("ten thirty"), or else any cardinal. */
 const CLOCK_TIME_OR_CARDINAL = new RegExp(
-  `\\b(?:(${createWordPattern(1, 12)})[ -](oh? ${ONES}|${TWO_DIGITS})|${TWO_DIGITS}|${ONES})`,
+  `\\b(?:(${createNumberWordPattern(1, 12)})[ -](oh? ${ONES}|${TWO_DIGITS})|${TWO_DIGITS}|${ONES})`,
   'g',
 );
 

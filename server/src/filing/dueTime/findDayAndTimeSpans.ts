@@ -2,23 +2,23 @@ import { NUMBER_BY_WORD, type TextSpan } from '@curbnote/common';
 import { ORDINAL_PATTERN } from './convertNumberWords';
 import { listSpellings, MONTHS, WEEKDAYS } from './vocabulary';
 
-function createWordPattern(words: string[]): string {
+function createSpellingPattern(words: string[]): string {
   return `(?:${words.flatMap(listSpellings).join('|')})\\b`;
 }
 
 const NUMBER_WORD = `(?:${[...NUMBER_BY_WORD.keys()].join('|')})\\b`;
-const NAMED_DAY = createWordPattern([
+const NAMED_DAY = createSpellingPattern([
   'today',
   'tonight',
   'tomorrow',
   ...WEEKDAYS,
 ]);
 const ORDINAL_DAY = `(?:\\d{1,2}(?:st|nd|rd|th)|${ORDINAL_PATTERN})`;
-const CALENDAR_DAY = `(?:${createWordPattern(MONTHS)}\\.? (?:${ORDINAL_DAY}|\\d{1,2})(?:,? 20\\d\\d)?|the ${ORDINAL_DAY}(?: of ${createWordPattern(MONTHS)})?|\\d{1,2}/\\d{1,2}(?:/\\d{2,4})?)`;
+const CALENDAR_DAY = `(?:${createSpellingPattern(MONTHS)}\\.? (?:${ORDINAL_DAY}|\\d{1,2})(?:,? 20\\d\\d)?|the ${ORDINAL_DAY}(?: of ${createSpellingPattern(MONTHS)})?|\\d{1,2}/\\d{1,2}(?:/\\d{2,4})?)`;
 /** These words change the day, so they belong to the span. */
 const DAY_MODIFIER = `(?:this|next|following|last|next week(?: on)?|day after|(?:a|\\d{1,2}|${NUMBER_WORD}) (?:days?|weeks?) (?:from|after))`;
 const DAY = `(?:${DAY_MODIFIER} )?(?:${NAMED_DAY}(?: next week|,? ${CALENDAR_DAY})?|${CALENDAR_DAY})`;
-const DAY_PART = createWordPattern([
+const DAY_PART = createSpellingPattern([
   'morning',
   'afternoon',
   'evening',

@@ -12,7 +12,7 @@ export type DueTimeContext = {
   previousDueAt?: string | null;
 };
 
-export type DueTime = { dueAt: string | null } & ReviewFlag;
+type DueTime = { dueAt: string | null } & ReviewFlag;
 
 const MAX_PHRASE_LENGTH = 120;
 const MAX_YEAR = 2200;

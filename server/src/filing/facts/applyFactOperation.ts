@@ -1,5 +1,6 @@
 import {
   createAmountValue,
+  createTextValue,
   type FactKey,
   type FactValue,
   normalizeText,
@@ -12,7 +13,7 @@ import {
   splitList,
 } from '../../facts/valueItems';
 import { isDifference } from './checkAmountContext';
-import { type CheckedValue, createPlainValue } from './readFactValue';
+import { type CheckedValue } from './readFactValue';
 
 /** "Oakdale or Elm" may be one name or two, so it gives all three keys. */
 function getItemKeys(value: string): Set<string> {
@@ -67,7 +68,7 @@ function removeItems(stated: CheckedValue, currentValue: string): CheckedValue {
       currentValue,
     ),
   ];
-  return createPlainValue(
+  return createTextValue(
     items.join(', ') || EMPTY_LIST_VALUE,
     unlistedItems.length > 0 ? 'This was not on their list' : null,
   );
@@ -90,7 +91,7 @@ function addDifference(
     amountCents <= 0 ||
     !Number.isSafeInteger(amountCents)
   ) {
-    return createPlainValue(
+    return createTextValue(
       `${sign > 0 ? 'Up' : 'Down'} ${difference.value}`,
       'No earlier amount to apply this to',
     );

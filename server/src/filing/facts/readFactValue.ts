@@ -1,5 +1,6 @@
 import {
   createAmountValue,
+  createTextValue,
   type FactValue,
   findAmountPhrases,
   findNumbers,
@@ -18,21 +19,13 @@ export type CheckedValue = FactValue & { reviewReason: string | null };
 /** A note's "850" may stand for 850 thousand, and its "1.2" for 1.2 million. */
 const IMPLIED_SCALES = [1, 1e3, 1e6];
 
-export function createPlainValue(
-  value: string,
-  reviewReason: string | null,
-): CheckedValue {
-  const amount = { amountCents: null, currency: null, amountPeriod: null };
-  return { ...amount, value, reviewReason };
-}
-
 function getEstimatedCents({ estimatedAmount }: ExtractedFact): number | null {
   const cents = Math.round(Math.abs(estimatedAmount ?? NaN) * 100);
   return Number.isSafeInteger(cents) ? cents : null;
 }
 
 /** Parses `amountText`. The model's estimate is a cross-check and a fallback. */
-function parseOrEstimate(
+function parseOrEstimateAmount(
   fact: ExtractedFact,
   amountText: string,
   currency: string,
@@ -41,7 +34,7 @@ function parseOrEstimate(
   const parsed = parseAmount(amountText, { currency, isHomePrice });
   const amountCents = getEstimatedCents(fact);
   if (amountCents === null) {
-    return parsed ?? createPlainValue(amountText, 'Not read as an amount');
+    return parsed ?? createTextValue(amountText, 'Not read as an amount');
   }
   if (parsed?.amountCents === amountCents) {
     return parsed;
@@ -88,7 +81,7 @@ function embedAmount(
 }
 
 /** Detects a second amount in `value` that the fact's source does not state. */
-function checkFurtherAmounts(
+function checkAdditionalAmounts(
   value: string,
   { sourceText }: ExtractedFact,
   scope: MentionScope,
@@ -116,7 +109,7 @@ function readUnquotedValue(
       reviewReason: parsed.reviewReason ?? 'Check the amount',
     };
   }
-  return createPlainValue(
+  return createTextValue(
     value,
     fact.key === 'budget' ? 'No amount given' : null,
   );
@@ -132,7 +125,7 @@ export function readFactValue(
   if (amountText === null || key === 'timing' || key === 'area') {
     return readUnquotedValue(fact, scope);
   }
-  const amount = parseOrEstimate(fact, amountText, scope.currency);
+  const amount = parseOrEstimateAmount(fact, amountText, scope.currency);
   const { span, reviewReason } = locatePhrase(amountText, sourceSpan, scope);
   const value = embedAmount(fact, amountText, amount);
   return {
@@ -142,6 +135,6 @@ export function readFactValue(
       reviewReason ??
       amount.reviewReason ??
       (span && checkAmountContext(fact, amount, { span, sourceSpan }, scope)) ??
-      (key === 'budget' ? null : checkFurtherAmounts(value, fact, scope)),
+      (key === 'budget' ? null : checkAdditionalAmounts(value, fact, scope)),
   };
 }

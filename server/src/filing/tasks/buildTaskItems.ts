@@ -76,7 +76,7 @@ function buildTaskChange(
     change.action === 'move'
       ? readDueTime(change, source.span, scope, task.dueAt)
       : null;
-  const isDoubtfulCompletion =
+  const isNegatedCompletion =
     change.action === 'complete' && NOT_DONE.test(change.sourceText);
   return {
     taskId: task.id,
@@ -88,7 +88,7 @@ function buildTaskChange(
     ...createReviewFlag(
       source.reviewReason ??
         match.reviewReason ??
-        (isDoubtfulCompletion ? 'Is this really done?' : null) ??
+        (isNegatedCompletion ? 'Is this really done?' : null) ??
         due?.reviewReason ??
         (due?.dueAt === null ? 'No new date given' : null),
     ),
@@ -139,7 +139,7 @@ export function buildTaskItems(
   for (const ownTask of ownTasks) {
     tasksByKey.delete(getTaskKey(ownTask));
   }
-  const repeatsMove = (task: ProposedTask): boolean =>
+  const duplicatesMove = (task: ProposedTask): boolean =>
     moves.some(
       move =>
         move.dueAt === task.dueAt &&
@@ -147,7 +147,7 @@ export function buildTaskItems(
     );
   return {
     tasks: [...tasksByKey.values()]
-      .filter(task => !repeatsMove(task))
+      .filter(task => !duplicatesMove(task))
       .slice(0, PROPOSAL_MAX_ITEM_COUNT),
     taskChanges: changes.filter(
       change =>

@@ -113,9 +113,9 @@ export function checkDueContext(
   const quotes = listQuotedParts(dueText, sourceSpan, scope).map(part =>
     locatePhrase(part, sourceSpan, scope),
   );
-  const doubtfulQuote = quotes.find(quote => quote.reviewReason !== null);
-  if (doubtfulQuote) {
-    return doubtfulQuote.reviewReason;
+  const flaggedQuote = quotes.find(quote => quote.reviewReason !== null);
+  if (flaggedQuote) {
+    return flaggedQuote.reviewReason;
   }
   const spans = quotes.flatMap(quote => quote.span ?? []);
   const taskScope = { ...scope, quotedSpans: [...scope.quotedSpans, ...spans] };

@@ -20,7 +20,7 @@ export function isSimilarTitle(
 }
 
 /** Whether the note's own words fit `task` better than any other of `tasks`. */
-function isSingledOut(
+function isUniqueBestMatch(
   task: Task,
   tasks: Task[],
   sourceKeywords: Set<string>,
@@ -58,12 +58,12 @@ export function matchTask(
   }
   const excludedWords = `${clientName} ${GENERIC_VERBS}`;
   const sourceKeywords = getKeywords(change.sourceText, excludedWords);
-  const isNamedInFull = [...getKeywords(task.title, excludedWords)].every(
+  const hasAllTitleKeywords = [...getKeywords(task.title, excludedWords)].every(
     keyword => sourceKeywords.has(keyword),
   );
   const isCertain =
-    (task.id === change.taskId || isNamedInFull) &&
+    (task.id === change.taskId || hasAllTitleKeywords) &&
     task.clientId === clientId &&
-    isSingledOut(task, candidates, sourceKeywords);
+    isUniqueBestMatch(task, candidates, sourceKeywords);
   return { task, reviewReason: isCertain ? null : 'Is this the right task?' };
 }

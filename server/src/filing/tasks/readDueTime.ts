@@ -5,12 +5,12 @@ import { resolveDueTime } from '../dueTime/resolveDueTime';
 import type { MentionScope } from '../text/sourceChecks';
 import { checkDueContext } from './checkDueContext';
 
-export type CheckedDueTime = {
+type CheckedDueTime = {
   dueAt: string | null;
   reviewReason: string | null;
 };
 
-function parseOrEstimate(
+function parseOrEstimateDueTime(
   { dueText, estimatedDue }: ExtractedTask,
   { capturedAt, timezone }: MentionScope,
   previousDueAt: string | null,
@@ -25,12 +25,14 @@ function parseOrEstimate(
       ? { dueAt: null, reviewReason: dueText && 'Not read as a date' }
       : { dueAt: estimate, reviewReason: 'Best guess at the date' };
   }
-  const isDisputed = estimate !== null && estimate !== parsed.dueAt;
+  const conflictsWithEstimate = estimate !== null && estimate !== parsed.dueAt;
   return {
     dueAt: parsed.dueAt,
     reviewReason:
       parsed.reviewReason ??
-      (isDisputed ? 'This date can be read more than one way' : null),
+      (conflictsWithEstimate
+        ? 'This date can be read more than one way'
+        : null),
   };
 }
 
@@ -41,7 +43,11 @@ export function readDueTime(
   scope: MentionScope,
   previousDueAt: string | null = null,
 ): CheckedDueTime {
-  const { dueAt, reviewReason } = parseOrEstimate(task, scope, previousDueAt);
+  const { dueAt, reviewReason } = parseOrEstimateDueTime(
+    task,
+    scope,
+    previousDueAt,
+  );
   return {
     dueAt,
     reviewReason:

@@ -20,7 +20,7 @@ export type MentionScope = NoteContext & {
 };
 
 /** Where a model's quote is in the note, and why to doubt it. */
-export type Quote = { span: TextSpan | null; reviewReason: string | null };
+type Quote = { span: TextSpan | null; reviewReason: string | null };
 
 /** Locates an item's `sourceText`. */
 export function locateSource(sourceText: string, scope: MentionScope): Quote {
