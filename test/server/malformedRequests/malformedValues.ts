@@ -104,3 +104,14 @@ export function selectSimilarArbitrary(validValue) {
   }
   return textArbitrary;
 }
+
+/** Returns a huge number, an unknown time zone or a bad id, by the format of `validValue`. */
+export function listInvalidReplacements(validValue) {
+  if (typeof validValue === 'number') {
+    return [2 ** 31, Number.MAX_VALUE];
+  }
+  if (validValue === TEST_TIME_ZONE) {
+    return ['Mars/Olympus_Mons'];
+  }
+  return idSchema.safeParse(validValue).success ? ['not-an-id'] : [];
+}

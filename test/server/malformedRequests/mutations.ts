@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   jsonValueArbitrary,
+  listInvalidReplacements,
   selectSimilarArbitrary,
   textArbitrary,
   UNSTORABLE_TEXTS,
@@ -57,14 +58,20 @@ export function buildMutationArbitrary({ path, value }) {
 
 /** The mutations that a field gets with any seed. */
 export function listRequiredMutations({ path, value }) {
+  const replacements = listInvalidReplacements(value).map(argument => ({
+    path,
+    operation: 'replace',
+    argument,
+  }));
   if (typeof value !== 'string') {
-    return [{ path, operation: 'repeat', argument: 2 }];
+    return [...replacements, { path, operation: 'repeat', argument: 2 }];
   }
-  return UNSTORABLE_TEXTS.map(insertedText => ({
+  const insertions = UNSTORABLE_TEXTS.map(insertedText => ({
     path,
     operation: 'insert',
     argument: { offset: 1, insertedText },
   }));
+  return [...replacements, ...insertions];
 }
 
 /** Returns a copy of `node` with `operation` applied to the value at `path`. */
