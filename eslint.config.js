@@ -1,7 +1,7 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const TOOLING_IMPORTS = {
-  regex: '^(\\.\\.?/)+(dev|test|scripts)/',
+  regex: '^(\\.\\.?/)+(dev|test|scripts)(/|$)',
   message: 'Product code must not import dev/, test/ or scripts/.',
 };
 const NATIVE_ADAPTER_IMPORTS = {
@@ -9,7 +9,7 @@ const NATIVE_ADAPTER_IMPORTS = {
   message: 'Only index.js imports src/device/native/. Use DeviceServices.',
 };
 const SERVER_IMPORTS = {
-  regex: '^(\\.\\.?/)+server/',
+  regex: '^((\\.\\.?/)+|@curbnote/)server(/|$)',
   message: 'Share code with the server through @curbnote/common.',
 };
 const DATE_FNS_INDEX_IMPORTS = {
@@ -32,7 +32,7 @@ const UI_LAYERS = ['screens', 'components', 'navigation', 'hooks'];
 
 function createLayerPattern(layerNames) {
   return {
-    regex: `^(\\.\\./)+(${layerNames.join('|')})/`,
+    regex: `^(\\.\\./)+(${layerNames.join('|')})(/|$)`,
     message: `This layer must not import ${layerNames.join(', ')}.`,
   };
 }
