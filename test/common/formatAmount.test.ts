@@ -23,6 +23,7 @@ test('a formatted amount parses back to the same cents', () => {
       });
       expect(parsed?.amountCents).toBe(amountCents);
     }),
+    { seed: 1 },
   );
 });
 

@@ -4,6 +4,7 @@ import { DEMO_NOTES } from '../../dev/server/demo/demoNotes';
 import { seedDemoAccount } from '../../dev/server/demo/seedDemoAccount';
 import { users } from '../../server/src/database/schema';
 import { TEST_TIME_ZONE } from '../fakes/fakeClock';
+import { listItems } from '../server/support/recordHelpers';
 import { setUpTestServer } from '../server/support/setUpTestServer';
 
 const context = setUpTestServer();
@@ -18,11 +19,6 @@ async function seedAndSignIn() {
     .createRequester()
     .post('/auth/login', { email: DEMO_EMAIL, password: DEMO_PASSWORD });
   return context.createRequester(response.body.token);
-}
-
-async function listItems(user, url) {
-  const response = await user.get(url);
-  return response.body.items;
 }
 
 function getDueGroup({ dueAt }) {

@@ -12,6 +12,7 @@ import { DEMO_EMAIL, DEMO_PASSWORD } from '../../dev/server/demo/demoLogin';
 import { formatSummary } from '../../dev/server/formatSummary';
 import { STAND_IN_TRANSCRIPT } from '../../dev/server/standInTranscriber';
 import { startDevServer } from '../../dev/server/startDevServer';
+import { sendJson } from '../server/support/sendJson';
 import { buildRecordingForm } from '../support/recordingHelpers';
 
 const databaseName = generateDatabaseName('test');
@@ -38,16 +39,8 @@ afterAll(async () => {
   await rm(options.recordingsDirectory, { recursive: true });
 });
 
-function postJson(url, body) {
-  return fetch(url, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(body),
-  });
-}
-
 function logInAsDemoUser({ url }) {
-  return postJson(`${url}/auth/login`, {
+  return sendJson('POST', `${url}/auth/login`, {
     email: DEMO_EMAIL,
     password: DEMO_PASSWORD,
   });
@@ -82,7 +75,7 @@ test('returns the sample transcript for a recording', async () => {
 test('prints a sign-in code', async () => {
   const log = jest.spyOn(console, 'log').mockImplementation();
 
-  await postJson(`${server.url}/auth/code/request`, {
+  await sendJson('POST', `${server.url}/auth/code/request`, {
     email: 'agent@example.com',
   });
 

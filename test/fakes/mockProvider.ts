@@ -9,7 +9,7 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import type { ProviderSettings } from '../../server/src/ai/provider';
 
-export type MockReply =
+type MockReply =
   /** Chat: the structured reply. Transcription: the body, `{ text }`. */
   | { kind: 'json'; value: unknown }
   /** Chat only: a raw assistant message. */
@@ -38,7 +38,7 @@ export type ChatRequest = {
   };
 };
 
-export type TranscriptionRequest = {
+type TranscriptionRequest = {
   headers: IncomingHttpHeaders;
   form: FormData;
 };

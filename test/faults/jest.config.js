@@ -9,7 +9,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/faults/*.test.ts'],
   globalSetup: '<rootDir>/test/faults/support/setUpRun.ts',
   transform,
-  // The scenarios take turns on one database.
+  // The scenarios share one database name, so they run in sequence.
   maxWorkers: 1,
   // Above SCENARIO_TIMEOUT_MS, so that a scenario stops its own work first.
   testTimeout: 500_000,

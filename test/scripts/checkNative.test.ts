@@ -15,11 +15,11 @@ describe('findBundleErrors', () => {
     sourcePaths: ['index.js', 'src/device/types.ts', 'node_modules/a/dev/b.js'],
   };
 
-  it('accepts a bundle of product code', () => {
+  test('accepts a bundle of product code', () => {
     expect(findBundleErrors(bundle, rules)).toEqual([]);
   });
 
-  it.each(['dev/a.ts', 'test/fakes/a.ts', 'server/src/a.ts', 'package.json'])(
+  test.each(['dev/a.ts', 'test/fakes/a.ts', 'server/src/a.ts', 'package.json'])(
     'reports the module %s',
     sourcePath => {
       const sourcePaths = ['index.js', sourcePath];
@@ -29,20 +29,20 @@ describe('findBundleErrors', () => {
     },
   );
 
-  it('reports a forbidden string', () => {
+  test('reports a forbidden string', () => {
     const code = `${bundle.code}; signIn("demo@example.com")`;
     expect(findBundleErrors({ ...bundle, code }, rules)).toEqual([
       'The bundle contains the string "demo@example.com".',
     ]);
   });
 
-  it('reports a missing string', () => {
+  test('reports a missing string', () => {
     expect(findBundleErrors({ ...bundle, code: '' }, rules)).toEqual([
       'The bundle lacks the string "https://api".',
     ]);
   });
 
-  it('reports source paths that are not relative to the project', () => {
+  test('reports source paths that are not relative to the project', () => {
     const sourcePaths = ['../other/index.js', '../other/dev/a.ts'];
     expect(findBundleErrors({ ...bundle, sourcePaths }, rules)).toEqual([
       'The source map does not list index.js.',
@@ -51,22 +51,22 @@ describe('findBundleErrors', () => {
 });
 
 describe('native packages', () => {
-  it('lists a direct dependency with native code', () => {
+  test('lists a direct dependency with native code', () => {
     expect(listNativePackages([])).toContain('@notifee/react-native');
   });
 
-  it('lists a bundled transitive dependency with native code', () => {
+  test('lists a bundled transitive dependency with native code', () => {
     const sourcePath = 'node_modules/@react-native-community/slider/index.js';
     expect(listNativePackages([sourcePath])).toContain(
       '@react-native-community/slider',
     );
   });
 
-  it('leaves out a package without native code', () => {
+  test('leaves out a package without native code', () => {
     expect(listNativePackages([])).not.toContain('axios');
   });
 
-  it('reports a package that is linked on the other platform only', () => {
+  test('reports a package that is linked on the other platform only', () => {
     const config = {
       dependencies: { sound: { platforms: { android: {}, ios: null } } },
     };
@@ -75,7 +75,7 @@ describe('native packages', () => {
     ]);
   });
 
-  it('reports a missing codegen header', () => {
+  test('reports a missing codegen header', () => {
     expect(
       findCodegenErrors('ios', ['react-native-keychain'], __dirname),
     ).toEqual([expect.stringContaining('RNKeychainSpec.h')]);

@@ -27,11 +27,11 @@ function readIosFile(filePath) {
 }
 
 describe('the version in package.json', () => {
-  it('is the version that the app shows', () => {
+  test('is the version that the app shows', () => {
     expect(APP_VERSION).toBe(version);
   });
 
-  it('is the version that Xcode builds', () => {
+  test('is the version that Xcode builds', () => {
     expect(readFileSync('ios/Version.xcconfig', 'utf8')).toContain(
       `MARKETING_VERSION = ${version}\n`,
     );
@@ -47,7 +47,7 @@ describe('Android', () => {
       .map(({ name }) => name.replace('android.permission.', ''));
   }
 
-  it('declares only the permissions that the app needs', () => {
+  test('declares only the permissions that the app needs', () => {
     expect(listPermissions({ isRemoved: false })).toEqual([
       'INTERNET',
       'POST_NOTIFICATIONS',
@@ -57,7 +57,7 @@ describe('Android', () => {
     ]);
   });
 
-  it("removes blob-util's storage permissions", () => {
+  test("removes blob-util's storage permissions", () => {
     expect(listPermissions({ isRemoved: true })).toEqual(
       expect.arrayContaining([
         'READ_EXTERNAL_STORAGE',
@@ -66,18 +66,18 @@ describe('Android', () => {
     );
   });
 
-  it('excludes app data from backups', () => {
+  test('excludes app data from backups', () => {
     expect(manifest.application).toMatchObject({
       allowBackup: 'false',
       dataExtractionRules: '@xml/data_extraction_rules',
     });
   });
 
-  it('does not mirror its English screens in a right-to-left locale', () => {
+  test('does not mirror its English screens in a right-to-left locale', () => {
     expect(manifest.application).not.toHaveProperty('supportsRtl');
   });
 
-  it.each([
+  test.each([
     ['values', lightPalette],
     ['values-night', darkPalette],
   ])("launches on the theme's canvas color in %s", (directoryName, palette) => {
@@ -88,7 +88,7 @@ describe('Android', () => {
     });
   });
 
-  it('has a transparent notification icon', async () => {
+  test('has a transparent notification icon', async () => {
     const icon = sharp(
       `${ANDROID_DIRECTORY}/res/drawable-xhdpi/ic_notification.png`,
     );
@@ -99,19 +99,19 @@ describe('Android', () => {
 describe('iOS', () => {
   const info = plist.parse(readIosFile('Info.plist'));
 
-  it('asks for the microphone only', () => {
+  test('asks for the microphone only', () => {
     expect(
       Object.keys(info).filter(key => key.endsWith('UsageDescription')),
     ).toEqual(['NSMicrophoneUsageDescription']);
   });
 
-  it('registers the icon font', () => {
+  test('registers the icon font', () => {
     expect(info.UIAppFonts).toEqual(
       readdirSync('node_modules/@react-native-vector-icons/ionicons/fonts'),
     );
   });
 
-  it('uses the scene life cycle', () => {
+  test('uses the scene life cycle', () => {
     const [scene] =
       info.UIApplicationSceneManifest.UISceneConfigurations
         .UIWindowSceneSessionRoleApplication;
@@ -120,7 +120,7 @@ describe('iOS', () => {
     );
   });
 
-  it('declares the collected data as linked and not used for tracking', () => {
+  test('declares the collected data as linked and not used for tracking', () => {
     const manifest = plist.parse(readIosFile('PrivacyInfo.xcprivacy'));
     expect(manifest.NSPrivacyCollectedDataTypes).toMatchObject(
       ['EmailAddress', 'UserID', 'AudioData', 'OtherUserContent'].map(
@@ -133,7 +133,7 @@ describe('iOS', () => {
     );
   });
 
-  it("launches on the theme's canvas colors", () => {
+  test("launches on the theme's canvas colors", () => {
     const { colors } = JSON.parse(
       readIosFile('Images.xcassets/Canvas.colorset/Contents.json'),
     );
@@ -144,7 +144,7 @@ describe('iOS', () => {
     expect(hexColors).toEqual([lightPalette.canvas, darkPalette.canvas]);
   });
 
-  it('has an app icon without an alpha channel', async () => {
+  test('has an app icon without an alpha channel', async () => {
     const icon = sharp(
       `${IOS_DIRECTORY}/Images.xcassets/AppIcon.appiconset/icon.png`,
     );

@@ -6,13 +6,13 @@ const RELEASE_URL = 'https://api.example.com';
 afterEach(() => jest.restoreAllMocks());
 
 describe('a debug build', () => {
-  it('uses the dev API even when the release URL is set', () => {
+  test('uses the dev API even when the release URL is set', () => {
     expect(resolveApiBaseUrl(false, { CURBNOTE_API_URL: RELEASE_URL })).toBe(
       'http://localhost:3000',
     );
   });
 
-  it('accepts an http URL for a physical phone', () => {
+  test('accepts an http URL for a physical phone', () => {
     const environment = { CURBNOTE_DEBUG_API_URL: 'http://laptop.local:3000' };
     expect(resolveApiBaseUrl(false, environment)).toBe(
       'http://laptop.local:3000',
@@ -21,7 +21,7 @@ describe('a debug build', () => {
 });
 
 describe('a release build', () => {
-  it.each([
+  test.each([
     [RELEASE_URL, RELEASE_URL],
     [' HTTPS://API.example.com/ ', RELEASE_URL],
     ['https://example.com:8443/api/', 'https://example.com:8443/api'],
@@ -29,7 +29,7 @@ describe('a release build', () => {
     expect(resolveApiBaseUrl(true, { CURBNOTE_API_URL: value })).toBe(expected);
   });
 
-  it.each([
+  test.each([
     undefined,
     '',
     'api.example.com',
@@ -42,7 +42,7 @@ describe('a release build', () => {
     );
   });
 
-  it('does not compile without a URL', () => {
+  test('does not compile without a URL', () => {
     jest.replaceProperty(process, 'env', {});
     expect(() =>
       transformFileSync('src/config.ts', { envName: 'production' }),

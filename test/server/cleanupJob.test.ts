@@ -6,10 +6,8 @@ import {
   users,
 } from '../../server/src/database/schema';
 import { generateEmail, requestCode } from './support/authHelpers';
+import { DAY_MS, MINUTE_MS } from './support/durations';
 import { setUpTestServer } from './support/setUpTestServer';
-
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const context = setUpTestServer();
 let logger;

@@ -1,7 +1,6 @@
-import { execSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { on, once } from 'node:events';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import {
   buildDatabaseUrl,
@@ -11,8 +10,15 @@ import { PROJECT_DIRECTORY } from '../../dev/environment';
 import { startMockProvider } from '../fakes/mockProvider';
 import { startMockSmtpServer } from '../fakes/mockSmtpServer';
 import { AMY_NOTE, buildNoteBody } from '../support/noteHelpers';
+import {
+  buildServerBundle,
+  buildServerEnvironment,
+  waitForListenerUrl,
+  waitForLogMatch,
+} from '../support/serverProcess';
 import { generateEmail } from './support/authHelpers';
 import { pauseNextCall } from './support/pauseNextCall';
+import { sendJson } from './support/sendJson';
 import { setUpTestServer } from './support/setUpTestServer';
 
 const context = setUpTestServer();
@@ -20,12 +26,9 @@ let mockProvider;
 let smtpServer;
 let serverProcess;
 let exitPromise;
-let logReader;
 let serverUrl;
 
-beforeAll(() => {
-  execSync('npm run build:server', { cwd: PROJECT_DIRECTORY, stdio: 'pipe' });
-});
+beforeAll(buildServerBundle);
 
 beforeEach(async () => {
   mockProvider = await startMockProvider();
@@ -37,7 +40,8 @@ afterEach(async () => {
   await Promise.all([exitPromise, mockProvider.close(), smtpServer.close()]);
 });
 
-function spawnServer(overrides = {}) {
+/** Runs the npm script, so that its flags and signal forwarding are tested too. */
+function spawnServer(environment) {
   serverProcess = spawn(
     'npm',
     ['run', 'start:server', '--no-update-notifier'],
@@ -45,53 +49,28 @@ function spawnServer(overrides = {}) {
       cwd: PROJECT_DIRECTORY,
       env: {
         PATH: process.env.PATH,
-        DATABASE_URL: context.databaseUrl,
-        RECORDINGS_DIRECTORY: context.recordingsDirectory,
-        SMTP_URL: smtpServer.settings.url,
-        MAIL_FROM: smtpServer.settings.from,
-        AI_BASE_URL: mockProvider.settings.baseUrl,
-        AI_API_KEY: 'api-key',
-        AI_MODEL: 'chat-model',
-        AI_TRANSCRIPTION_MODEL: 'speech-model',
-        PORT: '0',
-        ...overrides,
+        ...buildServerEnvironment({
+          databaseUrl: context.databaseUrl,
+          recordingsDirectory: context.recordingsDirectory,
+          provider: mockProvider.settings,
+          smtp: smtpServer.settings,
+          environment,
+        }),
       },
     },
   );
   exitPromise = once(serverProcess, 'exit');
-  logReader = createInterface(serverProcess.stdout);
 }
 
-async function waitForLogMatch(pattern) {
-  for await (const [line] of on(logReader, 'line', { close: ['close'] })) {
-    const match = line.match(pattern);
-    if (match) {
-      return match;
-    }
-  }
-  throw new Error(`The server exited before it logged ${pattern}`);
-}
-
-async function startServerProcess() {
+async function startServer() {
   spawnServer();
-  [serverUrl] = await waitForLogMatch(/http:\/\/127\.0\.0\.1:\d+/);
-}
-
-function sendJson(method, url, body, token = '') {
-  return fetch(serverUrl + url, {
-    method,
-    headers: {
-      'content-type': 'application/json',
-      authorization: `Bearer ${token}`,
-    },
-    body: JSON.stringify(body),
-  });
+  serverUrl = await waitForListenerUrl(serverProcess.stdout);
 }
 
 async function signInWithEmailedCode(email) {
-  await sendJson('POST', '/auth/code/request', { email });
+  await sendJson('POST', `${serverUrl}/auth/code/request`, { email });
   const [, code] = smtpServer.messages[0].source.match(/code is (\d{6})/);
-  const response = await sendJson('POST', '/auth/code/verify', {
+  const response = await sendJson('POST', `${serverUrl}/auth/code/verify`, {
     email,
     code,
     timezone: 'UTC',
@@ -100,29 +79,34 @@ async function signInWithEmailedCode(email) {
 }
 
 test('signs in with a code that it sent over SMTP', async () => {
-  await startServerProcess();
+  await startServer();
   const email = generateEmail();
 
   expect(await signInWithEmailedCode(email)).toMatchObject({ user: { email } });
 });
 
 test('on SIGTERM finishes the extraction in flight and exits with status 0', async () => {
-  await startServerProcess();
+  await startServer();
   const { token } = await signInWithEmailedCode(generateEmail());
-  await sendJson('PATCH', '/account', { aiNoticeAcknowledged: true }, token);
+  await sendJson(
+    'PATCH',
+    `${serverUrl}/account`,
+    { aiNoticeAcknowledged: true },
+    token,
+  );
   const handleChat = jest.fn();
   mockProvider.chat.setHandler(handleChat);
   const chatStarted = pauseNextCall(handleChat);
   const responsePromise = sendJson(
     'POST',
-    '/notes',
+    `${serverUrl}/notes`,
     buildNoteBody(context, { capturedAt: new Date() }),
     token,
   );
   const finishChat = await chatStarted;
 
   serverProcess.kill('SIGTERM');
-  await waitForLogMatch(/stopping/);
+  await waitForLogMatch(serverProcess.stdout, /stopping/);
   finishChat({ kind: 'json', value: { mentions: AMY_NOTE.mentions } });
 
   const response = await responsePromise;

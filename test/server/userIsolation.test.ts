@@ -7,6 +7,7 @@ import {
 } from '../support/noteHelpers';
 import { createRecording } from '../support/recordingHelpers';
 import { listIdInputs } from './support/listIdInputs';
+import { buildAnswerReply } from './support/questionHelpers';
 import { createClient, readUserRows } from './support/recordHelpers';
 import { setUpTestServer } from './support/setUpTestServer';
 
@@ -40,11 +41,7 @@ beforeEach(async () => {
   caller = await context.createUser();
   callerIds = await createRecords(caller);
   context.languageModel.extractNote.mockResolvedValue({ mentions: [] });
-  context.languageModel.answerQuestion.mockResolvedValue({
-    isOutOfScope: false,
-    claims: [],
-    excludedIds: [],
-  });
+  context.languageModel.answerQuestion.mockResolvedValue(buildAnswerReply());
 });
 
 function postNote(overrides) {

@@ -1,9 +1,10 @@
-import { on, once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { Client } from 'pg';
 import { startMockProvider } from '../../fakes/mockProvider';
 import { startMockSmtpServer } from '../../fakes/mockSmtpServer';
-import { startServerProcess } from '../../support/serverProcess';
+import {
+  startServerProcess,
+  waitForLogMatch,
+} from '../../support/serverProcess';
 import { restoreProvider } from './providerReplies';
 import { createStorage, deleteStorage } from './storage';
 
@@ -14,14 +15,12 @@ const SCENARIO_TIMEOUT_MS = 480_000;
 
 export async function startInstance(cluster, instanceIndex) {
   cluster.timeoutSignal.throwIfAborted();
-  const { url, child } = await startServerProcess({
+  cluster.instances[instanceIndex] = await startServerProcess({
     databaseUrl: cluster.databaseUrl,
     recordingsDirectory: cluster.recordingsDirectory,
     provider: cluster.mockProvider.settings,
     smtp: cluster.smtpServer.settings,
   });
-  const exitPromise = once(child, 'exit');
-  cluster.instances[instanceIndex] = { url, child, exitPromise };
 }
 
 /** Resolves with `[exitCode, signal]`. */
@@ -31,17 +30,9 @@ export function killInstance({ child, exitPromise }) {
 }
 
 /** Sends SIGTERM, and resolves when the instance has begun to stop. */
-export async function terminateInstance({ child }) {
-  const logLines = on(createInterface(child.stdout), 'line', {
-    close: ['close'],
-  });
+export function terminateInstance({ child }) {
   child.kill('SIGTERM');
-  for await (const [line] of logLines) {
-    if (line.includes('stopping')) {
-      return;
-    }
-  }
-  throw new Error('The instance exited before it logged "stopping"');
+  return waitForLogMatch(child.stdout, /stopping/);
 }
 
 /** Ends the instances' connections, and none to any other database. */

@@ -7,10 +7,11 @@ import {
   signInWithCode,
   TEST_PASSWORD,
 } from '../support/authHelpers';
+import { MINUTE_MS } from '../support/durations';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const NEW_PASSWORD = 'a brand new password';
-const RESET_WINDOW_MS = 10 * 60 * 1000;
+const RESET_WINDOW_MS = 10 * MINUTE_MS;
 
 const context = setUpTestServer();
 let email;

@@ -12,9 +12,10 @@ import {
   signInWithCode,
   TEST_PASSWORD,
 } from '../support/authHelpers';
+import { MINUTE_MS } from '../support/durations';
 import { setUpTestServer } from '../support/setUpTestServer';
 
-const CODE_LIFETIME_MS = 10 * 60 * 1000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 const context = setUpTestServer();
 let email;

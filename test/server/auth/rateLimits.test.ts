@@ -9,9 +9,8 @@ import {
   postSignUp,
   signInWithCode,
 } from '../support/authHelpers';
+import { MINUTE_MS } from '../support/durations';
 import { setUpTestServer } from '../support/setUpTestServer';
-
-const MINUTE_MS = 60 * 1000;
 
 const context = setUpTestServer();
 let email;

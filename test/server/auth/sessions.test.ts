@@ -3,10 +3,8 @@ import { eq } from 'drizzle-orm';
 import { sessions } from '../../../server/src/database/schema';
 import { TEST_NOW } from '../../fakes/fakeClock';
 import { generateEmail, postLogin, postSignUp } from '../support/authHelpers';
+import { DAY_MS, MINUTE_MS } from '../support/durations';
 import { setUpTestServer } from '../support/setUpTestServer';
-
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const context = setUpTestServer();
 

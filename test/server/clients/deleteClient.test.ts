@@ -1,9 +1,8 @@
-import { AMY_NOTE, fileNote } from '../../support/noteHelpers';
+import { AMY_NOTE, buildBudgetNote, fileNote } from '../../support/noteHelpers';
 import {
   createRecording,
   listStoredFiles,
 } from '../../support/recordingHelpers';
-import { buildBudgetNote } from '../support/buildBudgetNote';
 import {
   createClient,
   createFact,

@@ -1,12 +1,12 @@
 import {
   AMY_NOTE,
+  buildBudgetNote,
   buildExtractedTask,
   buildMention,
   confirmNote,
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { buildBudgetNote } from '../support/buildBudgetNote';
 import {
   createClient,
   mergeClient,

@@ -1,5 +1,8 @@
-import { fileNote, proposeNote } from '../../support/noteHelpers';
-import { buildBudgetNote } from '../support/buildBudgetNote';
+import {
+  buildBudgetNote,
+  fileNote,
+  proposeNote,
+} from '../../support/noteHelpers';
 import {
   createClient,
   createTask,

@@ -1,11 +1,11 @@
 import {
   acceptProposal,
   AMY_NOTE,
+  buildBudgetNote,
   confirmNote,
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
-import { buildBudgetNote } from '../support/buildBudgetNote';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();

@@ -1,5 +1,4 @@
-import { fileNote } from '../../support/noteHelpers';
-import { buildBudgetNote } from '../support/buildBudgetNote';
+import { buildBudgetNote, fileNote } from '../../support/noteHelpers';
 import {
   createClient,
   createFact,

@@ -1,6 +1,5 @@
 import { TEST_NOW } from '../../fakes/fakeClock';
-import { fileNote } from '../../support/noteHelpers';
-import { buildBudgetNote } from '../support/buildBudgetNote';
+import { buildBudgetNote, fileNote } from '../../support/noteHelpers';
 import {
   createClient,
   createFact,

@@ -8,7 +8,7 @@ function parseLocalTime(localTime) {
   return DateTime.fromSQL(localTime, { zone: ZONE }).toJSDate();
 }
 
-function resolveAt(dueText, captured = TUESDAY_3PM, previous = null) {
+function resolveDueText(dueText, captured = TUESDAY_3PM, previous = null) {
   return resolveDueTime(dueText, {
     capturedAt: parseLocalTime(captured),
     timezone: ZONE,
@@ -48,7 +48,7 @@ describe('noted on Tuesday, January 12 at 3pm', () => {
     ['Friday at quarter to one', '2027-01-15 12:45'],
     ['March twenty first at two o’clock', '2027-03-21 14:00'],
   ])('"%s" is %s, unflagged', (dueText, expected) => {
-    expectDueTime(resolveAt(dueText), expected, false);
+    expectDueTime(resolveDueText(dueText), expected, false);
   });
 
   test.each([
@@ -93,7 +93,7 @@ describe('noted on Tuesday, January 12 at 3pm', () => {
     ['ASAP', '2027-01-12 16:00'],
     ['in 4 business days at 10', '2027-01-18 10:00'],
   ])('"%s" is %s, flagged', (dueText, expected) => {
-    expectDueTime(resolveAt(dueText), expected, true);
+    expectDueTime(resolveDueText(dueText), expected, true);
   });
 });
 
@@ -108,11 +108,11 @@ test.each([
   ['in 3 business days', '2027-01-16 10:00', '2027-01-20 09:00'],
   ['the 30th', '2027-01-31 10:00', '2027-03-30 09:00'],
 ])('"%s", noted at %s, is %s, flagged', (dueText, captured, expected) => {
-  expectDueTime(resolveAt(dueText, captured), expected, true);
+  expectDueTime(resolveDueText(dueText, captured), expected, true);
 });
 
 test('a date with no time gives its reason', () => {
-  expect(resolveAt('Friday')?.reviewReason).toBe('No time given');
+  expect(resolveDueText('Friday')?.reviewReason).toBe('No time given');
 });
 
 describe('time zones', () => {
@@ -128,14 +128,14 @@ describe('time zones', () => {
   });
 
   test('days are calendar days across a daylight saving change', () => {
-    expect(resolveAt('in 2 days at 10', '2027-03-13 10:00')?.dueAt).toBe(
+    expect(resolveDueText('in 2 days at 10', '2027-03-13 10:00')?.dueAt).toBe(
       '2027-03-15T17:00:00.000Z',
     );
   });
 
   test('hours are elapsed hours across a daylight saving change', () => {
     expectDueTime(
-      resolveAt('in 2 hours', '2027-03-14 01:00'),
+      resolveDueText('in 2 hours', '2027-03-14 01:00'),
       '2027-03-14 04:00',
       false,
     );
@@ -144,7 +144,7 @@ describe('time zones', () => {
   test.each(['March 14 at 2:30am', 'Nov 7, 2027 at 1:30am'])(
     '"%s", which the clocks skip or repeat, is flagged',
     dueText => {
-      expect(resolveAt(dueText)?.reviewReason).toBe(
+      expect(resolveDueText(dueText)?.reviewReason).toBe(
         'The clocks change at this time',
       );
     },
@@ -157,7 +157,7 @@ test.each([
   ['to 4', '2027-01-11 10:30', '2027-01-12 16:00', false],
   ['Thursday at 2', '2027-01-15 10:30', '2027-01-14 14:00', false],
 ])('"%s" moves a task from %s to %s', (dueText, previous, expected, flag) => {
-  expectDueTime(resolveAt(dueText, TUESDAY_3PM, previous), expected, flag);
+  expectDueTime(resolveDueText(dueText, TUESDAY_3PM, previous), expected, flag);
 });
 
 test.each([
@@ -166,7 +166,7 @@ test.each([
   ['after the inspection', true],
   ['once the loan clears', true],
 ])('"%s" has no due time (flagged: %s)', (dueText, needsReview) => {
-  expect(resolveAt(dueText)).toMatchObject({ dueAt: null, needsReview });
+  expect(resolveDueText(dueText)).toMatchObject({ dueAt: null, needsReview });
 });
 
 test.each([
@@ -184,5 +184,5 @@ test.each([
   'in 999 years',
   'Friday '.repeat(20),
 ])('"%s" is not covered', dueText => {
-  expect(resolveAt(dueText)).toBeNull();
+  expect(resolveDueText(dueText)).toBeNull();
 });

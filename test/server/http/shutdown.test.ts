@@ -4,6 +4,7 @@ import { text } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { generateEmail } from '../support/authHelpers';
 import { pauseNextCall } from '../support/pauseNextCall';
+import { sendJson } from '../support/sendJson';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
@@ -21,10 +22,8 @@ async function waitUntil(isConditionMet) {
 
 test('a request in flight finishes, and its connection does not delay the close', async () => {
   const sendStarted = pauseNextCall(context.mailer.sendSignInCode);
-  const responsePromise = fetch(`${serverUrl}/auth/code/request`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ email: generateEmail() }),
+  const responsePromise = sendJson('POST', `${serverUrl}/auth/code/request`, {
+    email: generateEmail(),
   });
   const finishSend = await sendStarted;
 

@@ -8,6 +8,7 @@ import {
   OPEN_HOUSE_NOTE,
   proposeNote,
 } from '../../support/noteHelpers';
+import { listItems } from '../support/recordHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
@@ -19,14 +20,10 @@ beforeEach(async () => {
   note = await proposeNote(context, user, AMY_NOTE);
 });
 
-function confirmWith(overrides) {
+function confirmEditedProposal(overrides) {
   return confirmNote(user, note, [
     { ...acceptProposal(note.proposals[0]), ...overrides },
   ]);
-}
-
-async function listItems(url) {
-  return (await user.get(url)).body.items;
 }
 
 test('confirm saves the client, the budget and the task with its reminder', async () => {
@@ -59,13 +56,13 @@ test('concurrent confirms file the note once', async () => {
   ]);
 
   expect(second.body).toEqual(first.body);
-  expect(await listItems('/tasks')).toHaveLength(1);
+  expect(await listItems(user, '/tasks')).toHaveLength(1);
 });
 
 test('an edited value is stored as the agent left it', async () => {
   const edit = { value: '25M', amountCents: 2500000000, changedBy: 'user' };
 
-  const { body } = await confirmWith({
+  const { body } = await confirmEditedProposal({
     factChanges: [{ ...note.proposals[0].factChanges[0], ...edit }],
   });
 
@@ -75,7 +72,11 @@ test('an edited value is stored as the agent left it', async () => {
 test('a filing shows the value that it replaced', async () => {
   await confirmNote(user, note);
 
-  const result = await fileNote(context, user, buildBudgetNote('1.5M'));
+  const result = await fileNote(
+    context,
+    user,
+    buildBudgetNote({ Amy: '1.5M' }),
+  );
 
   expect(result.note.filings[0].factChanges).toMatchObject([
     { previousValue: '1.4M', value: '1.5M' },
@@ -83,18 +84,26 @@ test('a filing shows the value that it replaced', async () => {
 });
 
 test('notes about a new client, confirmed in turn, give one client', async () => {
-  const laterNote = await proposeNote(context, user, buildBudgetNote('1.5M'));
+  const laterNote = await proposeNote(
+    context,
+    user,
+    buildBudgetNote({ Amy: '1.5M' }),
+  );
   await confirmNote(user, note);
 
   await confirmNote(user, (await user.get(`/notes/${laterNote.id}`)).body);
 
-  expect(await listItems('/clients')).toMatchObject([
+  expect(await listItems(user, '/clients')).toMatchObject([
     { facts: [{ value: '1.5M' }] },
   ]);
 });
 
 test('a fact that changed since the review is stale, and nothing is written', async () => {
-  const { clients } = await fileNote(context, user, buildBudgetNote('1.2M'));
+  const { clients } = await fileNote(
+    context,
+    user,
+    buildBudgetNote({ Amy: '1.2M' }),
+  );
 
   const response = await confirmNote(user, note, [
     { client: { name: 'Robert' }, factChanges: [], tasks: [{ title: 'Call' }] },
@@ -102,7 +111,7 @@ test('a fact that changed since the review is stale, and nothing is written', as
   ]);
 
   expect(response.body.code).toBe('stale_proposal');
-  expect(await listItems('/clients')).toEqual(clients);
+  expect(await listItems(user, '/clients')).toEqual(clients);
   expect((await user.get(`/notes/${note.id}`)).body.status).toBe('proposed');
 });
 
@@ -110,14 +119,17 @@ test('an unconfirmed note cannot bring a deleted client back', async () => {
   const { body: client } = await user.post('/clients', { name: 'Amy' });
   await user.delete(`/clients/${client.id}`);
 
-  const response = await confirmWith({ client: { id: client.id } });
+  const response = await confirmEditedProposal({ client: { id: client.id } });
 
   expect(response.body.code).toBe('stale_proposal');
-  expect(await listItems('/clients')).toEqual([]);
+  expect(await listItems(user, '/clients')).toEqual([]);
 });
 
 test('tasks can be filed without a client', async () => {
-  const { body } = await confirmWith({ client: null, factChanges: [] });
+  const { body } = await confirmEditedProposal({
+    client: null,
+    factChanges: [],
+  });
 
   expect(body.note.filings).toMatchObject([
     { client: null, tasks: [{ clientId: null }] },
@@ -132,11 +144,11 @@ test.each([
   ],
   ['too many tasks', { tasks: Array(101).fill({ title: 'Call' }) }],
 ])('confirm refuses %s', async (_name, overrides) => {
-  expect((await confirmWith(overrides)).status).toBe(400);
+  expect((await confirmEditedProposal(overrides)).status).toBe(400);
 });
 
 test('a note can be filed under a client that was not proposed', async () => {
-  const { body } = await confirmWith({
+  const { body } = await confirmEditedProposal({
     id: undefined,
     client: { name: 'Mia' },
   });
@@ -205,7 +217,9 @@ test('a filed note cannot be discarded', async () => {
 test("another user's client is not found", async () => {
   const other = await fileNote(context, await context.createUser(), AMY_NOTE);
 
-  const response = await confirmWith({ client: { id: other.clients[0].id } });
+  const response = await confirmEditedProposal({
+    client: { id: other.clients[0].id },
+  });
 
   expect(response.status).toBe(404);
 });
@@ -213,7 +227,7 @@ test("another user's client is not found", async () => {
 test("another user's task is not found", async () => {
   const other = await fileNote(context, await context.createUser(), AMY_NOTE);
 
-  const response = await confirmWith({
+  const response = await confirmEditedProposal({
     taskChanges: [{ taskId: other.tasks[0].id, status: 'done' }],
   });
 

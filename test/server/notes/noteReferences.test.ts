@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { recordings } from '../../../server/src/database/schema';
 import { AMY_NOTE, buildNoteBody } from '../../support/noteHelpers';
+import { createRecording } from '../../support/recordingHelpers';
+import { createClient, mergeClient } from '../support/recordHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
@@ -15,12 +15,8 @@ beforeEach(async () => {
   });
 });
 
-async function createClient(name, owner = user) {
-  return (await owner.post('/clients', { name })).body;
-}
-
 test('a note for a client is proposed under them, even with nothing to file', async () => {
-  const client = await createClient('Amy');
+  const client = await createClient(user, 'Amy');
   context.languageModel.extractNote.mockResolvedValue({ mentions: [] });
 
   const response = await user.post('/notes', {
@@ -35,9 +31,9 @@ test('a note for a client is proposed under them, even with nothing to file', as
 });
 
 test('a queued note follows its client into a merge', async () => {
-  const source = await createClient('Amy');
-  const target = await createClient('Amy Chen');
-  await user.post(`/clients/${source.id}/merge`, { targetClientId: target.id });
+  const source = await createClient(user, 'Amy');
+  const target = await createClient(user, 'Amy Chen');
+  await mergeClient(user, source, target);
 
   const response = await user.post('/notes', { ...body, clientId: source.id });
 
@@ -45,7 +41,7 @@ test('a queued note follows its client into a merge', async () => {
 });
 
 test('a queued note outlives its deleted client', async () => {
-  const client = await createClient('Amy');
+  const client = await createClient(user, 'Amy');
   await user.delete(`/clients/${client.id}`);
 
   const response = await user.post('/notes', { ...body, clientId: client.id });
@@ -54,8 +50,8 @@ test('a queued note outlives its deleted client', async () => {
 });
 
 test("a deleted client's queued note is flagged under a namesake", async () => {
-  const client = await createClient('Amy Chen');
-  await createClient('Amy Park');
+  const client = await createClient(user, 'Amy Chen');
+  await createClient(user, 'Amy Park');
   await user.delete(`/clients/${client.id}`);
 
   const response = await user.post('/notes', { ...body, clientId: client.id });
@@ -64,7 +60,7 @@ test("a deleted client's queued note is flagged under a namesake", async () => {
 });
 
 test("another user's clientId is not found", async () => {
-  const client = await createClient('Amy', await context.createUser());
+  const client = await createClient(await context.createUser(), 'Amy');
 
   const response = await user.post('/notes', { ...body, clientId: client.id });
 
@@ -72,15 +68,10 @@ test("another user's clientId is not found", async () => {
 });
 
 test("another user's recordingId is not found", async () => {
-  const recordingId = randomUUID();
-  await context.database.insert(recordings).values({
-    userId: (await context.createUser()).id,
-    id: recordingId,
-    storagePath: recordingId,
-    mediaType: 'audio/wav',
-    durationSec: 1,
-    createdAt: context.clock.getNow(),
-  });
+  const { id: recordingId } = await createRecording(
+    context,
+    await context.createUser(),
+  );
 
   expect((await user.post('/notes', { ...body, recordingId })).status).toBe(
     404,

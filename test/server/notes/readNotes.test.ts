@@ -61,7 +61,7 @@ describe('GET /notes', () => {
 
   test('runs the same number of queries for more notes', async () => {
     async function addNotesAndCountQueries(amountText) {
-      await fileNote(context, user, buildBudgetNote(amountText));
+      await fileNote(context, user, buildBudgetNote({ Amy: amountText }));
       await proposeNote(context, user, AMY_NOTE);
       const query = jest.spyOn(context.database.$client, 'query');
       await user.get('/notes');
@@ -83,7 +83,9 @@ describe('GET /proposals/:id', () => {
   let url;
 
   beforeEach(async () => {
-    [client] = (await fileNote(context, user, buildBudgetNote('1.2M'))).clients;
+    [client] = (
+      await fileNote(context, user, buildBudgetNote({ Amy: '1.2M' }))
+    ).clients;
     note = await proposeNote(context, user, AMY_NOTE);
     url = `/proposals/${note.proposals[0].id}`;
   });

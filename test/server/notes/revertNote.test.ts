@@ -14,7 +14,7 @@ let factUrl;
 
 beforeEach(async () => {
   user = await context.createUser();
-  await fileNote(context, user, buildBudgetNote('1.2M'));
+  await fileNote(context, user, buildBudgetNote({ Amy: '1.2M' }));
   ({ note } = await fileNote(context, user, AMY_NOTE));
   factUrl = `/facts/${note.filings[0].factChanges[0].factId}`;
 });

@@ -7,6 +7,8 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
+import { DAY_MS } from '../support/durations';
+import { pauseNextCall } from '../support/pauseNextCall';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
@@ -23,14 +25,12 @@ beforeEach(async () => {
 
 /** Sends `body`, and resolves while its model call is in flight. */
 async function startBlockedSend() {
-  let response;
-  const resolveExtraction = await new Promise(onCalled => {
-    extractNote.mockImplementationOnce(() => new Promise(onCalled));
-    response = user.post('/notes', body);
-  });
+  const extractionStarted = pauseNextCall(extractNote);
+  const responsePromise = user.post('/notes', body);
+  const resolveExtraction = await extractionStarted;
   return function finishSend(extraction = EXTRACTION) {
     resolveExtraction(extraction);
-    return response;
+    return responsePromise;
   };
 }
 
@@ -61,7 +61,7 @@ test('a proposal creates no client', async () => {
 });
 
 test('a due time counts from the capture, not from the delivery', async () => {
-  context.clock.advanceTime(10 * 24 * 3600_000);
+  context.clock.advanceTime(10 * DAY_MS);
 
   const { body: note } = await user.post('/notes', body);
 

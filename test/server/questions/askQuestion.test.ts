@@ -3,8 +3,10 @@ import { ApiError } from '../../../server/src/http/ApiError';
 import { AMY_NOTE, fileNote } from '../../support/noteHelpers';
 import {
   askQuestion,
+  BUDGET_QUESTION,
   buildClaim,
   NOT_FOUND,
+  replyWithBudget,
   replyWithClaim,
 } from '../support/questionHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -14,13 +16,8 @@ let user;
 let note;
 let amy;
 
-const QUESTION = "What's Amy's budget?";
 const REFUSAL =
   "I only answer from your own client notes. I can't search listings, look up property data or message clients.";
-const replyWithBudget = replyWithClaim(
-  "Amy's budget is 1.4M.",
-  client => client.facts[0],
-);
 
 beforeEach(async () => {
   user = await context.createUser();
@@ -32,7 +29,7 @@ beforeEach(async () => {
 
 describe('an answer', () => {
   test('cites the source note, labelled with the client and date', async () => {
-    const { answer } = await askQuestion(context, user, QUESTION, {
+    const { answer } = await askQuestion(context, user, BUDGET_QUESTION, {
       reply: replyWithBudget,
     });
 
@@ -78,7 +75,7 @@ describe('an answer', () => {
   });
 
   test('has one citation for two records of the same note', async () => {
-    const { answer } = await askQuestion(context, user, QUESTION, {
+    const { answer } = await askQuestion(context, user, BUDGET_QUESTION, {
       reply: ({ clients: [client] }) => ({
         claims: [buildClaim('It is 1.4M.', client.notes[0], client.facts[0])],
       }),
@@ -124,7 +121,7 @@ describe('an answer', () => {
 
 describe('model calls', () => {
   test.each([
-    ['names a client', QUESTION, {}, [0, 1]],
+    ['names a client', BUDGET_QUESTION, {}, [0, 1]],
     [
       'searches across clients',
       'Who has a budget?',
@@ -150,7 +147,7 @@ describe('model calls', () => {
     const pool = context.database.$client;
     let busyCount;
 
-    await askQuestion(context, user, QUESTION, {
+    await askQuestion(context, user, BUDGET_QUESTION, {
       reply: () => {
         busyCount = pool.totalCount - pool.idleCount;
       },
@@ -169,7 +166,9 @@ describe('errors', () => {
       new ApiError(code, 'Try again.'),
     );
 
-    expect(await user.post('/questions', { text: QUESTION })).toMatchObject({
+    expect(
+      await user.post('/questions', { text: BUDGET_QUESTION }),
+    ).toMatchObject({
       status,
       body: { code },
     });
@@ -185,17 +184,21 @@ describe('errors', () => {
   test('the AI notice must be acknowledged first', async () => {
     const newUser = await context.createUser({ aiNoticeAckAt: null });
 
-    expect((await newUser.post('/questions', { text: QUESTION })).status).toBe(
-      403,
-    );
+    expect(
+      (await newUser.post('/questions', { text: BUDGET_QUESTION })).status,
+    ).toBe(403);
   });
 
   test("another user's clientId is not found", async () => {
     const otherUser = await context.createUser();
 
     expect(
-      (await otherUser.post('/questions', { text: QUESTION, clientId: amy.id }))
-        .status,
+      (
+        await otherUser.post('/questions', {
+          text: BUDGET_QUESTION,
+          clientId: amy.id,
+        })
+      ).status,
     ).toBe(404);
   });
 
@@ -203,7 +206,7 @@ describe('errors', () => {
     expect(
       (
         await user.post('/questions', {
-          text: QUESTION,
+          text: BUDGET_QUESTION,
           recordingId: randomUUID(),
         })
       ).status,

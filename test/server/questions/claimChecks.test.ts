@@ -1,34 +1,24 @@
 import { buildMention, proposeNote } from '../../support/noteHelpers';
 import {
   askQuestion,
+  askWithClaim,
   buildClaim,
   createClientWithFacts,
   fileBudgetNote,
   fileClientNote,
   NOT_FOUND,
-  replyWithClaim,
+  selectCurrentFact,
+  selectNote,
 } from '../support/questionHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;
 
-const selectCurrentFact = client => client.facts[0];
-const selectNote = client => client.notes[0];
-
 beforeEach(async () => {
   user = await context.createUser();
   await fileBudgetNote(context, user, 'Amy', '1.4 million');
 });
-
-async function askWithClaim(
-  claimText,
-  selectEntry,
-  question = "What's Amy's budget?",
-) {
-  const reply = replyWithClaim(claimText, selectEntry);
-  return (await askQuestion(context, user, question, { reply })).answer;
-}
 
 describe('a claim is dropped when it cites', () => {
   test('nothing', async () => {
@@ -41,7 +31,7 @@ describe('a claim is dropped when it cites', () => {
 
   test('an invented id', async () => {
     expect(
-      await askWithClaim('Amy is ready.', () => ({ id: 'n99' })),
+      await askWithClaim(context, user, 'Amy is ready.', () => ({ id: 'n99' })),
     ).toMatchObject(NOT_FOUND);
   });
 
@@ -53,9 +43,9 @@ describe('a claim is dropped when it cites', () => {
       '1.4 million',
     );
 
-    expect(await askWithClaim('It is 1.4M.', () => note)).toMatchObject(
-      NOT_FOUND,
-    );
+    expect(
+      await askWithClaim(context, user, 'It is 1.4M.', () => note),
+    ).toMatchObject(NOT_FOUND);
   });
 
   test('a discarded note', async () => {
@@ -65,15 +55,17 @@ describe('a claim is dropped when it cites', () => {
     });
     await user.post(`/notes/${note.id}/discard`);
 
-    expect(await askWithClaim('Amy wants a barn.', () => note)).toMatchObject(
-      NOT_FOUND,
-    );
+    expect(
+      await askWithClaim(context, user, 'Amy wants a barn.', () => note),
+    ).toMatchObject(NOT_FOUND);
   });
 
   test('a record of another client than it names', async () => {
     await createClientWithFacts(user, 'Raj', { Budget: '900K' });
 
     const answer = await askWithClaim(
+      context,
+      user,
       "Amy's budget is 900K.",
       (_amy, raj) => raj.facts[0],
       'What can Amy and Raj spend?',
@@ -97,9 +89,10 @@ test('a supported claim is kept beside a dropped one', async () => {
 });
 
 test('characters that PostgreSQL rejects are replaced in a claim', async () => {
-  expect((await askWithClaim('It is\0fine \ud800', selectNote)).answer).toBe(
-    'It is fine \ufffd',
-  );
+  expect(
+    (await askWithClaim(context, user, 'It is\0fine \ud800', selectNote))
+      .answer,
+  ).toBe('It is fine \ufffd');
 });
 
 describe('amounts', () => {
@@ -116,7 +109,12 @@ describe('amounts', () => {
     '1.2M to 1.4M',
   ])('%s is dropped when the source has 1.4M', async amountText => {
     expect(
-      await askWithClaim(`Amy's budget is ${amountText}.`, selectNote),
+      await askWithClaim(
+        context,
+        user,
+        `Amy's budget is ${amountText}.`,
+        selectNote,
+      ),
     ).toMatchObject(NOT_FOUND);
   });
 
@@ -124,14 +122,22 @@ describe('amounts', () => {
     '%s is kept when the source has 1.4M',
     async amountText => {
       expect(
-        (await askWithClaim(`Amy's budget is ${amountText}.`, selectNote))
-          .outcome,
+        (
+          await askWithClaim(
+            context,
+            user,
+            `Amy's budget is ${amountText}.`,
+            selectNote,
+          )
+        ).outcome,
       ).toBe('answered');
     },
   );
 
   test('dates and times are not amounts', async () => {
     const answer = await askWithClaim(
+      context,
+      user,
       'It rose on Jan 3 to 1.4M, as of Jan 12, 2027 at 3:00 PM.',
       selectCurrentFact,
     );
@@ -156,7 +162,15 @@ describe('amounts', () => {
       await fileClientNote(context, user, 'Dana', `Dana ${noteText}`);
 
       expect(
-        (await askWithClaim(claimText, selectNote, 'Brief me on Dana')).outcome,
+        (
+          await askWithClaim(
+            context,
+            user,
+            claimText,
+            selectNote,
+            'Brief me on Dana',
+          )
+        ).outcome,
       ).toBe(outcome);
     },
   );
@@ -168,6 +182,8 @@ describe('amounts', () => {
     });
 
     const answer = await askWithClaim(
+      context,
+      user,
       'She has 675K for 2906 Alder Ln.',
       selectCurrentFact,
       'Brief me on Dana',
@@ -180,6 +196,8 @@ describe('amounts', () => {
     await createClientWithFacts(user, 'Studio 540 LLC', { Area: 'Oakdale' });
 
     const answer = await askWithClaim(
+      context,
+      user,
       'Studio 540 LLC wants Oakdale.',
       selectCurrentFact,
       'Brief me on Studio 540',
@@ -199,7 +217,15 @@ describe('amounts', () => {
     'for "%s", the threshold in "%s" is %s',
     async (question, claimText, outcome) => {
       expect(
-        (await askWithClaim(claimText, selectCurrentFact, question)).outcome,
+        (
+          await askWithClaim(
+            context,
+            user,
+            claimText,
+            selectCurrentFact,
+            question,
+          )
+        ).outcome,
       ).toBe(outcome);
     },
   );

@@ -5,6 +5,7 @@ import {
   fileNote,
   proposeNote,
 } from '../../support/noteHelpers';
+import { DAY_MS } from '../support/durations';
 import {
   askQuestion,
   createClientWithFacts,
@@ -17,8 +18,6 @@ import { setUpTestServer } from '../support/setUpTestServer';
 
 const context = setUpTestServer();
 let user;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 beforeEach(async () => {
   user = await context.createUser();

@@ -1,16 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import {
   questionClients,
   questions,
-  recordings,
 } from '../../../server/src/database/schema';
 import { AMY_NOTE, fileNote } from '../../support/noteHelpers';
+import { createRecording } from '../../support/recordingHelpers';
 import {
   askQuestion,
+  BUDGET_QUESTION,
   createClientWithFacts,
   NOT_FOUND,
-  replyWithClaim,
+  replyWithBudget,
 } from '../support/questionHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -18,12 +18,6 @@ const context = setUpTestServer();
 let user;
 let note;
 let amy;
-
-const QUESTION = "What's Amy's budget?";
-const replyWithBudget = replyWithClaim(
-  "Amy's budget is 1.4M.",
-  client => client.facts[0],
-);
 
 beforeEach(async () => {
   user = await context.createUser();
@@ -39,17 +33,9 @@ function listRows(table) {
 
 describe('storage', () => {
   test('keeps the question with its answer and recording', async () => {
-    const recordingId = randomUUID();
-    await context.database.insert(recordings).values({
-      userId: user.id,
-      id: recordingId,
-      storagePath: 'question.m4a',
-      mediaType: 'audio/mp4',
-      durationSec: 2,
-      createdAt: context.clock.getNow(),
-    });
+    const { id: recordingId } = await createRecording(context, user);
 
-    const { answer } = await askQuestion(context, user, QUESTION, {
+    const { answer } = await askQuestion(context, user, BUDGET_QUESTION, {
       reply: replyWithBudget,
       recordingId,
     });
@@ -57,7 +43,7 @@ describe('storage', () => {
     expect(await listRows(questions)).toMatchObject([
       {
         id: answer.id,
-        text: QUESTION,
+        text: BUDGET_QUESTION,
         answer: answer.answer,
         citedNoteIds: [note.id],
         recordingId,
@@ -86,7 +72,7 @@ describe('storage', () => {
 });
 
 describe('while the model is answering', () => {
-  const replyAfter = action => async request => {
+  const replyAfterAction = action => async request => {
     await action();
     return replyWithBudget(request);
   };
@@ -95,15 +81,15 @@ describe('while the model is answering', () => {
   test('deleting a cited client removes the claims about that client', async () => {
     const { answer } = await askQuestion(context, user, 'Who has a budget?', {
       plan: { terms: ['budget'] },
-      reply: replyAfter(deleteAmy),
+      reply: replyAfterAction(deleteAmy),
     });
 
     expect(answer).toMatchObject(NOT_FOUND);
   });
 
   test('deleting the named client leaves no stored question', async () => {
-    await askQuestion(context, user, QUESTION, {
-      reply: replyAfter(deleteAmy),
+    await askQuestion(context, user, BUDGET_QUESTION, {
+      reply: replyAfterAction(deleteAmy),
     });
 
     expect(await listRows(questions)).toEqual([]);
@@ -112,8 +98,8 @@ describe('while the model is answering', () => {
   test('merging the named client links the question to the target', async () => {
     const target = await createClientWithFacts(user, 'Mrs. Chen');
 
-    await askQuestion(context, user, QUESTION, {
-      reply: replyAfter(() =>
+    await askQuestion(context, user, BUDGET_QUESTION, {
+      reply: replyAfterAction(() =>
         user.post(`/clients/${amy.id}/merge`, { targetClientId: target.id }),
       ),
     });

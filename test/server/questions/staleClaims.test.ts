@@ -1,10 +1,12 @@
 import { buildExtractedFact } from '../../support/noteHelpers';
 import {
   askQuestion,
+  askWithClaim,
   buildClaim,
   fileBudgetNote,
   fileClientNote,
-  replyWithClaim,
+  selectCurrentFact,
+  selectNote,
 } from '../support/questionHelpers';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -12,30 +14,21 @@ const context = setUpTestServer();
 let user;
 let amy;
 
-const selectCurrentFact = client => client.facts[0];
 const selectEarlierFact = client =>
   client.facts.find(fact => fact.status === 'earlier');
-const selectNote = client => client.notes[0];
 
 beforeEach(async () => {
   user = await context.createUser();
   [amy] = (await fileBudgetNote(context, user, 'Amy', '1.4 million')).clients;
 });
 
-async function askWithClaim(
-  claimText,
-  selectEntry,
-  question = "What's Amy's budget?",
-) {
-  const reply = replyWithClaim(claimText, selectEntry);
-  return (await askQuestion(context, user, question, { reply })).answer;
-}
-
 describe('after the agent edits 1.4M to 1.5M', () => {
   beforeEach(() => user.patch(`/facts/${amy.facts[0].id}`, { value: '1.5M' }));
 
   test('the answer cites the fact itself', async () => {
     const answer = await askWithClaim(
+      context,
+      user,
       "Amy's budget is 1.5M.",
       selectCurrentFact,
     );
@@ -60,14 +53,16 @@ describe('after the agent edits 1.4M to 1.5M', () => {
   ])(
     '"%s" is replaced by the current value',
     async (claimText, selectEntry) => {
-      expect((await askWithClaim(claimText, selectEntry)).answer).toBe(
-        "Amy's budget is now 1.5M.",
-      );
+      expect(
+        (await askWithClaim(context, user, claimText, selectEntry)).answer,
+      ).toBe("Amy's budget is now 1.5M.");
     },
   );
 
   test('a claim about the past is followed by the current value', async () => {
     const answer = await askWithClaim(
+      context,
+      user,
       "Amy's budget was 1.4M.",
       selectEarlierFact,
       "What was Amy's budget before?",
@@ -112,7 +107,8 @@ describe('after the agent edits 1.4M to 1.5M', () => {
 
   test('another detail of the old note is still answered', async () => {
     expect(
-      (await askWithClaim('Amy loves old porches.', selectNote)).answer,
+      (await askWithClaim(context, user, 'Amy loves old porches.', selectNote))
+        .answer,
     ).toBe('Amy loves old porches.');
   });
 });
@@ -132,6 +128,8 @@ test('a replaced value that is not an amount is corrected too', async () => {
   await user.patch(`/facts/${clients[0].facts[0].id}`, { value: 'Maplewood' });
 
   const answer = await askWithClaim(
+    context,
+    user,
     'Dana is looking in Oakdale.',
     selectNote,
     'Where is Dana looking?',
@@ -157,6 +155,8 @@ describe('after the agent removes one of two places', () => {
 
   test('a claim of the removed place is replaced', async () => {
     const answer = await askWithClaim(
+      context,
+      user,
       'Dana wants Maplewood.',
       selectNote,
       question,
@@ -167,6 +167,8 @@ describe('after the agent removes one of two places', () => {
 
   test('a claim that the place was ruled out is kept', async () => {
     const answer = await askWithClaim(
+      context,
+      user,
       'Dana has ruled out Maplewood.',
       selectEarlierFact,
       question,
@@ -177,6 +179,8 @@ describe('after the agent removes one of two places', () => {
 
   test('a claim of the remaining place is kept', async () => {
     const answer = await askWithClaim(
+      context,
+      user,
       'Dana wants Oakdale.',
       selectNote,
       question,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../support/durations';
 import {
   askQuestion,
   buildPlanReply,
@@ -61,7 +62,7 @@ describe('a search by time', () => {
 
   test('finds the notes captured in a period', async () => {
     await fileClientNote(context, user, 'Amy', 'Met Amy');
-    context.clock.advanceTime(24 * 60 * 60 * 1000);
+    context.clock.advanceTime(DAY_MS);
     await fileClientNote(context, user, 'Ben', 'Met Ben');
 
     expect(

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { utimes } from 'node:fs/promises';
+import { runCleanup } from '../../../server/src/cleanupJob';
 import { runUserTransaction } from '../../../server/src/database/runUserTransaction';
 import {
   notes,
   pendingErasures,
   questions,
 } from '../../../server/src/database/schema';
-import { deleteAbandonedRecordings } from '../../../server/src/recordings/deleteAbandonedRecordings';
 import { deleteUnreferencedRecordings } from '../../../server/src/recordings/deleteUnreferencedRecordings';
 import { erasePendingFiles } from '../../../server/src/recordings/pendingErasures';
 import { buildWav } from '../../support/buildWav';
@@ -16,10 +16,8 @@ import {
   listStoredFiles,
   uploadRecording,
 } from '../../support/recordingHelpers';
+import { DAY_MS, MINUTE_MS } from '../support/durations';
 import { setUpTestServer } from '../support/setUpTestServer';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const context = setUpTestServer();
 let user;
@@ -28,23 +26,22 @@ beforeEach(async () => {
   user = await context.createUser();
 });
 
-async function deleteAndErase(userId, recordingId) {
+async function eraseRecording(userId, recordingId) {
   await runUserTransaction(context.database, userId, transaction =>
     deleteUnreferencedRecordings(transaction, userId, [recordingId]),
   );
   await erasePendingFiles(context, context.server.log);
 }
 
-async function runCleanupAfter(durationMs) {
+async function runCleanupAfterDelay(durationMs) {
   context.clock.advanceTime(durationMs);
-  await deleteAbandonedRecordings(context);
-  await erasePendingFiles(context, context.server.log);
+  await runCleanup(context, context.server.log);
 }
 
 test('an unreferenced recording is erased with its pending erasure', async () => {
   const { id } = await createRecording(context, user);
 
-  await deleteAndErase(user.id, id);
+  await eraseRecording(user.id, id);
 
   expect(listStoredFiles(context)).toEqual([]);
   expect(await context.database.$count(pendingErasures)).toBe(0);
@@ -72,7 +69,7 @@ test.each([
     ...columns,
   });
 
-  await deleteAndErase(user.id, id);
+  await eraseRecording(user.id, id);
 
   expect(listStoredFiles(context)).toHaveLength(1);
 });
@@ -80,7 +77,7 @@ test.each([
 test("another user's recording is kept", async () => {
   const { id } = await createRecording(context, await context.createUser());
 
-  await deleteAndErase(user.id, id);
+  await eraseRecording(user.id, id);
 
   expect(listStoredFiles(context)).toHaveLength(1);
 });
@@ -90,7 +87,7 @@ test('the next call finishes an erasure that failed', async () => {
   jest
     .spyOn(context.recordingStore, 'erasePath')
     .mockRejectedValueOnce(new Error('EIO'));
-  await deleteAndErase(user.id, id);
+  await eraseRecording(user.id, id);
   expect(listStoredFiles(context)).toHaveLength(1);
 
   await erasePendingFiles(context, context.server.log);
@@ -107,7 +104,7 @@ test.each([
     context.transcriber.transcribeAudio.mockRejectedValue(new Error('timeout'));
     await uploadRecording(user);
 
-    await runCleanupAfter(dayCount * DAY_MS);
+    await runCleanupAfterDelay(dayCount * DAY_MS);
 
     expect(listStoredFiles(context)).toHaveLength(expectedCount);
   },
@@ -121,7 +118,7 @@ test.each([
   async (dayCount, expectedCount) => {
     await createRecording(context, user);
 
-    await runCleanupAfter(dayCount * DAY_MS);
+    await runCleanupAfterDelay(dayCount * DAY_MS);
 
     expect(listStoredFiles(context)).toHaveLength(expectedCount);
   },
@@ -131,7 +128,7 @@ test('cleanup keeps the recording of a note', async () => {
   const { id } = await createRecording(context, user);
   await proposeNote(context, user, { inputMode: 'voice', recordingId: id });
 
-  await runCleanupAfter(30 * DAY_MS);
+  await runCleanupAfterDelay(30 * DAY_MS);
 
   expect(listStoredFiles(context)).toHaveLength(1);
 });
@@ -146,7 +143,7 @@ test.each([
     const now = context.clock.getNow();
     await utimes(listStoredFiles(context)[0], now, now);
 
-    await runCleanupAfter(minuteCount * MINUTE_MS);
+    await runCleanupAfterDelay(minuteCount * MINUTE_MS);
 
     expect(listStoredFiles(context)).toHaveLength(expectedCount);
   },

@@ -5,6 +5,8 @@ import {
 } from '../../support/noteHelpers';
 import { createClient, createFact } from './recordHelpers';
 
+export const BUDGET_QUESTION = "What's Amy's budget?";
+
 export const NOT_FOUND = {
   outcome: 'not_found',
   answer: 'I have nothing on that yet.',
@@ -51,6 +53,19 @@ export function replyWithClaim(text, selectEntry) {
   });
 }
 
+export function selectCurrentFact(client) {
+  return client.facts[0];
+}
+
+export function selectNote(client) {
+  return client.notes[0];
+}
+
+export const replyWithBudget = replyWithClaim(
+  "Amy's budget is 1.4M.",
+  selectCurrentFact,
+);
+
 /**
  * Asks a question, to which the model replies with `plan` and with the result
  * of `reply(request)`. Returns the answer and the model's `AnswerRequest`.
@@ -72,6 +87,18 @@ export async function askQuestion(
   const response = await user.post('/questions', { text, ...body });
   expect(response).toMatchObject({ status: 200 });
   return { answer: response.body, request };
+}
+
+/** Returns the answer when the model's one claim cites what `selectEntry` returns. */
+export async function askWithClaim(
+  context,
+  user,
+  claimText,
+  selectEntry,
+  question = BUDGET_QUESTION,
+) {
+  const reply = replyWithClaim(claimText, selectEntry);
+  return (await askQuestion(context, user, question, { reply })).answer;
 }
 
 export function listContextNames(request) {

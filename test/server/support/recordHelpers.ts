@@ -28,6 +28,11 @@ export function mergeClient(user, source, target) {
   );
 }
 
+/** Returns the items of the first page at `url`. */
+export async function listItems(user, url) {
+  return (await readSuccessBody(user.get(url))).items;
+}
+
 /** Follows `nextCursor` from `url`, which has a query; returns each page's items. */
 export async function listPages(user, url) {
   let page = await readSuccessBody(user.get(url));

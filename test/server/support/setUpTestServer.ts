@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -17,6 +16,7 @@ import {
 import { rateLimits, users } from '../../../server/src/database/schema';
 import { createFileRecordingStore } from '../../../server/src/recordings/fileRecordingStore';
 import { createFakeClock, TEST_TIME_ZONE } from '../../fakes/fakeClock';
+import { generateEmail } from './authHelpers';
 
 /** Returns `get`, `post`, `patch`, `put` and `delete`, which send `token`. */
 function createRequester(context, token) {
@@ -49,7 +49,7 @@ async function createUser(context, overrides) {
   const [user] = await context.database
     .insert(users)
     .values({
-      email: `${randomUUID()}@example.com`,
+      email: generateEmail(),
       timezone: TEST_TIME_ZONE,
       aiNoticeAckAt: now,
       createdAt: now,
