@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+/** A worker's pool holds up to 10 of PostgreSQL's default 100 connections. */
+const MAX_WORKER_COUNT = 6;
+
 const APP_PACKAGES_TO_TRANSFORM = [
   'react-native',
   '@react-native',
@@ -31,6 +36,10 @@ function ignoreAllPackagesExcept(packagePrefixes) {
 
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: Math.min(
+    Math.max(availableParallelism() - 1, 1),
+    MAX_WORKER_COUNT,
+  ),
   projects: [
     {
       displayName: 'app',
