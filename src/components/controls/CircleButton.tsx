@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   createFloatingStyle,
   createThemedHook,
   RADIUS,
   SIZE,
 } from '../../theme';
-import { Icon, type IconName } from '../primitives/Icon';
+import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
-
-type Props = {
-  icon: IconName;
-  accessibilityLabel: string;
-  onPress: () => void;
-  iconSize?: number;
-  style?: StyleProp<ViewStyle>;
-};
+import type { IconButtonProps } from './IconButton';
 
 export function CircleButton({
   icon,
@@ -23,7 +16,7 @@ export function CircleButton({
   onPress,
   iconSize = 22,
   style,
-}: Props): ReactElement {
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable

@@ -4,7 +4,7 @@ import { SIZE } from '../../theme';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 
-type Props = {
+export type IconButtonProps = {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
@@ -19,7 +19,7 @@ export function IconButton({
   onPress,
   iconSize,
   style,
-}: Props): ReactElement {
+}: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={accessibilityLabel}
