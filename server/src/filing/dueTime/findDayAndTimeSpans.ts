@@ -38,8 +38,14 @@ const DAY_AND_TIME = new RegExp(
 /** Finds each day that a clock time follows in free text: "Friday at 10". */
 export function findDayAndTimeSpans(text: string): TextSpan[] {
   // One space for each whitespace character keeps the offsets valid.
-  return Array.from(text.replace(/\s/g, ' ').matchAll(DAY_AND_TIME), match => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const spacedText = text.replace(/\s/g, ' ');
+  const spans: TextSpan[] = [];
+  // `matchAll` copies the pattern, and after a garbage collection V8 compiles
+  // the copy again, which blocks the event loop for over 100 ms.
+  let match = DAY_AND_TIME.exec(spacedText);
+  while (match) {
+    spans.push({ start: match.index, end: DAY_AND_TIME.lastIndex });
+    match = DAY_AND_TIME.exec(spacedText);
+  }
+  return spans;
 }
