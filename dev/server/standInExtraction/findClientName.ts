@@ -1,5 +1,5 @@
 import { normalizeName } from '@curbnote/common';
-import { listSingularForms } from '../../../server/src/filing/clientNameIndex';
+import { listSingularForms } from '../../../server/src/filing/clients/clientNameIndex';
 import { TASK_WORDS } from './extractTasks';
 
 const SUBJECT_VERBS =

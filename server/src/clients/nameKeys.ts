@@ -1,10 +1,10 @@
 import { normalizeName } from '@curbnote/common';
-import { listSingularForms } from '../filing/clientNameIndex';
+import { listSingularForms } from '../filing/clients/clientNameIndex';
 import {
   listSoundCodes,
   MIN_PREFIX_LENGTH,
-} from '../filing/findSimilarClients';
-import { listNicknames } from '../filing/nicknames';
+} from '../filing/clients/findSimilarClients';
+import { listNicknames } from '../filing/clients/nicknames';
 
 /** A name can match `text` only if it has one of these keys. */
 export function listWordKeys(text: string): string[] {

@@ -6,8 +6,8 @@ import {
   type Task,
 } from '@curbnote/common';
 import type { ContextTask, ExtractionRequest } from '../ai/NoteExtractor';
+import { findMentionedClients } from './clients/findMentionedClients';
 import { formatLocalTime } from './dueTime/localTime';
-import { findMentionedClients } from './findMentionedClients';
 import { countSharedKeywords, getKeywords } from './text/keywords';
 import { truncateText } from './text/truncateText';
 

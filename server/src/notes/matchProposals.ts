@@ -1,7 +1,7 @@
 import type { ClientMatch } from '@curbnote/common';
 import { listClientNames } from '../clients/nameQueries';
 import type { Database } from '../database/connection';
-import { matchMentions } from '../filing/matchMentions';
+import { matchMentions } from '../filing/clients/matchMentions';
 import { groupBy } from './groupBy';
 import type { NoteRow, ProposalRow } from './noteQueries';
 

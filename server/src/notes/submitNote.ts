@@ -7,12 +7,12 @@ import { listClientNames } from '../clients/nameQueries';
 import type { Database } from '../database/connection';
 import { runUserTransaction } from '../database/runUserTransaction';
 import type { ServerDependencies } from '../dependencies';
+import { locateName, splitNameWords } from '../filing/clients/locateName';
+import { matchMentions } from '../filing/clients/matchMentions';
 import {
   buildExtractionContext,
   selectContextClientIds,
 } from '../filing/extractionContext';
-import { locateName, splitNameWords } from '../filing/locateName';
-import { matchMentions } from '../filing/matchMentions';
 import { sanitizeExtraction } from '../filing/sanitizeExtraction';
 import { listOpenTasks } from '../tasks/listOpenTasks';
 import {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { listClientNames } from '../../../server/src/clients/nameQueries';
-import { findMentionedClients } from '../../../server/src/filing/findMentionedClients';
-import { matchClient } from '../../../server/src/filing/matchClient';
+import { findMentionedClients } from '../../../server/src/filing/clients/findMentionedClients';
+import { matchClient } from '../../../server/src/filing/clients/matchClient';
 import { buildMention, proposeNote } from '../../support/noteHelpers';
 import {
   createClient,

@@ -1,8 +1,8 @@
-import { findMentionedClients } from '../../../server/src/filing/findMentionedClients';
+import { findMentionedClients } from '../../../server/src/filing/clients/findMentionedClients';
 import {
   listMatchingClients,
   matchClient,
-} from '../../../server/src/filing/matchClient';
+} from '../../../server/src/filing/clients/matchClient';
 
 function buildClients(names) {
   return names.map(name => ({ id: `id of ${name}`, name, aliases: [] }));

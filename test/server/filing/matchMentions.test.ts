@@ -1,4 +1,4 @@
-import { matchMentions } from '../../../server/src/filing/matchMentions';
+import { matchMentions } from '../../../server/src/filing/clients/matchMentions';
 import { buildExtractedTask, buildMention } from '../../support/noteHelpers';
 
 const CLIENT_NAMES = ['Amy Chen', 'Robert Diaz', 'Tom and Lisa Henderson'];

@@ -1,5 +1,5 @@
 import { standInQuestionAnswerer } from '../../../dev/server/standInAnswers/standInQuestionAnswerer';
-import { findMentionedClients } from '../../../server/src/filing/findMentionedClients';
+import { findMentionedClients } from '../../../server/src/filing/clients/findMentionedClients';
 import cases from '../../fixtures/questions.json';
 import { buildMention, fileNote } from '../../support/noteHelpers';
 import { buildAnswerReply, listContextNames } from '../support/questionHelpers';

@@ -1,6 +1,6 @@
 import { parseFactValue } from '@curbnote/common';
 import { buildProposal } from '../../../server/src/filing/buildProposal';
-import { createMatch } from '../../../server/src/filing/matchMentions';
+import { createMatch } from '../../../server/src/filing/clients/matchMentions';
 import { TEST_NOW, TEST_TIME_ZONE } from '../../fakes/fakeClock';
 import { buildExtractedFact, buildMention } from '../../support/noteHelpers';
 

@@ -1,4 +1,5 @@
-import { listSingularForms } from '../../filing/clientNameIndex';
+import { listSingularForms } from '../../filing/clients/clientNameIndex';
+import { INITIAL_OR_NUMBER } from '../../filing/clients/findMentionedClients';
 
 function createWordSet(words: string): Set<string> {
   return new Set(words.trim().split(/\s+/));
@@ -24,8 +25,6 @@ const COMMON_WORDS = createWordSet(`
   bay beach brook church creek field forest garden grove hill lake park ridge river
   court lane place street way east north south west
 `);
-
-const INITIAL_OR_NUMBER = /^(?:[a-z]|\d+)$/;
 
 /** `token` must be normalized. */
 export function isCalendarWord(token: string): boolean {

@@ -1,8 +1,11 @@
 import type { ClientNames } from '@curbnote/common';
 import type { QuestionAnswerer } from '../../ai/questions/QuestionAnswerer';
 import type { NameFilter } from '../../clients/nameQueries';
-import { findMentionedClients } from '../../filing/findMentionedClients';
-import { listMatchingClients, matchClient } from '../../filing/matchClient';
+import { findMentionedClients } from '../../filing/clients/findMentionedClients';
+import {
+  listMatchingClients,
+  matchClient,
+} from '../../filing/clients/matchClient';
 import { createNotFoundError } from '../../http/ApiError';
 import { formatModelTime } from '../localTime';
 import type { Question } from '../Question';

@@ -1,5 +1,5 @@
 import { type ClientNames, normalizeName } from '@curbnote/common';
-import { listMatchingClients } from '../../filing/matchClient';
+import { listMatchingClients } from '../../filing/clients/matchClient';
 import type { Word } from './splitWords';
 
 /** The words from `startIndex` up to `endIndex`, which is exclusive. */

@@ -1,5 +1,5 @@
 import { normalizeText } from '@curbnote/common';
-import { WORD_BY_SPELLING } from './dueTime/vocabulary';
+import { WORD_BY_SPELLING } from '../dueTime/vocabulary';
 
 const COMMON_WORDS = new Set([
   ...WORD_BY_SPELLING.keys(),

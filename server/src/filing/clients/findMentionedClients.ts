@@ -7,7 +7,7 @@ import {
 } from './clientNameIndex';
 
 /** An initial or a number in a client's name is in too many notes to count. */
-const INITIAL_OR_NUMBER = /^(?:[a-z]|\d+)$/;
+export const INITIAL_OR_NUMBER = /^(?:[a-z]|\d+)$/;
 
 /**
  * Returns the clients that have a name token in `text`. More tokens rank

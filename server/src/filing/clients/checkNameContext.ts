@@ -4,11 +4,11 @@ import {
   normalizeText,
   type TextSpan,
 } from '@curbnote/common';
-import type { ExtractedMention } from '../ai/NoteExtractor';
+import type { ExtractedMention } from '../../ai/NoteExtractor';
+import { isRetracted } from '../text/isSuperseded';
+import { countSharedKeywords, getKeywords } from '../text/keywords';
+import { getSentenceContext, getSpanContext } from '../text/textSearch';
 import { isCommonWord } from './commonWords';
-import { isRetracted } from './text/isSuperseded';
-import { countSharedKeywords, getKeywords } from './text/keywords';
-import { getSentenceContext, getSpanContext } from './text/textSearch';
 
 const PREVIOUS_WORD = /(?<!\p{L})(\p{L}+)\s+$/u;
 const NEXT_WORD = /^(?:\s+|-)(?:(?:de|del|van|von) )?((?:O['’])?\p{L}+)/iu;

@@ -4,20 +4,20 @@ import {
   createReviewFlag,
   normalizeName,
 } from '@curbnote/common';
-import type { ExtractedMention } from '../ai/NoteExtractor';
+import type { ExtractedMention } from '../../ai/NoteExtractor';
+import {
+  containsSpan,
+  findPhraseSpan,
+  splitWords,
+  type Word,
+} from '../text/textSearch';
+import type { StoredMention } from '../types';
 import { checkNameContext, isStreetName } from './checkNameContext';
 import { findNamesByToken, getClientNameIndex } from './clientNameIndex';
 import { isCommonWord } from './commonWords';
 import { findMentionedClients } from './findMentionedClients';
 import { locateName, splitNameWords } from './locateName';
 import { matchClient } from './matchClient';
-import {
-  containsSpan,
-  findPhraseSpan,
-  splitWords,
-  type Word,
-} from './text/textSearch';
-import type { StoredMention } from './types';
 
 type Mention = ExtractedMention & Partial<StoredMention>;
 

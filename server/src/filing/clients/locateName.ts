@@ -1,6 +1,6 @@
 import { findTitles, normalizeName, type TextSpan } from '@curbnote/common';
+import { findWordSequence, splitWords, type Word } from '../text/textSearch';
 import { listSingularForms } from './clientNameIndex';
-import { findWordSequence, splitWords, type Word } from './text/textSearch';
 
 type LocatedName = {
   /** The part of the model's name that the note really holds. */
