@@ -7,11 +7,11 @@ import { type EvidenceRecord, getRecordText } from '../retrieval/Evidence';
 import type { CheckedClaim } from './CheckedClaim';
 import { hasSupportedAmounts } from './hasSupportedAmounts';
 
-/** Returns the names, among the clients in `context`, that `text` has in full. */
-function findClientNames(text: string, context: AnswerContext): string[] {
-  return context.request.clients
-    .flatMap(({ name }) => name ?? [])
-    .filter(name => text.includes(name) && includesPhrase(text, name));
+/** Returns those of `clientNames` that `text` has in full. */
+function findClientNames(text: string, clientNames: string[]): string[] {
+  return clientNames.filter(
+    name => text.includes(name) && includesPhrase(text, name),
+  );
 }
 
 /**
@@ -23,13 +23,14 @@ export function checkClaims(
   context: AnswerContext,
   clientsById: ClientsById,
 ): CheckedClaim[] {
+  const clientNames = context.request.clients.flatMap(({ name }) => name ?? []);
   const isAboutClient = (record: EvidenceRecord, name: string): boolean =>
     clientsById.get(record.clientId)?.name === name ||
     includesPhrase(getRecordText(record), name);
 
   return claims.flatMap(reply => {
     const text = replaceUnstorableCharacters(reply.text).trim();
-    const names = findClientNames(text, context);
+    const names = findClientNames(text, clientNames);
     const records = [...new Set(reply.recordIds)]
       .flatMap(entryId => context.recordsByEntryId.get(entryId) ?? [])
       .filter(

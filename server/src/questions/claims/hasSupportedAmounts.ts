@@ -100,6 +100,10 @@ export function hasSupportedAmounts(
       (remainingText, name) => remainingText.replaceAll(name, maskText),
       claim.text,
     );
+  const quantities = findQuantities(text);
+  if (quantities.length === 0) {
+    return true;
+  }
   const citedQuantities = findRecordQuantities(claim.records);
   const isRepeatedThreshold = (quantity: Quantity): boolean =>
     includesQuantity(findQuantities(context.request.question), quantity) &&
@@ -111,7 +115,7 @@ export function hasSupportedAmounts(
       quantity,
     );
 
-  return findQuantities(text).every(
+  return quantities.every(
     quantity =>
       includesQuantity(citedQuantities, quantity) ||
       isRepeatedThreshold(quantity) ||

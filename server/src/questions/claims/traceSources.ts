@@ -86,7 +86,10 @@ function traceFact(
   if (items.length === 0) {
     return [fact];
   }
-  const statedItems = items.filter(item => statesItem(claimText, item));
+  const statedItems =
+    items.length === 1
+      ? items
+      : items.filter(item => statesItem(claimText, item));
   return (statedItems.length > 0 ? statedItems : items).flatMap(item =>
     traceItem(fact, item, histories),
   );

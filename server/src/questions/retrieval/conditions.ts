@@ -9,6 +9,8 @@ export type RecordQueryValues = {
   userId: string;
   /** Required where the query has `CLIENT_IDS`. */
   clientIds?: string[];
+  /** Required where the query has the placeholder `noteIds`. */
+  noteIds?: string[];
   /** A result of `formatSearchQuery`. */
   searchQuery: string;
 };

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import {
   clients,
@@ -15,6 +15,12 @@ import {
   matchQuery,
   rankByQuery,
 } from './conditions';
+
+/** More matches have too many records to rank, and are ordered by `updatedAt`. */
+const RANKED_CLIENT_MAX_COUNT = 200;
+
+/** `totalCount` includes the matches that `clientIds` leaves out. */
+type ClientMatches = { clientIds: string[]; totalCount: number };
 
 const CURRENT_FACTS = sql`${facts} JOIN ${factVersions}
   ON ${factVersions.userId} = ${facts.userId}
@@ -51,79 +57,73 @@ function selectBudgetScores(userId: string, budget: BudgetFilter): SQL {
     )}`;
 }
 
-/** Reduces `scores` to the highest `score` of each `client_id`. */
-function selectBestScores(scores: SQL): SQL {
-  return sql`
-    SELECT client_id, max(score) AS score
-    FROM (${scores}) AS scores (client_id, score)
-    GROUP BY client_id`;
-}
-
-/** Runs `scores`, and returns a query that selects each client's best result. */
-async function materializeScores(
-  database: Database,
-  scores: SQL,
-): Promise<SQL> {
-  // As text, the arrays go back to PostgreSQL without being parsed here.
-  const {
-    rows: [arrays],
-  } = await database.execute(sql`
-    SELECT array_agg(client_id)::text AS ids, array_agg(score)::text AS scores
-    FROM (${selectBestScores(scores)}) AS best_scores`);
-  return sql`SELECT * FROM unnest(${arrays.ids}::uuid[], ${arrays.scores}::real[])`;
-}
-
-/** Selects `client_id` and the `score` of that client's best record. */
-async function selectRecordScores(
-  database: Database,
-  userId: string,
-  plan: ClientSearchPlan,
-): Promise<SQL> {
+/** Each query selects `client_id` and `search_vector` of one table's matches. */
+function listRecordQueries(userId: string, plan: ClientSearchPlan): SQL[] {
   const searchQuery = buildSearchQuery(plan.terms);
   // PostgreSQL skips this LEFT JOIN when no condition refers to `notes`.
-  const filingScores = sql`
-    SELECT ${filings.clientId}, ${rankByQuery(filings.searchVector, searchQuery)} AS score
+  const filingQuery = sql`
+    SELECT ${filings.clientId}, ${filings.searchVector}
     FROM ${filings} LEFT JOIN ${notes}
       ON ${notes.userId} = ${filings.userId} AND ${notes.id} = ${filings.noteId}
     WHERE ${and(eq(filings.userId, userId), matchFilings(plan))}`;
-  const factScores = sql`
-    SELECT ${facts.clientId}, ${rankByQuery(factVersions.searchVector, searchQuery)}
+  const factQuery = sql`
+    SELECT ${facts.clientId}, ${factVersions.searchVector}
     FROM ${CURRENT_FACTS}
     WHERE ${eq(facts.userId, userId)}
       AND ${matchQuery(factVersions.searchVector, searchQuery)}`;
-  const taskScores = sql`
-    SELECT ${tasks.clientId}, ${rankByQuery(tasks.searchVector, searchQuery)}
+  const taskQuery = sql`
+    SELECT ${tasks.clientId}, ${tasks.searchVector}
     FROM ${tasks}
     WHERE ${eq(tasks.userId, userId)} AND ${ne(tasks.status, 'deleted')}
       AND ${matchQuery(tasks.searchVector, searchQuery)}`;
-  if (plan.noteRange) {
-    return selectBestScores(filingScores);
-  }
-  // A common word is in thousands of records, and one query uses only one core.
-  const results = await Promise.all(
-    [filingScores, factScores, taskScores].map(scores =>
-      materializeScores(database, scores),
-    ),
-  );
-  return selectBestScores(sql.join(results, sql` UNION ALL `));
+  return plan.noteRange ? [filingQuery] : [filingQuery, factQuery, taskQuery];
 }
 
-/** Returns null when `plan` sets no condition. */
-async function selectClientScores(
-  database: Database,
+/** With EXISTS, PostgreSQL would run `query` once for each client. */
+function matchClientsOf(query: SQL): SQL {
+  return sql`${clients.id} IN (SELECT DISTINCT client_id FROM (${query}) AS matches)`;
+}
+
+/** Selects the `score` of the best record of each of `clientIds`. */
+function selectRecordScores(
   userId: string,
   plan: ClientSearchPlan,
-): Promise<SQL | null> {
-  const budgetScores = plan.budget && selectBudgetScores(userId, plan.budget);
-  if (matchFilings(plan) === undefined) {
-    return budgetScores;
-  }
-  const recordScores = await selectRecordScores(database, userId, plan);
-  return budgetScores === null
-    ? recordScores
-    : sql`
-      SELECT records.* FROM (${recordScores}) AS records
-      JOIN (${budgetScores}) AS budgets USING (client_id)`;
+  clientIds: string[],
+): SQL {
+  return sql`
+    SELECT client_id,
+      max(ts_rank(search_vector, ${buildSearchQuery(plan.terms)})) AS score
+    FROM (${sql.join(listRecordQueries(userId, plan), sql` UNION ALL `)}) AS records
+    WHERE client_id = ANY(${sql.param(clientIds)}::uuid[])
+    GROUP BY client_id`;
+}
+
+/**
+ * Lists the live clients that meet `condition` and are among `scores`: by `score`,
+ * then most recently updated first.
+ */
+async function listClients(
+  database: Database,
+  userId: string,
+  { condition, scores }: { condition?: SQL; scores?: SQL },
+  limit: number,
+): Promise<ClientMatches> {
+  const source = scores
+    ? sql`(${scores}) AS scores JOIN ${clients} ON ${clients.id} = scores.client_id`
+    : clients;
+  const { rows } = await database.execute<{
+    id: string;
+    totalCount: number;
+  }>(sql`
+    SELECT ${clients.id}, (count(*) OVER ())::int AS "totalCount"
+    FROM ${source}
+    WHERE ${and(eq(clients.userId, userId), isNull(clients.deletedAt), condition)}
+    ORDER BY ${scores && sql`scores.score DESC,`} ${clients.updatedAt} DESC, ${clients.name}
+    LIMIT ${limit}`);
+  return {
+    clientIds: rows.map(row => row.id),
+    totalCount: rows[0]?.totalCount ?? 0,
+  };
 }
 
 /** Returns the best `limit` matches of `plan`, and the count of all of them. */
@@ -132,23 +132,26 @@ export async function findMatchingClients(
   userId: string,
   plan: ClientSearchPlan,
   limit: number,
-): Promise<{ clientIds: string[]; totalCount: number }> {
-  const clientScores = await selectClientScores(database, userId, plan);
-  if (clientScores === null) {
-    return { clientIds: [], totalCount: 0 };
+): Promise<ClientMatches> {
+  const budgetScores = plan.budget && selectBudgetScores(userId, plan.budget);
+  if (matchFilings(plan) === undefined) {
+    return budgetScores
+      ? listClients(database, userId, { scores: budgetScores }, limit)
+      : { clientIds: [], totalCount: 0 };
   }
-  const { rows } = await database.execute<{
-    id: string;
-    totalCount: number;
-  }>(sql`
-    SELECT ${clients.id}, (count(*) OVER ())::int AS "totalCount"
-    FROM (${clientScores}) AS matches
-    JOIN ${clients} ON ${clients.id} = matches.client_id
-    WHERE ${and(eq(clients.userId, userId), isNull(clients.deletedAt))}
-    ORDER BY matches.score DESC, ${clients.updatedAt} DESC, ${clients.name}
-    LIMIT ${limit}`);
-  return {
-    clientIds: rows.map(row => row.id),
-    totalCount: rows[0]?.totalCount ?? 0,
-  };
+  const condition = and(
+    or(...listRecordQueries(userId, plan).map(matchClientsOf)),
+    budgetScores ? matchClientsOf(budgetScores) : undefined,
+  );
+  const { clientIds, totalCount } = await listClients(
+    database,
+    userId,
+    { condition },
+    RANKED_CLIENT_MAX_COUNT,
+  );
+  if (totalCount > RANKED_CLIENT_MAX_COUNT) {
+    return { clientIds: clientIds.slice(0, limit), totalCount };
+  }
+  const scores = selectRecordScores(userId, plan, clientIds);
+  return listClients(database, userId, { scores }, limit);
 }

@@ -1,4 +1,5 @@
 import { FIXED_FACT_LABELS } from '@curbnote/common';
+import { groupBy } from '../../notes/groupBy';
 import {
   type EvidenceRecord,
   type FactRecord,
@@ -16,16 +17,20 @@ type ClientRecords = {
   notes: NoteRecord[];
 };
 
-function selectClientRecords(
+/** Returns the records of each of `clientIds`, in that order. */
+function groupByClient(
+  clientIds: (string | null)[],
   records: EvidenceRecord[],
-  clientId: string | null,
-): ClientRecords {
-  const owned = records.filter(record => record.clientId === clientId);
-  return {
-    facts: owned.filter(record => record.kind === 'fact'),
-    tasks: owned.filter(record => record.kind === 'task'),
-    notes: owned.filter(record => record.kind === 'note'),
-  };
+): ClientRecords[] {
+  const recordsByClientId = groupBy(records, record => record.clientId);
+  return clientIds.map(clientId => {
+    const owned = recordsByClientId.get(clientId) ?? [];
+    return {
+      facts: owned.filter(record => record.kind === 'fact'),
+      tasks: owned.filter(record => record.kind === 'task'),
+      notes: owned.filter(record => record.kind === 'note'),
+    };
+  });
 }
 
 /** Merges `lists` round-robin, so that a long one cannot displace the others. */
@@ -42,8 +47,7 @@ export function orderNamedRecords(
   records: EvidenceRecord[],
 ): EvidenceRecord[] {
   return interleaveLists(
-    clientIds.map(clientId => {
-      const { facts, tasks, notes } = selectClientRecords(records, clientId);
+    groupByClient(clientIds, records).map(({ facts, tasks, notes }) => {
       return [
         ...facts.filter(fact => fact.isCurrent),
         ...notes.slice(0, LEADING_RECORD_COUNT),
@@ -68,36 +72,37 @@ export function orderSearchRecords(
   records: EvidenceRecord[],
   isBudgetSearch: boolean,
 ): EvidenceRecord[] {
-  const groups = clientIds.map(clientId => {
-    const { facts, tasks, notes } = selectClientRecords(records, clientId);
-    const notedFactIds = new Set(
-      facts
-        .filter(fact => notes.some(note => isSourceOfFact(note, fact)))
-        .map(fact => fact.factId),
-    );
-    const isRelevant = (fact: FactRecord): boolean =>
-      fact.isMatch ||
-      notedFactIds.has(fact.factId) ||
-      (isBudgetSearch && fact.key === 'budget');
-    const currentFacts = facts.filter(fact => fact.isCurrent);
-    return {
-      leading: [
-        ...currentFacts.filter(isRelevant),
-        ...tasks.slice(0, LEADING_RECORD_COUNT),
-        ...notes.slice(0, LEADING_RECORD_COUNT),
-      ],
-      trailing: [
-        ...currentFacts.filter(
-          fact => !isRelevant(fact) && fact.key in FIXED_FACT_LABELS,
-        ),
-        ...interleaveLists([
-          notes.slice(LEADING_RECORD_COUNT),
-          tasks.slice(LEADING_RECORD_COUNT),
-          facts.filter(fact => !fact.isCurrent),
-        ]),
-      ],
-    };
-  });
+  const groups = groupByClient(clientIds, records).map(
+    ({ facts, tasks, notes }) => {
+      const notedFactIds = new Set(
+        facts
+          .filter(fact => notes.some(note => isSourceOfFact(note, fact)))
+          .map(fact => fact.factId),
+      );
+      const isRelevant = (fact: FactRecord): boolean =>
+        fact.isMatch ||
+        notedFactIds.has(fact.factId) ||
+        (isBudgetSearch && fact.key === 'budget');
+      const currentFacts = facts.filter(fact => fact.isCurrent);
+      return {
+        leading: [
+          ...currentFacts.filter(isRelevant),
+          ...tasks.slice(0, LEADING_RECORD_COUNT),
+          ...notes.slice(0, LEADING_RECORD_COUNT),
+        ],
+        trailing: [
+          ...currentFacts.filter(
+            fact => !isRelevant(fact) && fact.key in FIXED_FACT_LABELS,
+          ),
+          ...interleaveLists([
+            notes.slice(LEADING_RECORD_COUNT),
+            tasks.slice(LEADING_RECORD_COUNT),
+            facts.filter(fact => !fact.isCurrent),
+          ]),
+        ],
+      };
+    },
+  );
   return [
     ...groups.flatMap(group => group.leading),
     ...interleaveLists(groups.map(group => group.trailing)),

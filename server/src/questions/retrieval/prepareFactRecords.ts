@@ -38,18 +38,20 @@ export function prepareFactRecords(
   );
   const query = executor
     .select({
-      factId: facts.id,
-      versionId: versions.id,
-      clientId: facts.clientId,
-      key: facts.key,
-      label: facts.label,
-      value: versions.value,
-      sourceNoteId: versions.sourceNoteId,
       sourceSpan: versions.sourceSpan,
       changedBy: versions.changedBy,
-      statedAt: versions.statedAt,
-      isCurrent: sql<boolean>`${versions.id} = ${facts.currentVersionId}`,
-      isMatch,
+      fields: {
+        factId: facts.id,
+        versionId: versions.id,
+        clientId: facts.clientId,
+        key: facts.key,
+        label: facts.label,
+        value: versions.value,
+        sourceNoteId: versions.sourceNoteId,
+        statedAt: versions.statedAt,
+        isCurrent: sql<boolean>`${versions.id} = ${facts.currentVersionId}`,
+        isMatch,
+      },
     })
     .from(facts)
     .crossJoinLateral(versions)
@@ -59,14 +61,14 @@ export function prepareFactRecords(
 
   return async values => {
     const rows = await query.execute(values);
-    return rows.map(({ sourceSpan, changedBy, ...row }) => ({
-      ...row,
+    return rows.map(({ sourceSpan, changedBy, fields }) => ({
       kind: 'fact',
+      ...fields,
       // No note states a value that the agent entered or edited.
       source:
-        changedBy === 'assistant' && row.sourceNoteId !== null
-          ? { type: 'note', id: row.sourceNoteId, sourceSpan }
-          : { type: 'fact', id: row.factId, sourceSpan: null },
+        changedBy === 'assistant' && fields.sourceNoteId !== null
+          ? { type: 'note', id: fields.sourceNoteId, sourceSpan }
+          : { type: 'fact', id: fields.factId, sourceSpan: null },
     }));
   };
 }

@@ -1,4 +1,13 @@
-import { and, type Column, eq, isNull, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  eq,
+  isNull,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { memoizeByObject } from '../../database/memoizeByObject';
 import { CLIENT_IDS, matchIds } from '../../database/placeholders';
@@ -49,6 +58,22 @@ const getNamedClientQueries = memoizeByObject((database: Database) => ({
     database,
     'list_client_note_records',
     matchIds(filings.clientId, CLIENT_IDS),
+  ),
+}));
+
+const getSearchFactQueries = memoizeByObject((database: Database) => ({
+  listCurrentFacts: prepareFactRecords(
+    database,
+    'list_current_fact_records',
+    eq(factVersions.id, facts.currentVersionId),
+  ),
+  listEarlierFacts: prepareFactRecords(
+    database,
+    'list_earlier_fact_records',
+    and(
+      ne(factVersions.id, facts.currentVersionId),
+      matchIds(factVersions.sourceNoteId, sql.placeholder('noteIds')),
+    ),
   ),
 }));
 
@@ -122,24 +147,24 @@ async function searchClients(
       ),
     );
   const limitPerClient = getLimitPerClient(SEARCH_NOTE_MAX_COUNT, clientIds);
-  const [noteList, taskList] = await Promise.all([
+  const { listCurrentFacts, listEarlierFacts } = getSearchFactQueries(database);
+  const [currentFacts, noteList, taskList] = await Promise.all([
+    listCurrentFacts(values),
     listNotes ? listNotes({ ...values, limitPerClient }) : NO_RECORDS,
     listTasks ? listTasks({ ...values, limit: TASK_MAX_COUNT }) : NO_RECORDS,
   ]);
   const noteIds = noteList.records.map(note => note.source.id);
-  const listFacts = prepareFactRecords(
-    database,
-    UNNAMED_STATEMENT,
-    or(
-      eq(factVersions.id, facts.currentVersionId),
-      matchIds(factVersions.sourceNoteId, noteIds),
-    ),
-  );
-  const factRecords = await listFacts(values);
+  const earlierFacts =
+    noteIds.length > 0 ? await listEarlierFacts({ ...values, noteIds }) : [];
   return {
     records: orderSearchRecords(
       [null, ...clientIds],
-      [...factRecords, ...taskList.records, ...noteList.records],
+      [
+        ...currentFacts,
+        ...earlierFacts,
+        ...taskList.records,
+        ...noteList.records,
+      ],
       budget !== null,
     ),
     coverage: {
