@@ -1,8 +1,10 @@
+import type { NotNull } from 'drizzle-orm';
 import {
   bigint,
   index,
   integer,
   pgTable,
+  type PgUUIDBuilderInitial,
   text,
   uuid,
   varchar,
@@ -21,10 +23,11 @@ export const users = pgTable('users', {
 });
 
 /** Deleting the user deletes every row that has this column. */
-export const createUserIdColumn = () =>
-  uuid()
+export function createUserIdColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
+}
 
 export const sessions = pgTable(
   'sessions',

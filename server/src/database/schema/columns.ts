@@ -1,27 +1,47 @@
 import { randomUUID } from 'node:crypto';
 import type { TextSpan } from '@curbnote/common';
+import type {
+  $Type,
+  HasDefault,
+  HasRuntimeDefault,
+  NotNull,
+} from 'drizzle-orm';
 import {
   type AnyPgColumn,
   customType,
   foreignKey,
   type ForeignKeyBuilder,
   jsonb,
+  type PgJsonbBuilderInitial,
+  type PgTimestampBuilderInitial,
+  type PgUUIDBuilderInitial,
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
 
-export const createIdColumn = () => uuid().notNull().$defaultFn(randomUUID);
+export function createIdColumn(): HasRuntimeDefault<
+  HasDefault<NotNull<PgUUIDBuilderInitial<''>>>
+> {
+  return uuid().notNull().$defaultFn(randomUUID);
+}
 
 /** Millisecond precision, so that a JavaScript Date is an exact cursor. */
-export const createInstantColumn = () =>
-  timestamp({ withTimezone: true, precision: 3 });
+export function createInstantColumn(): PgTimestampBuilderInitial<''> {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
 
-export const createSpanColumn = () => jsonb().$type<TextSpan>();
+export function createSpanColumn(): $Type<PgJsonbBuilderInitial<''>, TextSpan> {
+  return jsonb().$type<TextSpan>();
+}
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** Written with `buildSearchVector`. */
-export const createSearchVectorColumn = () => tsvector().notNull().default('');
+export function createSearchVectorColumn(): HasDefault<
+  NotNull<ReturnType<typeof tsvector>>
+> {
+  return tsvector().notNull().default('');
+}
 
 /** A composite key: the referenced row must belong to the same user. */
 export function createOwnedForeignKey(
