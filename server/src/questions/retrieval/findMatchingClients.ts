@@ -9,12 +9,7 @@ import {
   tasks,
 } from '../../database/schema';
 import type { BudgetFilter, ClientSearchPlan } from '../planning/SearchPlan';
-import {
-  buildSearchQuery,
-  matchRange,
-  matchQuery,
-  rankByQuery,
-} from './conditions';
+import { buildSearchQuery, matchRange, matchQuery } from './conditions';
 
 /** More matches have too many records to rank, and are ordered by `updatedAt`. */
 const RANKED_CLIENT_MAX_COUNT = 200;
