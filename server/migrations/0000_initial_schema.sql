@@ -100,6 +100,7 @@ CREATE TABLE "filings" (
 	"note_id" uuid NOT NULL,
 	"client_id" uuid,
 	"filing_index" integer NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
 	"excerpt" text NOT NULL,
 	"search_vector" "tsvector" DEFAULT '' NOT NULL,
 	CONSTRAINT "filings_user_id_id_pk" PRIMARY KEY("user_id","id")
@@ -238,6 +239,7 @@ CREATE UNIQUE INDEX "facts_identity_index" ON "facts" USING btree ("user_id","cl
 CREATE INDEX "facts_current_version_index" ON "facts" USING btree ("user_id","current_version_id");--> statement-breakpoint
 CREATE INDEX "filings_note_index" ON "filings" USING btree ("user_id","note_id");--> statement-breakpoint
 CREATE INDEX "filings_client_index" ON "filings" USING btree ("user_id","client_id");--> statement-breakpoint
+CREATE INDEX "filings_captured_at_index" ON "filings" USING btree ("user_id","captured_at");--> statement-breakpoint
 CREATE INDEX "filings_search_index" ON "filings" USING gin ("user_id","search_vector");--> statement-breakpoint
 CREATE INDEX "notes_captured_at_index" ON "notes" USING btree ("user_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "notes_status_index" ON "notes" USING btree ("user_id","status","captured_at","id");--> statement-breakpoint
