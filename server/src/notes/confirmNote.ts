@@ -48,7 +48,7 @@ function listSourceSpans(target: FilingTarget, text: string): TextSpan[] {
 
 async function insertFilings(
   transaction: Transaction,
-  { userId, id: noteId, text }: NoteRow,
+  { userId, id: noteId, text, capturedAt }: NoteRow,
   targets: FilingTarget[],
 ): Promise<void> {
   const proposalRows = await listProposalRows(transaction, userId, [noteId]);
@@ -70,6 +70,7 @@ async function insertFilings(
       noteId,
       clientId: targets[filingIndex].clientId,
       filingIndex,
+      capturedAt,
       excerpt,
       searchVector: buildSearchVector(excerpt),
     })),

@@ -97,6 +97,8 @@ export const filings = pgTable(
     noteId: uuid().notNull(),
     clientId: uuid(),
     filingIndex: integer().notNull(),
+    /** The note's, so that a search orders and filters filings without a join. */
+    capturedAt: createInstantColumn().notNull(),
     excerpt: text().notNull(),
     searchVector: createSearchVectorColumn(),
   },
@@ -114,6 +116,7 @@ export const filings = pgTable(
     ),
     index('filings_note_index').on(table.userId, table.noteId),
     index('filings_client_index').on(table.userId, table.clientId),
+    index('filings_captured_at_index').on(table.userId, table.capturedAt),
     index('filings_search_index').using(
       'gin',
       table.userId,

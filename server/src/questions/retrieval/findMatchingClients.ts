@@ -5,7 +5,6 @@ import {
   facts,
   factVersions,
   filings,
-  notes,
   tasks,
 } from '../../database/schema';
 import type { BudgetFilter, ClientSearchPlan } from '../planning/SearchPlan';
@@ -21,7 +20,7 @@ const CURRENT_FACTS = sql`${facts} JOIN ${factVersions}
   ON ${factVersions.userId} = ${facts.userId}
   AND ${factVersions.id} = ${facts.currentVersionId}`;
 
-/** The condition on `filings` joined to `notes` that `plan` sets. */
+/** The condition on `filings` that `plan` sets. */
 export function matchFilings({
   terms,
   noteRange,
@@ -31,7 +30,7 @@ export function matchFilings({
       ? matchQuery(filings.searchVector, buildSearchQuery(terms))
       : undefined,
     noteRange
-      ? matchRange(notes.capturedAt, noteRange.from, noteRange.to)
+      ? matchRange(filings.capturedAt, noteRange.from, noteRange.to)
       : undefined,
   );
 }
@@ -55,11 +54,9 @@ function selectBudgetScores(userId: string, budget: BudgetFilter): SQL {
 /** Each query selects `client_id` and `search_vector` of one table's matches. */
 function listRecordQueries(userId: string, plan: ClientSearchPlan): SQL[] {
   const searchQuery = buildSearchQuery(plan.terms);
-  // PostgreSQL skips this LEFT JOIN when no condition refers to `notes`.
   const filingQuery = sql`
     SELECT ${filings.clientId}, ${filings.searchVector}
-    FROM ${filings} LEFT JOIN ${notes}
-      ON ${notes.userId} = ${filings.userId} AND ${notes.id} = ${filings.noteId}
+    FROM ${filings}
     WHERE ${and(eq(filings.userId, userId), matchFilings(plan))}`;
   const factQuery = sql`
     SELECT ${facts.clientId}, ${factVersions.searchVector}

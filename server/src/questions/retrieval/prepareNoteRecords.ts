@@ -1,4 +1,4 @@
-import { and, eq, getTableName, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { USER_ID } from '../../database/placeholders';
 import {
@@ -28,37 +28,21 @@ export function prepareNoteRecords(
   statementName: string,
   condition: SQL | undefined,
 ): (values: NoteQueryValues) => Promise<RecordList<NoteRecord>> {
-  // A plain join is planned as a scan of all the user's notes. The subquery has
-  // the table's name, so that `condition` can refer to `notes`.
-  const note = executor
-    .select({ text: notes.text, capturedAt: notes.capturedAt })
-    .from(notes)
-    .where(
-      and(
-        eq(notes.userId, USER_ID),
-        eq(notes.id, filings.noteId),
-        eq(notes.status, 'filed'),
-      ),
-    )
-    .limit(1)
-    .as(getTableName(notes));
   const ranked = executor
     .select({
       noteId: filings.noteId,
       clientId: filings.clientId,
       excerpt: filings.excerpt,
-      noteText: note.text,
-      capturedAt: note.capturedAt,
+      capturedAt: filings.capturedAt,
       isMatch: matchQuery(filings.searchVector, SEARCH_QUERY).as('is_match'),
       totalCount: sql<number>`(count(*) OVER ())::int`.as('total_count'),
       rowNumber: sql`row_number() OVER (
         PARTITION BY ${filings.clientId}
         ORDER BY ${rankByQuery(filings.searchVector, SEARCH_QUERY)} DESC,
-          ${notes.capturedAt} DESC, ${filings.excerpt}
+          ${filings.capturedAt} DESC, ${filings.excerpt}
       )`.as('row_number'),
     })
     .from(filings)
-    .crossJoinLateral(note)
     .where(and(eq(filings.userId, USER_ID), condition))
     .as('ranked');
   const taskQuery = sql`
@@ -72,11 +56,13 @@ export function prepareNoteRecords(
       'label', ${facts.label},
       'value', ${factVersions.value},
       'sourceSpan', ${factVersions.sourceSpan},
-      'noteText', ${ranked.noteText}
+      'noteText', ${notes.text}
     ))
     FROM ${factVersions}
     JOIN ${facts}
       ON ${facts.userId} = ${USER_ID} AND ${facts.id} = ${factVersions.factId}
+    JOIN ${notes}
+      ON ${notes.userId} = ${USER_ID} AND ${notes.id} = ${factVersions.sourceNoteId}
     WHERE ${factVersions.userId} = ${USER_ID}
       AND ${factVersions.sourceNoteId} = ${ranked.noteId}
       AND ${factVersions.deletedAt} IS NOT NULL
